@@ -1,0 +1,110 @@
+import type { PatternInfo, SizeRow } from '@yarn-shop/core/api/catalog';
+import type { PatternLine } from '@yarn-shop/core/api/library';
+import type { ColorFamily, Craft, ProductType, Weight } from '@yarn-shop/core/catalog/terms';
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { createdAt, writtenBy } from '../columns';
+import { ownerId } from './accounts';
+
+// Catalogue rows are retired and never deleted, since orders and libraries point at them.
+
+export const products = pgTable(
+  'products',
+  {
+    id: text().primaryKey(),
+    type: text().$type<ProductType>().notNull(),
+    title: text().notNull(),
+    crafts: jsonb().$type<Craft[]>().notNull(),
+    brand: text().notNull(),
+    isHouseBrand: boolean().notNull().default(false),
+    priceCents: integer().notNull(),
+    imageUrls: jsonb().$type<string[]>().notNull().default([]),
+    description: text().notNull().default(''),
+    weight: text().$type<Weight>(),
+    yardsPerUnit: integer(),
+    gramsPerUnit: integer(),
+    fiber: text(),
+    gauge: text(),
+    care: text(),
+    designer: text(),
+    retired: boolean().notNull().default(false),
+    createdAt: createdAt(),
+    writtenBy: writtenBy(),
+  },
+  (table) => [index().on(table.writtenBy)],
+);
+
+export const variants = pgTable(
+  'variants',
+  {
+    id: text().primaryKey(),
+    productId: text()
+      .notNull()
+      .references(() => products.id),
+    position: integer().notNull().default(0),
+    sku: text().notNull().unique(),
+    colorName: text(),
+    colorFamily: text().$type<ColorFamily>(),
+    colorHex: text(),
+    stock: integer(),
+    imageUrl: text(),
+    retired: boolean().notNull().default(false),
+    writtenBy: writtenBy(),
+  },
+  (table) => [
+    index().on(table.productId),
+    index().on(table.writtenBy),
+    check('stock_not_negative', sql`${table.stock} >= 0`),
+  ],
+);
+
+/** Title, designer, crafts, gauge and cover (the first image) are on the pattern's product. */
+export const patterns = pgTable('patterns', {
+  productId: text()
+    .primaryKey()
+    .references(() => products.id),
+  /** One row for each size, smallest first. */
+  sizeTable: jsonb().$type<SizeRow[]>().notNull(),
+  tools: jsonb().$type<string[]>().notNull().default([]),
+  skillLevel: text().$type<PatternInfo['skillLevel']>().notNull(),
+  crochetTerms: text().$type<'US' | 'UK'>(),
+  abbreviations: jsonb().$type<Record<string, string>>().notNull().default({}),
+  lines: jsonb().$type<PatternLine[]>().notNull(),
+  /** A file name in the private patterns folder. */
+  pdfPath: text().notNull(),
+  pdfBytes: integer().notNull(),
+  version: integer().notNull().default(1),
+  writtenBy: writtenBy(),
+});
+
+/** A bundle's yarn and quantities come from its pattern's size table. */
+export const bundles = pgTable('bundles', {
+  id: text().primaryKey(),
+  title: text().notNull(),
+  description: text().notNull().default(''),
+  imageUrl: text(),
+  patternId: text()
+    .notNull()
+    .references(() => patterns.productId),
+  notionVariantIds: jsonb().$type<string[]>().notNull().default([]),
+  priceCents: integer().notNull(),
+  /** Prices of the sizes that do not cost `priceCents`. */
+  sizePrices: jsonb().$type<Record<string, number>>().notNull().default({}),
+  retired: boolean().notNull().default(false),
+  writtenBy: writtenBy(),
+});
+
+export const libraryEntries = pgTable(
+  'library_entries',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: ownerId(),
+    patternId: text()
+      .notNull()
+      .references(() => patterns.productId),
+    /** Null for the demo account's patterns, which no order paid for. */
+    orderId: uuid(),
+    acquiredAt: createdAt(),
+  },
+  (table) => [unique().on(table.userId, table.patternId)],
+);

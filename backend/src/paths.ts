@@ -1,0 +1,6 @@
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+// This file and the built server (dist/server) both lie two folders below the package root.
+export const packageRoot = fileURLToPath(new URL('../..', import.meta.url));
+export const migrationsDir = join(packageRoot, 'backend', 'migrations');

@@ -1,0 +1,84 @@
+import type { FieldProblem } from '@yarn-shop/core/api/common';
+import type { Request, RequestHandler, Response } from 'express';
+import type { z } from 'zod';
+import { HttpError } from '../errors';
+
+type Schema = z.ZodType | undefined;
+type Parsed<S extends Schema> = S extends z.ZodType ? z.output<S> : undefined;
+
+/** `optional` serves guests too, and gives the user's id when a token comes with the call. */
+export type Access = 'public' | 'optional' | 'user' | 'staff';
+
+export type RouteSpec<
+  A extends Access = Access,
+  P extends Schema = Schema,
+  Q extends Schema = Schema,
+  B extends Schema = Schema,
+  R extends Schema = Schema,
+> = {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  path: string;
+  summary: string;
+  access: A;
+  params?: P;
+  query?: Q;
+  body?: B;
+  /** Without it the answer is 204. A handler that streams or sends cached bytes writes to `res` itself. */
+  reply?: R;
+  status?: number;
+  /** The largest JSON body, where the default of 100 kB is too small. */
+  bodyLimit?: string;
+  /** Runs after the access check and before validation: rate limits and uploads. */
+  before?: RequestHandler[];
+};
+
+type Call<A extends Access, P extends Schema, Q extends Schema, B extends Schema> = {
+  params: Parsed<P>;
+  query: Parsed<Q>;
+  body: Parsed<B>;
+  userId: A extends 'user' ? string : string | undefined;
+  req: Request;
+  res: Response;
+};
+
+type Answer<R extends Schema> = (R extends z.ZodType ? z.output<R> : void) | Response;
+
+export type Route = RouteSpec & { handle: RequestHandler };
+
+/** Parses `value`, or refuses the request and names each field at fault. */
+export function validated<S extends z.ZodType>(schema: S, value: unknown): z.output<S> {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const problems: FieldProblem[] = result.error.issues
+    .slice(0, 20)
+    .map(({ path, message }) => ({ path: path.join('.'), message }));
+  const summary = problems.map(({ path, message }) => (path ? `${path}: ${message}` : message)).join(' ');
+  throw new HttpError(400, 'invalid_request', summary, problems);
+}
+
+/** Declares an endpoint once, for Express, for the type checker and for the OpenAPI document. */
+export function route<
+  A extends Access,
+  P extends Schema = undefined,
+  Q extends Schema = undefined,
+  B extends Schema = undefined,
+  R extends Schema = undefined,
+>(
+  spec: RouteSpec<A, P, Q, B, R>,
+  handler: (call: Call<A, P, Q, B>) => NoInfer<Answer<R> | Promise<Answer<R>>>,
+): Route {
+  const handle: RequestHandler = async (req, res) => {
+    const answer = await handler({
+      params: spec.params && validated(spec.params, req.params),
+      query: spec.query && validated(spec.query, req.query),
+      body: spec.body && validated(spec.body, req.body ?? {}),
+      userId: res.locals.userId,
+      req,
+      res,
+    } as Call<A, P, Q, B>);
+    if (answer === res || res.headersSent) return;
+    if (spec.reply) res.status(spec.status ?? 200).json(answer);
+    else res.status(204).end();
+  };
+  return { ...spec, handle };
+}

@@ -1,0 +1,6 @@
+import type { Context } from '../../context';
+import type { Route } from '../route';
+
+export async function staffRoutes(_context: Context): Promise<Route[]> {
+  return [];
+}

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { COLOR_FAMILIES, CRAFTS, PRODUCT_TYPES, SKILL_LEVELS, WEIGHTS } from '../catalog/terms';
+import { cents, id } from './common';
+
+export const variant = z.object({
+  id,
+  productId: id,
+  sku: z.string(),
+  colorName: z.string().nullable(),
+  colorFamily: z.enum(COLOR_FAMILIES).nullable(),
+  colorHex: z.string().nullable(),
+  /** Null for a pattern, which is digital and never runs out. */
+  stock: z.int().nullable(),
+  imageUrl: z.string().nullable(),
+});
+export type Variant = z.infer<typeof variant>;
+
+/** Image URLs are paths on the backend, such as `/media/name`. Adding `?w=` picks the width. */
+export const product = z.object({
+  id,
+  type: z.enum(PRODUCT_TYPES),
+  title: z.string(),
+  crafts: z.array(z.enum(CRAFTS)),
+  brand: z.string(),
+  isHouseBrand: z.boolean(),
+  priceCents: cents,
+  imageUrls: z.array(z.string()),
+  description: z.string(),
+  weight: z.enum(WEIGHTS).nullable(),
+  yardsPerUnit: z.int().nullable(),
+  gramsPerUnit: z.int().nullable(),
+  fiber: z.string().nullable(),
+  gauge: z.string().nullable(),
+  care: z.string().nullable(),
+  designer: z.string().nullable(),
+  variants: z.array(variant),
+});
+export type Product = z.infer<typeof product>;
+
+/** One yarn that a size calls for. Yarn is needed by length and spinning fibre by weight. */
+export const yarnNeed = z.object({
+  /** "Main colour", "Contrast colour", "Warp", "Weft", "Fibre". */
+  role: z.string(),
+  variantId: id,
+  units: z.int().min(1),
+  yards: z.int().min(1).nullable(),
+  grams: z.int().min(1).nullable(),
+});
+export type YarnNeed = z.infer<typeof yarnNeed>;
+
+/** One row of a pattern's size table, as it is stored. */
+export const sizeRow = z.object({ size: z.string(), yarns: z.array(yarnNeed), notions: z.array(z.string()) });
+export type SizeRow = z.infer<typeof sizeRow>;
+
+/** `yarnVariantId` and `units` repeat the first of `yarns`. */
+export const sizeMaterials = sizeRow.extend({ yarnVariantId: id.optional(), units: z.int() });
+export type SizeMaterials = z.infer<typeof sizeMaterials>;
+
+/** What anyone may know about a pattern. Its id is its product's id. */
+export const patternInfo = z.object({
+  patternId: id,
+  title: z.string(),
+  designer: z.string(),
+  crafts: z.array(z.enum(CRAFTS)),
+  coverUrl: z.string().nullable(),
+  sizes: z.array(z.string()),
+  sizeMaterials: z.array(sizeMaterials),
+  gauge: z.string().nullable(),
+  tools: z.array(z.string()),
+  skillLevel: z.enum(SKILL_LEVELS),
+  crochetTerms: z.enum(['US', 'UK']).nullable(),
+  version: z.int(),
+});
+export type PatternInfo = z.infer<typeof patternInfo>;

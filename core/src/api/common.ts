@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+export const id = z
+  .string()
+  .regex(/^[\w-]{1,80}$/, 'An id is 1 to 80 letters, digits, dashes or underscores.');
+export const idParams = z.object({ id });
+export const cents = z.int().min(0).max(100_000_000);
+export const instant = z.iso.datetime({ offset: true });
+
+/** Typed text, trimmed, of 1 to `max` characters. */
+export function requiredText(what: string, max: number) {
+  const missing = `Enter ${what}.`;
+  return z.string(missing).trim().min(1, missing).max(max, `Use ${max} characters or fewer.`);
+}
+
+export function listOf<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item) });
+}
+
+export const errorReply = z.object({
+  error: z.object({ code: z.string(), message: z.string(), details: z.unknown().optional() }),
+});
+export type ErrorReply = z.infer<typeof errorReply>;
+
+/** The `details` of an `invalid_request` error: one entry for each refused field. */
+export type FieldProblem = { path: string; message: string };
