@@ -1,0 +1,86 @@
+import type { PatternInfo, Product, Variant } from '@yarn-shop/core/api/catalog';
+import type { patterns, products, variants } from '../db/schema/catalog';
+
+// Replies are built field by field, so that a new column never becomes public by accident.
+
+export type ProductRow = typeof products.$inferSelect;
+export type VariantRow = typeof variants.$inferSelect;
+export type PatternFactsRow = Pick<
+  typeof patterns.$inferSelect,
+  'productId' | 'sizeTable' | 'tools' | 'skillLevel' | 'crochetTerms' | 'version'
+>;
+
+function toVariant(row: VariantRow, productIsRetired: boolean): Variant {
+  return {
+    id: row.id,
+    productId: row.productId,
+    sku: row.sku,
+    colorName: row.colorName,
+    colorFamily: row.colorFamily,
+    colorHex: row.colorHex,
+    // What is retired still names a pattern's yarn, but cannot be bought.
+    stock: row.retired || productIsRetired ? 0 : row.stock,
+    imageUrl: row.imageUrl,
+  };
+}
+
+const byPosition = (a: VariantRow, b: VariantRow) => a.position - b.position || (a.id < b.id ? -1 : 1);
+
+export function toProduct(row: ProductRow, variantRows: VariantRow[]): Product {
+  return {
+    id: row.id,
+    type: row.type,
+    title: row.title,
+    crafts: row.crafts,
+    brand: row.brand,
+    isHouseBrand: row.isHouseBrand,
+    priceCents: row.priceCents,
+    imageUrls: row.imageUrls,
+    description: row.description,
+    weight: row.weight,
+    yardsPerUnit: row.yardsPerUnit,
+    gramsPerUnit: row.gramsPerUnit,
+    fiber: row.fiber,
+    gauge: row.gauge,
+    care: row.care,
+    designer: row.designer,
+    variants: variantRows.toSorted(byPosition).map((variant) => toVariant(variant, row.retired)),
+  };
+}
+
+type Titled = Pick<ProductRow, 'id' | 'title' | 'designer' | 'brand' | 'crafts' | 'imageUrls'>;
+
+/** What a pattern's cover says. A pattern with no designer is credited to its brand. */
+export function toCover(product: Titled) {
+  return {
+    patternId: product.id,
+    title: product.title,
+    designer: product.designer ?? product.brand,
+    crafts: product.crafts,
+    coverUrl: product.imageUrls[0] ?? null,
+  };
+}
+
+export function toPatternInfo(product: ProductRow, facts: PatternFactsRow): PatternInfo {
+  return {
+    ...toCover(product),
+    sizes: facts.sizeTable.map(({ size }) => size),
+    sizeMaterials: facts.sizeTable.map(({ size, yarns, notions }) => ({
+      size,
+      yarnVariantId: yarns[0]?.variantId,
+      units: yarns[0]?.units ?? 0,
+      yarns,
+      notions,
+    })),
+    gauge: product.gauge,
+    tools: facts.tools,
+    skillLevel: facts.skillLevel,
+    crochetTerms: facts.crochetTerms,
+    version: facts.version,
+  };
+}
+
+/** Every variant that a size table names, once each. */
+export function yarnVariantIds(facts: Pick<PatternFactsRow, 'sizeTable'>): string[] {
+  return [...new Set(facts.sizeTable.flatMap(({ yarns }) => yarns.map(({ variantId }) => variantId)))];
+}

@@ -1,0 +1,49 @@
+import { idParams, listOf } from '@yarn-shop/core/api/common';
+import { libraryItem, ownedPattern } from '@yarn-shop/core/api/library';
+import type { Context } from '../../context';
+import { listLibrary } from '../../repositories/library';
+import { openPattern, requireOwned } from '../../services/library';
+import { route, type Route } from '../route';
+import { sendFile } from './sendFile';
+
+export function libraryRoutes({ db, config }: Context): Route[] {
+  return [
+    route(
+      {
+        method: 'get',
+        path: '/library',
+        summary: 'List the patterns that you own, newest first',
+        access: 'user',
+        reply: listOf(libraryItem),
+      },
+      async ({ userId }) => ({ items: await listLibrary(db, userId) }),
+    ),
+    route(
+      {
+        method: 'get',
+        path: '/patterns/:id',
+        summary: 'Read a pattern that you own',
+        access: 'user',
+        params: idParams,
+        reply: ownedPattern,
+      },
+      ({ userId, params }) => openPattern(db, userId, params.id),
+    ),
+    route(
+      {
+        method: 'get',
+        path: '/patterns/:id/pdf',
+        summary: 'Download the PDF of a pattern that you own',
+        access: 'user',
+        params: idParams,
+      },
+      async ({ userId, params, res }) => {
+        const { pdfPath } = await requireOwned(db, userId, params.id);
+        return sendFile(res, config.patternsDir, pdfPath, {
+          'Content-Type': 'application/pdf',
+          'Content-Disposition': `attachment; filename="${params.id}.pdf"`,
+        });
+      },
+    ),
+  ];
+}

@@ -1,0 +1,19 @@
+import type { OwnedPattern } from '@yarn-shop/core/api/library';
+import type { Db } from '../db/open';
+import { HttpError, notFound } from '../errors';
+import { findPatternAccess, readPattern } from '../repositories/library';
+
+/** The one gate to a pattern's text and PDF. Gives the PDF's name in the patterns folder. */
+export async function requireOwned(db: Db, userId: string, patternId: string): Promise<{ pdfPath: string }> {
+  const access = await findPatternAccess(db, userId, patternId);
+  if (!access) throw notFound('pattern');
+  if (!access.entryId) throw new HttpError(403, 'not_owned', 'That pattern is not in your library.');
+  return access;
+}
+
+export async function openPattern(db: Db, userId: string, patternId: string): Promise<OwnedPattern> {
+  await requireOwned(db, userId, patternId);
+  const pattern = await readPattern(db, patternId);
+  if (!pattern) throw notFound('pattern');
+  return pattern;
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, rename, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { imageWidthFor } from '@yarn-shop/core/catalog/images';
+import type { Config } from '../config/config';
+import { notFound } from '../errors';
+
+async function toWebp(source: string, width: number): Promise<Buffer> {
+  // Loaded on first use, since a server with a warm cache never needs it.
+  const { default: sharp } = await import('sharp');
+  return sharp(source)
+    .autoOrient()
+    .resize({ width, withoutEnlargement: !source.endsWith('.svg') })
+    .webp({ quality: 80, effort: 2 })
+    .toBuffer();
+}
+
+/** Public images at display size. Only renditions are served, so no uploaded byte reaches a browser. */
+export function mediaStore({ mediaDir, dataDir }: Config) {
+  const cacheDir = join(dataDir, 'media-cache');
+  const rendering = new Map<string, Promise<void>>();
+
+  async function render(source: string, width: number, target: string): Promise<void> {
+    const bytes = await toWebp(source, width);
+    await mkdir(cacheDir, { recursive: true });
+    // Another process may share the folder, and must never serve half a file.
+    const partial = join(cacheDir, `${randomUUID()}.partial`);
+    await writeFile(partial, bytes);
+    await rename(partial, target);
+  }
+
+  /** The name in `cacheDir` of an image's rendition. `name` has been checked to hold no path. */
+  async function rendition(name: string, askedWidth: number): Promise<string> {
+    const source = join(mediaDir, name);
+    const file = await stat(source).catch(() => undefined);
+    if (!file?.isFile()) throw notFound('image');
+    const width = imageWidthFor(askedWidth);
+    const cached = `${name}-${Math.floor(file.mtimeMs)}-${width}.webp`;
+    const target = join(cacheDir, cached);
+    if (!rendering.has(cached) && !existsSync(target)) {
+      rendering.set(
+        cached,
+        render(source, width, target).finally(() => rendering.delete(cached)),
+      );
+    }
+    await rendering.get(cached);
+    return cached;
+  }
+
+  return { cacheDir, rendition };
+}
