@@ -1,0 +1,113 @@
+import type { Product, Variant } from '../api/catalog';
+import { sum } from './money';
+
+export const MAX_QTY = 99;
+export const MAX_CART_ITEMS = 100;
+
+export type VariantItem = { variantId: string; qty: number };
+
+/** A bundle names no quantities of yarn: they always come from the pattern's size table. */
+export type BundleItem = {
+  bundleId: string;
+  size: string;
+  /** The colour chosen for each yarn of the size, in the table's order. Omitted, they are the table's own. */
+  yarnVariantIds?: string[];
+  withoutPattern?: boolean;
+  qty: number;
+};
+
+export type CartItem = VariantItem | BundleItem;
+
+/** One variant, with what a cart shows of its product. `stock` is null for a pattern on sale. */
+export type Goods = Pick<Product, 'type' | 'title'> &
+  Pick<Variant, 'productId' | 'sku' | 'colorName' | 'stock' | 'imageUrl'> & {
+    variantId: string;
+    unitCents: number;
+  };
+
+/** So many units of some goods, and what they cost together after any bundle saving. */
+export type Line = Goods & { qty: number; totalCents: number };
+
+/** A cart item with what one of it holds. An item that can no longer be made up has no parts. */
+export type CartEntry = { item: CartItem; title: string; parts: Line[] };
+
+export const isBundle = (item: CartItem): item is BundleItem => 'bundleId' in item;
+
+/** Items with the same key are one row of the cart. */
+export function itemKey(item: CartItem): string {
+  if (!isBundle(item)) return item.variantId;
+  const { bundleId, size, yarnVariantIds = [], withoutPattern = false } = item;
+  return JSON.stringify([bundleId, size, yarnVariantIds, withoutPattern]);
+}
+
+export function goodsOf(
+  product: Pick<Product, 'type' | 'title' | 'priceCents' | 'imageUrls'>,
+  { id, productId, sku, colorName, stock, imageUrl }: Variant,
+): Goods {
+  const { type, title, priceCents, imageUrls } = product;
+  return {
+    variantId: id,
+    productId,
+    type,
+    title,
+    sku,
+    colorName,
+    stock,
+    imageUrl: imageUrl ?? imageUrls[0] ?? null,
+    unitCents: priceCents,
+  };
+}
+
+export function variantEntry(goods: Goods, qty: number): CartEntry {
+  return {
+    item: { variantId: goods.variantId, qty: goods.type === 'pattern' ? 1 : qty },
+    title: goods.title,
+    parts: [{ ...goods, qty: 1, totalCents: goods.unitCents }],
+  };
+}
+
+/** Two of a bundle hold its yarn and notions twice, and its pattern once. */
+export function linesOf({ item, parts }: CartEntry): Line[] {
+  return parts.map((part) =>
+    part.type === 'pattern'
+      ? part
+      : { ...part, qty: part.qty * item.qty, totalCents: part.totalCents * item.qty },
+  );
+}
+
+export const costOf = (lines: Line[]) => sum(lines.map((line) => line.totalCents));
+
+/** How far the lines fall below the price of the same goods bought one by one. */
+export const savingOf = (lines: Line[]) =>
+  sum(lines.map((line) => line.unitCents * line.qty - line.totalCents));
+
+export const needsShipping = (lines: Pick<Line, 'type'>[]) => lines.some((line) => line.type !== 'pattern');
+
+export const unitsOf = (lines: Pick<Line, 'variantId' | 'qty'>[], variantId: string) =>
+  sum(lines.filter((line) => line.variantId === variantId).map((line) => line.qty));
+
+/** The most of `entry` that stock allows beside the cart's other rows, which may hold the same variants. */
+export function maxQty(entry: CartEntry, cart: CartEntry[]): number {
+  const key = itemKey(entry.item);
+  const others = cart.filter(({ item }) => itemKey(item) !== key).flatMap(linesOf);
+  const limits = entry.parts.map(({ variantId, stock }) =>
+    stock === null
+      ? MAX_QTY
+      : Math.floor((stock - unitsOf(others, variantId)) / unitsOf(entry.parts, variantId)),
+  );
+  const most = entry.parts.length === 0 ? 0 : needsShipping(entry.parts) ? MAX_QTY : 1;
+  return Math.max(0, Math.min(most, ...limits));
+}
+
+/** Adds as many of `entry` as there is room for. */
+export function addEntry(cart: CartEntry[], entry: CartEntry): { cart: CartEntry[]; added: number } {
+  const present = cart.find(({ item }) => itemKey(item) === itemKey(entry.item));
+  const had = present?.item.qty ?? 0;
+  const qty = Math.min(had + entry.item.qty, maxQty(entry, cart));
+  if (qty <= had || (!present && cart.length >= MAX_CART_ITEMS)) return { cart, added: 0 };
+  const next = { ...entry, item: { ...entry.item, qty } };
+  return {
+    cart: present ? cart.map((row) => (row === present ? next : row)) : [...cart, next],
+    added: qty - had,
+  };
+}
