@@ -1,6 +1,35 @@
 import type { PatternInfo, SizeRow } from '@yarn-shop/core/api/catalog';
 import type { Craft } from '@yarn-shop/core/catalog/terms';
 
+/** One kind of square in a chart: a yarn colour, a stitch symbol, or blank. */
+export type ChartKey = {
+  label: string;
+  fill?: string;
+  symbol?: 'dot' | 'ring' | 'right' | 'left' | 'cross' | 'post';
+};
+
+/** A stitch chart as it is printed: top row first, one character of `key` a stitch. */
+export type Chart = {
+  kind: 'chart';
+  title: string;
+  note: string;
+  rows: string[];
+  key: Record<string, ChartKey>;
+};
+
+/** A weaving draft for a rising shed. Shafts and treadles count from 1; ends and picks are in working order. */
+export type Draft = {
+  kind: 'draft';
+  title: string;
+  note: string;
+  threading: number[];
+  /** For each treadle, the shafts that it lifts. */
+  tieUp: number[][];
+  treadling: number[];
+  warp: Required<Pick<ChartKey, 'label' | 'fill'>>;
+  weft: Required<Pick<ChartKey, 'label' | 'fill'>>;
+};
+
 /** A sample pattern. Its product's id is `id`, and its one variant's is `<id>-digital`. */
 export type SamplePattern = {
   id: string;
@@ -15,6 +44,9 @@ export type SamplePattern = {
   tools: string[];
   abbreviations: Record<string, string>;
   sizeTable: SizeRow[];
+  /** Finished measurements by name, with one value for each row of `sizeTable`. */
+  measurements: Record<string, string[]>;
+  figure?: Chart | Draft;
   /** The pattern's text, one instruction a line. */
   lines: string[];
 };

@@ -1,0 +1,36 @@
+const MEANINGS = {
+  CC: 'contrast colour',
+  MC: 'main colour',
+  RS: 'right side',
+  WS: 'wrong side',
+  rep: 'repeat',
+  rnd: 'round',
+  st: 'stitch',
+  sts: 'stitches',
+  k: 'knit',
+  p: 'purl',
+  k2tog: 'knit 2 stitches together; leans right',
+  p2tog: 'purl 2 stitches together',
+  ssk: 'slip 2 stitches knitwise, one at a time, and knit them together through the back loops; leans left',
+  m1L: 'lift the bar between stitches from the front and knit it through the back loop',
+  m1R: 'lift the bar between stitches from the back and knit it through the front loop',
+  pm: 'place marker',
+  sm: 'slip marker',
+  sl: 'slip purlwise',
+  yo: 'yarn over',
+  ch: 'chain',
+  'sl st': 'slip stitch',
+  sc: 'single crochet (UK double crochet)',
+  hdc: 'half double crochet (UK half treble)',
+  FPhdc: 'half double crochet around the post of the stitch, from the front',
+  BPhdc: 'half double crochet around the post of the stitch, from the back',
+  epi: 'ends per inch',
+  ppi: 'picks per inch',
+  wpi: 'wraps per inch',
+  Z: 'twist made with the wheel or spindle turning clockwise',
+  S: 'twist made with the wheel or spindle turning anticlockwise',
+};
+
+export function abbreviations(...terms: (keyof typeof MEANINGS)[]): Record<string, string> {
+  return Object.fromEntries(terms.map((term) => [term, MEANINGS[term]]));
+}

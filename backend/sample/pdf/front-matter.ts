@@ -1,0 +1,106 @@
+import type { YarnNeed } from '@yarn-shop/core/api/catalog';
+import { termLabel } from '@yarn-shop/core/catalog/terms';
+import type { SamplePattern } from '../types';
+import { COLORS, type Doc, heading, keepRoom, PAGE, paragraph, rule, style } from './page';
+
+const COVER = { width: 300, height: 400, top: 92 };
+const LABEL_WIDTH = 132;
+const METRES_PER_YARD = 0.9144;
+
+function ornament(doc: Doc, y: number): void {
+  const x = PAGE.width / 2;
+  for (const side of [-1, 1]) doc.moveTo(x + side * 10, y).lineTo(x + side * 44, y);
+  doc.lineWidth(0.6).stroke(COLORS.gold);
+  doc.polygon([x - 3.5, y], [x, y - 3.5], [x + 3.5, y], [x, y + 3.5]).fill(COLORS.bronze);
+}
+
+export function titlePage(doc: Doc, pattern: SamplePattern, cover?: Buffer): void {
+  const capitals = (text: string) =>
+    paragraph(style(doc, 'strong', 9, COLORS.bronze), text.toUpperCase(), {
+      align: 'center',
+      characterSpacing: 1.6,
+    });
+  doc.rect(0, 0, PAGE.width, PAGE.height).fill(COLORS.paper);
+  capitals('Heddle & Hank · Sample pattern');
+  if (cover) {
+    const left = (PAGE.width - COVER.width) / 2;
+    doc.save().roundedRect(left, COVER.top, COVER.width, COVER.height, 14).clip();
+    doc.image(cover, left, COVER.top, {
+      cover: [COVER.width, COVER.height],
+      align: 'center',
+      valign: 'center',
+    });
+    doc.restore();
+  }
+  const top = cover ? COVER.top + COVER.height + 26 : 260;
+  ornament(doc, top);
+  doc.y = top + 10;
+  paragraph(style(doc, 'serif', 38), pattern.title, { align: 'center' });
+  const terms = pattern.crochetTerms ? [`${pattern.crochetTerms} terms`] : [];
+  capitals([pattern.designer, pattern.craft, pattern.skillLevel, ...terms].join(' · '));
+  style(doc, 'regular', 10.5, COLORS.secondary).text(pattern.description, PAGE.margin + 36, doc.y + 14, {
+    width: PAGE.column - 72,
+    align: 'center',
+    lineGap: 3.5,
+  });
+}
+
+/** A label and its values, which share the rest of the line equally. */
+function tableRow(
+  doc: Doc,
+  label: string,
+  values: string[],
+  { header = false, labelWidth = LABEL_WIDTH } = {},
+): void {
+  const width = (PAGE.column - labelWidth) / values.length;
+  const cells = [
+    { text: label, x: PAGE.margin + 6, width: labelWidth - 12 },
+    ...values.map((text, index) => ({ text, x: PAGE.margin + labelWidth + index * width, width: width - 4 })),
+  ];
+  style(doc, 'strong', 9);
+  const height = Math.max(...cells.map((cell) => doc.heightOfString(cell.text, { width: cell.width }))) + 8;
+  keepRoom(doc, height);
+  const top = doc.y;
+  if (header) doc.rect(PAGE.margin, top, PAGE.column, height).fill(COLORS.recessed);
+  cells.forEach((cell, index) => {
+    style(doc, header || index === 0 ? 'strong' : 'regular', 9, header ? COLORS.bronze : COLORS.ink);
+    doc.text(cell.text, cell.x, top + 4, { width: cell.width });
+  });
+  doc.y = top + height;
+  rule(doc, doc.y);
+}
+
+function amount({ yards, grams, units }: YarnNeed): string {
+  const need = yards === null ? `${grams} g` : `${yards} yd\n${Math.round(yards * METRES_PER_YARD)} m`;
+  return `${need}\nBuy ${units}`;
+}
+
+/** A house variant's id is its product's name followed by its colour. */
+function yarnName({ role, variantId }: YarnNeed): string {
+  const words = variantId.split('-').map(termLabel);
+  return `${role}\n${words.slice(0, -1).join(' ')}, ${words.at(-1)}`;
+}
+
+export function materialsPage(doc: Doc, pattern: SamplePattern): void {
+  const { sizeTable } = pattern;
+  doc.addPage();
+  heading(doc, 'Sizes and materials');
+  tableRow(
+    doc,
+    'Size',
+    sizeTable.map((row) => row.size),
+    { header: true },
+  );
+  for (const [name, values] of Object.entries(pattern.measurements)) tableRow(doc, name, values);
+  sizeTable[0]?.yarns.forEach((need) => {
+    const needs = sizeTable.flatMap((row) => row.yarns.filter(({ role }) => role === need.role));
+    tableRow(doc, yarnName(need), needs.map(amount));
+  });
+  tableRow(doc, pattern.crochetTerms === 'UK' ? 'Tension' : 'Gauge', [pattern.gauge]);
+  tableRow(doc, 'Tools', [pattern.tools.join('\n')]);
+  tableRow(doc, 'Notions', [[...new Set(sizeTable.flatMap((row) => row.notions))].join(', ')]);
+
+  heading(doc, pattern.crochetTerms ? `Abbreviations (${pattern.crochetTerms} terms)` : 'Abbreviations');
+  for (const [term, meaning] of Object.entries(pattern.abbreviations))
+    tableRow(doc, term, [meaning], { labelWidth: 60 });
+}

@@ -1,0 +1,42 @@
+import { buffer } from 'node:stream/consumers';
+import type { SamplePattern } from '../types';
+import { drawChart, drawDraft } from './figures';
+import { materialsPage, titlePage } from './front-matter';
+import { COLORS, type Doc, footers, heading, keepRoom, openDocument, PAGE, paragraph, style } from './page';
+
+/** In the sample patterns only a heading is without a full stop or a colon. */
+const HEADING = /^[^.:]+$/;
+const LABEL = /^([^.:]{1,40}:|AT THE SAME TIME,)( .+)$/;
+
+function instruction(doc: Doc, line: string): void {
+  const opensPassage = line.endsWith(':');
+  const height = style(doc, 'regular', 10).heightOfString(line, { width: PAGE.column, lineGap: 2.5 });
+  keepRoom(doc, opensPassage ? height * 3 : height);
+  const [, label, rest] = LABEL.exec(line) ?? [];
+  if (label && rest) {
+    paragraph(style(doc, 'strong', 10), label, { continued: true });
+    style(doc, 'regular', 10).text(rest);
+  } else {
+    paragraph(opensPassage ? style(doc, 'strong', 10, COLORS.bronze) : doc, line);
+  }
+  doc.y += 3;
+}
+
+/** Typesets a pattern as a PDF. The cover is a JPEG or a PNG. */
+export function typesetPattern(pattern: SamplePattern, cover?: Buffer): Promise<Buffer> {
+  const doc = openDocument(pattern.title, pattern.designer);
+  titlePage(doc, pattern, cover);
+  materialsPage(doc, pattern);
+
+  doc.addPage();
+  for (const line of pattern.lines) {
+    if (HEADING.test(line)) heading(doc, line.charAt(0) + line.slice(1).toLowerCase());
+    else instruction(doc, line);
+  }
+  if (pattern.figure?.kind === 'chart') drawChart(doc, pattern.figure);
+  if (pattern.figure?.kind === 'draft') drawDraft(doc, pattern.figure);
+
+  footers(doc, `${pattern.title} · ${pattern.designer} · A Heddle & Hank sample pattern`);
+  doc.end();
+  return buffer(doc);
+}
