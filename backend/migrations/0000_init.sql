@@ -105,6 +105,77 @@ CREATE TABLE "variants" (
 	CONSTRAINT "stock_not_negative" CHECK ("variants"."stock" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"address" jsonb NOT NULL,
+	"preferred_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "carts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"items" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "loyalty_ledger" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"order_id" uuid,
+	"delta" integer NOT NULL,
+	"reason" text NOT NULL,
+	"note" text,
+	"key" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "loyalty_ledger_userId_key_unique" UNIQUE("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "orders_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"user_id" uuid,
+	"status" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"address" jsonb,
+	"address_id" uuid,
+	"shipping_method" text,
+	"subtotal_cents" integer NOT NULL,
+	"shipping_cents" integer NOT NULL,
+	"tax_cents" integer NOT NULL,
+	"total_cents" integer NOT NULL,
+	"refunded_cents" integer DEFAULT 0 NOT NULL,
+	"shipping_refunded" boolean DEFAULT false NOT NULL,
+	"payment_ref" text,
+	"points_earned" integer NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "orders_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"status" text NOT NULL,
+	"draft" jsonb,
+	"decline_message" text,
+	"held_until" timestamp with time zone DEFAULT now() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "payment_attempts_userId_key_unique" UNIQUE("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request" jsonb NOT NULL,
+	"scope" jsonb NOT NULL,
+	"cancels" boolean NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"pending" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "refunds_orderId_key_unique" UNIQUE("order_id","key")
+);
+--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundles" ADD CONSTRAINT "bundles_pattern_id_patterns_product_id_fk" FOREIGN KEY ("pattern_id") REFERENCES "public"."patterns"("product_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -112,7 +183,19 @@ ALTER TABLE "library_entries" ADD CONSTRAINT "library_entries_user_id_users_id_f
 ALTER TABLE "library_entries" ADD CONSTRAINT "library_entries_pattern_id_patterns_product_id_fk" FOREIGN KEY ("pattern_id") REFERENCES "public"."patterns"("product_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "patterns" ADD CONSTRAINT "patterns_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "variants" ADD CONSTRAINT "variants_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "carts" ADD CONSTRAINT "carts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loyalty_ledger" ADD CONSTRAINT "loyalty_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loyalty_ledger" ADD CONSTRAINT "loyalty_ledger_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "products_written_by_index" ON "products" USING btree ("written_by");--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
-CREATE INDEX "variants_written_by_index" ON "variants" USING btree ("written_by");
+CREATE INDEX "variants_written_by_index" ON "variants" USING btree ("written_by");--> statement-breakpoint
+CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "orders_user_id_number_index" ON "orders" USING btree ("user_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_pending_attempt" ON "payment_attempts" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "recent_declines" ON "payment_attempts" USING btree ("user_id","created_at") WHERE status = 'declined';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_pending_refund" ON "refunds" USING btree ("order_id") WHERE pending;
