@@ -30,6 +30,15 @@ export type Draft = {
   weft: Required<Pick<ChartKey, 'label' | 'fill'>>;
 };
 
+/** A spinner's control card: strands drawn at their true thickness, and the angle of the plying twist. */
+export type ControlCard = {
+  kind: 'card';
+  title: string;
+  note: string;
+  strands: { label: string; wpi: number }[];
+  twistDegrees: number;
+};
+
 /** A sample pattern. Its product's id is `id`, and its one variant's is `<id>-digital`. */
 export type SamplePattern = {
   id: string;
@@ -46,7 +55,7 @@ export type SamplePattern = {
   sizeTable: SizeRow[];
   /** Finished measurements by name, with one value for each row of `sizeTable`. */
   measurements: Record<string, string[]>;
-  figure?: Chart | Draft;
+  figure?: Chart | Draft | ControlCard;
   /** The pattern's text, one instruction a line. */
   lines: string[];
 };

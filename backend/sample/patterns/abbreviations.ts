@@ -21,6 +21,7 @@ const MEANINGS = {
   ch: 'chain',
   'sl st': 'slip stitch',
   sc: 'single crochet (UK double crochet)',
+  dc: 'double crochet (UK treble)',
   hdc: 'half double crochet (UK half treble)',
   FPhdc: 'half double crochet around the post of the stitch, from the front',
   BPhdc: 'half double crochet around the post of the stitch, from the back',

@@ -1,10 +1,9 @@
 import type { Chart } from '../types';
 import { fernhillSizes as sizes } from './fernhill-sizes';
-import { bySize, chartRounds, parentheses, writtenWith } from './writing';
+import { bySize, chartRounds, parentheses, plus, writtenWith } from './writing';
 
 const text = writtenWith(parentheses);
 const n = bySize(sizes);
-const plus = (counts: number[], more: number) => counts.map((count) => count + more);
 const color = (square: string) => (square === 'o' ? 'CC' : 'MC');
 
 const body = (band: string) => text`

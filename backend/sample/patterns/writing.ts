@@ -1,4 +1,4 @@
-import type { Chart } from '../types';
+import type { Chart, Draft } from '../types';
 
 type Value = string | number;
 /** Writes one value for each size, smallest first, in a studio's house style. */
@@ -29,6 +29,7 @@ export function bySize<Size extends object>(sizes: Size[]) {
   return <Key extends keyof Size>(key: Key) => sizes.map((size) => size[key]);
 }
 
+export const plus = (counts: number[], more: number) => counts.map((count) => count + more);
 export const nearest = (value: number, step: number) => Math.round(value / step) * step;
 export const inches = (value: number) => nearest(value, 0.25);
 export const centimetres = (inchCount: number) => nearest(inchCount * 2.54, 0.5);
@@ -57,5 +58,15 @@ export function chartRounds(
       const repeat = `*${words.charAt(0).toUpperCase()}${words.slice(1)}; rep from * to end.`;
       return `Rnd ${index + 1}: ${runs.length === 1 ? plain(row.charAt(0)) : repeat}`;
     })
+    .join('\n');
+}
+
+/** Writes out one pick a line, for a run of treadles. */
+export function picks({ tieUp }: Draft, treadles: number[]): string {
+  return treadles
+    .map(
+      (treadle, index) =>
+        `Pick ${index + 1}: Treadle ${treadle}, lifting shafts ${tieUp[treadle - 1]?.join(' and ')}.`,
+    )
     .join('\n');
 }

@@ -24,6 +24,11 @@ export function yardsForArea(squareInches: number, gauge: Gauge): number {
   return (squareInches * gauge.rows * YARN_PER_STITCH[gauge.stitch] * ALLOWANCE) / 36;
 }
 
+/** Each pick is a tenth longer than the warp is wide, since it bends over and under the ends. */
+export function weftYards(pickCount: number, widthInReed: number): number {
+  return (pickCount * widthInReed * 1.1 * ALLOWANCE) / 36;
+}
+
 export function yarn(
   role: string,
   product: keyof typeof YARDS_PER_UNIT,

@@ -1,4 +1,4 @@
-import type { Chart, ChartKey, Draft } from '../types';
+import type { Chart, ChartKey, ControlCard, Draft } from '../types';
 import { COLORS, type Doc, heading, keepRoom, PAGE, paragraph, style } from './page';
 
 type Square = Omit<ChartKey, 'label'>;
@@ -35,7 +35,7 @@ function numeral(doc: Doc, value: number, x: number, y: number, side: number): v
 /** Draws a figure of a known height under its title and note, and its key below, all on one page. */
 function figure(
   doc: Doc,
-  { title, note }: Chart | Draft,
+  { title, note }: { title: string; note: string },
   key: ChartKey[],
   height: number,
   draw: (top: number) => void,
@@ -50,10 +50,10 @@ function figure(
     square(doc, PAGE.margin, y, 14, entry);
     style(doc, 'regular', 9.5).text(entry.label, PAGE.margin + 22, y + 1);
   });
-  doc.y += 12;
+  doc.y = top + height + 24 + key.length * KEY_LINE;
 }
 
-export function drawChart(doc: Doc, chart: Chart): void {
+function drawChart(doc: Doc, chart: Chart): void {
   const side = 24;
   const { length } = chart.rows;
   const width = chart.rows[0]?.length ?? 0;
@@ -74,7 +74,7 @@ export function drawChart(doc: Doc, chart: Chart): void {
 }
 
 /** Threading along the top from the right, tie-up in the corner, treadling down the side, and the cloth between. */
-export function drawDraft(doc: Doc, draft: Draft): void {
+function drawDraft(doc: Doc, draft: Draft): void {
   const { threading, tieUp, treadling, warp, weft } = draft;
   const side = 13;
   const shafts = Math.max(...threading);
@@ -103,4 +103,39 @@ export function drawDraft(doc: Doc, draft: Draft): void {
       );
     });
   });
+}
+
+function drawCard(doc: Doc, card: ControlCard): void {
+  const [line, length, pointsPerInch] = [36, 180, 72];
+  const strandsHeight = card.strands.length * line;
+  const label = (text: string, y: number) =>
+    style(doc, 'regular', 9.5).text(text, PAGE.margin + length + 14, y - 6);
+  figure(doc, card, [], strandsHeight + 90, (top) => {
+    card.strands.forEach((strand, index) => {
+      const y = top + (index + 0.5) * line;
+      const thickness = pointsPerInch / strand.wpi;
+      doc.rect(PAGE.margin, y - thickness / 2, length, thickness).fill(COLORS.ink);
+      label(`${strand.label}: ${strand.wpi} wpi`, y);
+    });
+    // An S twist leans like the middle of the letter, from upper left to lower right.
+    const [x, y, height] = [PAGE.margin + length / 2, top + strandsHeight + 10, 76];
+    const lean = height * Math.tan((card.twistDegrees * Math.PI) / 180);
+    doc
+      .moveTo(x, y)
+      .lineTo(x, y + height)
+      .lineWidth(0.8)
+      .stroke(COLORS.ink);
+    doc
+      .moveTo(x - lean, y)
+      .lineTo(x, y + height)
+      .lineWidth(1.4)
+      .stroke(COLORS.bronze);
+    label(`Plying twist: S, ${card.twistDegrees}° from the line of the yarn`, y + height / 2);
+  });
+}
+
+export function drawFigure(doc: Doc, drawing: Chart | Draft | ControlCard): void {
+  if (drawing.kind === 'chart') drawChart(doc, drawing);
+  else if (drawing.kind === 'draft') drawDraft(doc, drawing);
+  else drawCard(doc, drawing);
 }

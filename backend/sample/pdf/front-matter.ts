@@ -1,11 +1,11 @@
 import type { YarnNeed } from '@yarn-shop/core/api/catalog';
 import { termLabel } from '@yarn-shop/core/catalog/terms';
+import { toMetres } from '@yarn-shop/core/catalog/yardage';
 import type { SamplePattern } from '../types';
 import { COLORS, type Doc, heading, keepRoom, PAGE, paragraph, rule, style } from './page';
 
 const COVER = { width: 300, height: 400, top: 92 };
 const LABEL_WIDTH = 132;
-const METRES_PER_YARD = 0.9144;
 
 function ornament(doc: Doc, y: number): void {
   const x = PAGE.width / 2;
@@ -71,7 +71,7 @@ function tableRow(
 }
 
 function amount({ yards, grams, units }: YarnNeed): string {
-  const need = yards === null ? `${grams} g` : `${yards} yd\n${Math.round(yards * METRES_PER_YARD)} m`;
+  const need = yards === null ? `${grams} g` : `${yards} yd\n${toMetres(yards)} m`;
   return `${need}\nBuy ${units}`;
 }
 

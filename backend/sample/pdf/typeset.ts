@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import type { SamplePattern } from '../types';
-import { drawChart, drawDraft } from './figures';
+import { drawFigure } from './figures';
 import { materialsPage, titlePage } from './front-matter';
 import { COLORS, type Doc, footers, heading, keepRoom, openDocument, PAGE, paragraph, style } from './page';
 
@@ -33,8 +33,7 @@ export function typesetPattern(pattern: SamplePattern, cover?: Buffer): Promise<
     if (HEADING.test(line)) heading(doc, line.charAt(0) + line.slice(1).toLowerCase());
     else instruction(doc, line);
   }
-  if (pattern.figure?.kind === 'chart') drawChart(doc, pattern.figure);
-  if (pattern.figure?.kind === 'draft') drawDraft(doc, pattern.figure);
+  if (pattern.figure) drawFigure(doc, pattern.figure);
 
   footers(doc, `${pattern.title} · ${pattern.designer} · A Heddle & Hank sample pattern`);
   doc.end();
