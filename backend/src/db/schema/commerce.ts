@@ -1,0 +1,144 @@
+import type { Address } from '@yarn-shop/core/api/address';
+import type { AttemptOutcome, LedgerEntry, Order, OrderLine, RefundBody } from '@yarn-shop/core/api/orders';
+import type { CartItem } from '@yarn-shop/core/commerce/cart';
+import type { OrderStatus, RefundScope } from '@yarn-shop/core/commerce/order';
+import type { ShippingMethod } from '@yarn-shop/core/commerce/shipping';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { createdAt, moment } from '../columns';
+import { ownerId, users } from './accounts';
+
+export const carts = pgTable('carts', {
+  userId: ownerId().primaryKey(),
+  items: jsonb().$type<CartItem[]>().notNull(),
+});
+
+export const addresses = pgTable(
+  'addresses',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: ownerId(),
+    address: jsonb().$type<Address>().notNull(),
+    /** The default address is the one with the latest of these. */
+    preferredAt: moment(),
+    createdAt: createdAt(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** The order that an attempt becomes once it is paid, and the cart items that it takes. */
+export type Draft = {
+  bought: CartItem[];
+  order: Pick<
+    Order,
+    | 'items'
+    | 'address'
+    | 'addressId'
+    | 'shippingMethod'
+    | 'subtotalCents'
+    | 'shippingCents'
+    | 'taxCents'
+    | 'totalCents'
+    | 'pointsEarned'
+  >;
+};
+
+/** One try at paying. Its id is the processor's reference, and later the order's id. */
+export const paymentAttempts = pgTable(
+  'payment_attempts',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: ownerId(),
+    key: text().notNull(),
+    status: text().$type<AttemptOutcome['status']>().notNull(),
+    /** Kept only while the attempt is pending. */
+    draft: jsonb().$type<Draft>(),
+    declineMessage: text(),
+    /** Until then some process is working on it. Afterwards any process may settle it. */
+    heldUntil: moment().notNull().defaultNow(),
+    createdAt: createdAt(),
+  },
+  (table) => [
+    unique().on(table.userId, table.key),
+    uniqueIndex('one_pending_attempt')
+      .on(table.userId)
+      .where(sql`status = 'pending'`),
+    index('recent_declines')
+      .on(table.userId, table.createdAt)
+      .where(sql`status = 'declined'`),
+  ],
+);
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: uuid().primaryKey(),
+    number: integer().notNull().unique().generatedAlwaysAsIdentity({ startWith: 1001 }),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    status: text().$type<OrderStatus>().notNull(),
+    items: jsonb().$type<OrderLine[]>().notNull(),
+    address: jsonb().$type<Address>(),
+    addressId: uuid(),
+    shippingMethod: text().$type<ShippingMethod>(),
+    subtotalCents: integer().notNull(),
+    shippingCents: integer().notNull(),
+    taxCents: integer().notNull(),
+    totalCents: integer().notNull(),
+    refundedCents: integer().notNull().default(0),
+    shippingRefunded: boolean().notNull().default(false),
+    paymentRef: text(),
+    pointsEarned: integer().notNull(),
+    createdAt: createdAt(),
+  },
+  (table) => [index().on(table.userId, table.number)],
+);
+
+/** Recorded before the processor is asked, like an attempt. Its id is the processor's reference. */
+export const refunds = pgTable(
+  'refunds',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+    key: text().notNull(),
+    request: jsonb().$type<RefundBody>().notNull(),
+    scope: jsonb().$type<RefundScope>().notNull(),
+    cancels: boolean().notNull(),
+    amountCents: integer().notNull(),
+    pending: boolean().notNull().default(true),
+    createdAt: createdAt(),
+  },
+  (table) => [
+    unique().on(table.orderId, table.key),
+    uniqueIndex('one_pending_refund')
+      .on(table.orderId)
+      .where(sql`pending`),
+  ],
+);
+
+export const loyaltyLedger = pgTable(
+  'loyalty_ledger',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: ownerId(),
+    orderId: uuid().references(() => orders.id),
+    delta: integer().notNull(),
+    reason: text().$type<LedgerEntry['reason']>().notNull(),
+    note: text(),
+    /** The idempotency key of an adjustment. */
+    key: text(),
+    createdAt: createdAt(),
+  },
+  (table) => [unique().on(table.userId, table.key)],
+);

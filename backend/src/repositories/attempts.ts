@@ -1,0 +1,90 @@
+import { and, eq, gt, lte, or, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../db/open';
+import { paymentAttempts as attempts, type Draft } from '../db/schema/commerce';
+
+export type Attempt = typeof attempts.$inferSelect;
+
+/** A process renews its hold while it waits for the processor, so a hold that runs out means that it died. */
+export const HOLD_MS = 6_000;
+
+// Holds go by the database's clock, which all processes share.
+const fromNow = (ms: number) => sql`clock_timestamp() + ${ms} * interval '1 millisecond'`;
+const isPending = sql`${attempts.status} = 'pending'`;
+
+/** All that bears on a new payment: the attempt under this key, any under way, and the last hour's declines. */
+export function attemptsBearingOn(db: Db, userId: string, key: string): Promise<Attempt[]> {
+  const declinedLately = and(
+    sql`${attempts.status} = 'declined'`,
+    gt(attempts.createdAt, sql`now() - interval '1 hour'`),
+  );
+  const mine = (condition?: SQL) => and(eq(attempts.userId, userId), condition);
+  return db
+    .select()
+    .from(attempts)
+    .where(or(mine(eq(attempts.key, key)), mine(isPending), mine(declinedLately)));
+}
+
+export async function findAttempt(db: Db, userId: string, key: string): Promise<Attempt | undefined> {
+  const [attempt] = await db
+    .select()
+    .from(attempts)
+    .where(and(eq(attempts.userId, userId), eq(attempts.key, key)));
+  return attempt;
+}
+
+export async function hasPendingAttempt(db: Db, userId: string): Promise<boolean> {
+  return (await db.$count(attempts, and(eq(attempts.userId, userId), isPending))) > 0;
+}
+
+/** Returns the new attempt's id, or nothing when the key is taken. */
+export async function openAttempt(
+  tx: Db,
+  userId: string,
+  key: string,
+  draft: Draft,
+): Promise<string | undefined> {
+  const [opened] = await tx
+    .insert(attempts)
+    .values({ userId, key, draft, status: 'pending', heldUntil: fromNow(HOLD_MS) })
+    .onConflictDoNothing()
+    .returning({ id: attempts.id });
+  return opened?.id;
+}
+
+/** Uses up a key that no attempt has, so that a request still on its way under that key can charge nothing. */
+export async function spendKey(db: Db, userId: string, key: string): Promise<void> {
+  await db.insert(attempts).values({ userId, key, status: 'voided' }).onConflictDoNothing();
+}
+
+export async function holdAttempt(db: Db, id: string, ms: number): Promise<void> {
+  await db
+    .update(attempts)
+    .set({ heldUntil: fromNow(ms) })
+    .where(eq(attempts.id, id));
+}
+
+/** Takes over the pending attempts that no process holds: one customer's, or everyone's. */
+export function claimAbandoned(db: Db, userId?: string): Promise<Attempt[]> {
+  return db
+    .update(attempts)
+    .set({ heldUntil: fromNow(HOLD_MS) })
+    .where(
+      and(isPending, lte(attempts.heldUntil, sql`now()`), userId ? eq(attempts.userId, userId) : undefined),
+    )
+    .returning();
+}
+
+/** True for the one caller that ends the attempt. */
+export async function closeAttempt(
+  tx: Db,
+  id: string,
+  status: Attempt['status'],
+  declineMessage?: string,
+): Promise<boolean> {
+  const closed = await tx
+    .update(attempts)
+    .set({ status, declineMessage, draft: null })
+    .where(and(eq(attempts.id, id), isPending))
+    .returning({ id: attempts.id });
+  return closed.length > 0;
+}

@@ -1,0 +1,32 @@
+import type { Rates } from '@yarn-shop/core/commerce/quote';
+import { sql } from 'drizzle-orm';
+import type { Db } from '../db/open';
+import { settings } from '../db/schema/accounts';
+import { setting } from './settings';
+
+const KEY = 'rates';
+
+const INITIAL: Rates = {
+  shipping: {
+    contiguous: { standard: 695, express: 1_695 },
+    alaska: { standard: 1_295, express: 2_995 },
+    hawaii: { standard: 1_295, express: 2_995 },
+    territories: { standard: 1_495, express: null },
+    military: { standard: 995, express: null },
+  },
+  tax: {},
+};
+
+/** Shipping and tax are one setting, since every quote needs both. */
+export const readRates = setting(KEY, INITIAL).read;
+
+/** Replaces one table in a single statement, so that a change to the other at the same moment is kept. */
+export async function writeRates(db: Db, change: Partial<Rates>): Promise<void> {
+  await db
+    .insert(settings)
+    .values({ key: KEY, value: { ...INITIAL, ...change } })
+    .onConflictDoUpdate({
+      target: settings.key,
+      set: { value: sql`${settings.value} || ${JSON.stringify(change)}::jsonb` },
+    });
+}

@@ -1,0 +1,88 @@
+import {
+  attemptOutcome,
+  idempotencyKey,
+  loyalty,
+  order,
+  orderBody,
+  orderPage,
+  pageQuery,
+  receipt,
+} from '@yarn-shop/core/api/orders';
+import { z } from 'zod';
+import { notFound } from '../../errors';
+import { spendKey } from '../../repositories/attempts';
+import { getOrder, listOrders } from '../../repositories/orders';
+import { placeOrder } from '../../services/checkout';
+import { loyaltyOf } from '../../services/loyalty';
+import { outcomeOf, type Till } from '../../services/settlement';
+import { route } from '../route';
+import { keyOf, uuidParams } from './inputs';
+
+export function orderRoutes(till: Till) {
+  const { db } = till;
+  return [
+    route(
+      {
+        method: 'post',
+        path: '/orders',
+        summary: 'Buy the cart (needs an Idempotency-Key header)',
+        access: 'user',
+        body: orderBody,
+        reply: receipt,
+        status: 201,
+      },
+      ({ userId, body, req }) => placeOrder(till, userId, keyOf(req), body),
+    ),
+    route(
+      {
+        method: 'post',
+        path: '/orders/attempts/:key',
+        summary: 'Learn how a payment ended; a key that never arrived is voided',
+        access: 'user',
+        params: z.object({ key: idempotencyKey }),
+        reply: attemptOutcome,
+      },
+      async ({ userId, params }) => {
+        await spendKey(db, userId, params.key);
+        return outcomeOf(till, userId, params.key);
+      },
+    ),
+    route(
+      {
+        method: 'get',
+        path: '/orders',
+        summary: 'List your orders',
+        access: 'user',
+        query: pageQuery,
+        reply: orderPage,
+      },
+      ({ userId, query }) => listOrders(db, { ...query, userId }),
+    ),
+    route(
+      {
+        method: 'get',
+        path: '/orders/:id',
+        summary: 'Read one of your orders',
+        access: 'user',
+        params: uuidParams,
+        reply: order,
+      },
+      async ({ userId, params }) => {
+        const found = await getOrder(db, params.id);
+        if (found.userId !== userId) throw notFound('order');
+        return found;
+      },
+    ),
+    route(
+      {
+        method: 'get',
+        path: '/loyalty',
+        summary: 'Read your points and their history',
+        access: 'user',
+        query: pageQuery,
+        reply: loyalty,
+      },
+      ({ userId, query }) => loyaltyOf(db, userId, query.page),
+    ),
+  ];
+}

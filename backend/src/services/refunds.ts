@@ -1,0 +1,176 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { Order, RefundBody } from '@yarn-shop/core/api/orders';
+import {
+  allThatIsLeft,
+  canBecome,
+  planRefund,
+  type OrderStatus,
+  type RefundScope,
+} from '@yarn-shop/core/commerce/order';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import type { Db } from '../db/open';
+import { refunds } from '../db/schema/commerce';
+import { HttpError } from '../errors';
+import { OutcomeUnknown } from '../payments/load';
+import { lockCart } from '../repositories/carts';
+import { returnStock } from '../repositories/goods';
+import { getOrder, lockOrder, updateOrder } from '../repositories/orders';
+import { reviewEntries } from '../repositories/purchased-patterns';
+import { keyReused, postPoints } from './loyalty';
+import type { Till } from './settlement';
+
+type Refund = typeof refunds.$inferSelect;
+type Request = Pick<Refund, 'orderId' | 'key' | 'request' | 'cancels'>;
+
+/** An order is cancelled once, so its key is fixed. No caller can send an empty key. */
+const CANCEL_KEY = '';
+
+const stillPending = (id: string) => and(eq(refunds.id, id), eq(refunds.pending, true));
+
+function checkMove({ status }: Order, to: OrderStatus) {
+  if (!canBecome(status, to))
+    throw new HttpError(409, 'wrong_status', `An order that is ${status} cannot become ${to}.`);
+}
+
+async function checkNoRefundUnderWay(tx: Db, orderId: string) {
+  if (await tx.$count(refunds, and(eq(refunds.orderId, orderId), eq(refunds.pending, true)))) {
+    throw new HttpError(
+      409,
+      'refund_under_way',
+      'A refund on this order is still being confirmed. Try again in a minute.',
+    );
+  }
+}
+
+function plan(order: Order, scope: RefundScope) {
+  const result = planRefund(order, scope);
+  if (result.problem !== undefined) throw new HttpError(409, 'not_refundable', result.problem);
+  return result;
+}
+
+function beginRefund(db: Db, asked: Request): Promise<Refund> {
+  return db.transaction(async (tx) => {
+    const order = await lockOrder(tx, asked.orderId);
+    const [earlier] = await tx
+      .select()
+      .from(refunds)
+      .where(and(eq(refunds.orderId, order.id), eq(refunds.key, asked.key)));
+    if (earlier && !isDeepStrictEqual(earlier.request, asked.request)) throw keyReused();
+    if (earlier) return earlier;
+
+    await checkNoRefundUnderWay(tx, order.id);
+    if (asked.cancels) checkMove(order, 'cancelled');
+    const { lines, shipping } = asked.request;
+    const scope =
+      lines || shipping
+        ? { lines: lines ?? [], shipping: shipping ?? false }
+        : { ...allThatIsLeft(order), shipping: shipping ?? true };
+    const refund = {
+      ...asked,
+      scope,
+      amountCents: plan(order, scope).amountCents,
+      id: randomUUID(),
+      pending: true,
+      createdAt: new Date(),
+    };
+    await tx.insert(refunds).values(refund);
+    return refund;
+  });
+}
+
+/** Changes the order, stock, points and library together, once. */
+function applyRefund(db: Db, { id, orderId, scope, request, cancels }: Refund, customerId: string | null) {
+  return db.transaction(async (tx) => {
+    if (customerId) await lockCart(tx, customerId);
+    const order = await lockOrder(tx, orderId);
+    const closed = await tx
+      .update(refunds)
+      .set({ pending: false })
+      .where(stillPending(id))
+      .returning({ id: refunds.id });
+    if (closed.length === 0) return;
+
+    const { items, shippingRefunded, amountCents, pointsDelta, isWhole } = plan(order, scope);
+    const status = cancels
+      ? 'cancelled'
+      : isWhole && canBecome(order.status, 'refunded')
+        ? 'refunded'
+        : order.status;
+    await updateOrder(tx, orderId, {
+      items,
+      shippingRefunded,
+      status,
+      refundedCents: order.refundedCents + amountCents,
+    });
+    if (order.userId) {
+      await postPoints(tx, { userId: order.userId, orderId, delta: pointsDelta, reason: 'refund' });
+      await reviewEntries(tx, order.userId, orderId);
+    }
+    if (request.restock) {
+      await returnStock(
+        tx,
+        scope.lines.flatMap(({ line, qty }) =>
+          items.filter((item) => item.line === line).map((item) => ({ ...item, qty })),
+        ),
+      );
+    }
+  });
+}
+
+async function payBack({ db, log, processor }: Till, refund: Refund): Promise<void> {
+  const { id, orderId, amountCents } = refund;
+  const { paymentRef, userId } = await getOrder(db, orderId);
+  if (paymentRef && amountCents > 0) {
+    const result = await processor
+      .refund({ reference: id, paymentRef, amountCents })
+      .catch((error: unknown) => {
+        if (!(error instanceof OutcomeUnknown)) throw error;
+        log.warn({ reference: id, reason: error.message }, 'A refund gave no answer');
+        throw new HttpError(
+          504,
+          'refund_unknown',
+          'The refund is not confirmed yet. The shop will keep asking; repeat this call to see.',
+        );
+      });
+    if (result.status === 'declined') {
+      await db.delete(refunds).where(stillPending(id));
+      throw new HttpError(
+        402,
+        'refund_declined',
+        result.message ?? 'The card processor declined the refund.',
+      );
+    }
+  }
+  await applyRefund(db, refund, userId);
+}
+
+async function carryOut(till: Till, asked: Request) {
+  const refund = await beginRefund(till.db, asked);
+  if (refund.pending) await payBack(till, refund);
+  return { amountCents: refund.amountCents, order: await getOrder(till.db, asked.orderId) };
+}
+
+export const refundOrder = (till: Till, orderId: string, key: string, request: RefundBody) =>
+  carryOut(till, { orderId, key, request, cancels: false });
+
+export const cancelOrder = (till: Till, orderId: string) =>
+  carryOut(till, { orderId, key: CANCEL_KEY, request: { restock: true }, cancels: true });
+
+/** Finishes refunds that a crash or a silent processor left open. Two processes may both try: it pays once. */
+export async function finishRefunds(till: Till): Promise<void> {
+  const leftOpen = and(eq(refunds.pending, true), lt(refunds.createdAt, sql`now() - interval '5 seconds'`));
+  await Promise.all(
+    (await till.db.select().from(refunds).where(leftOpen)).map((refund) => payBack(till, refund)),
+  );
+}
+
+export function moveOrder(db: Db, orderId: string, status: 'shipped' | 'delivered'): Promise<Order> {
+  return db.transaction(async (tx) => {
+    const order = await lockOrder(tx, orderId);
+    if (order.status === status) return order;
+    checkMove(order, status);
+    await checkNoRefundUnderWay(tx, orderId);
+    return updateOrder(tx, orderId, { status });
+  });
+}

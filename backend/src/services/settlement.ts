@@ -1,0 +1,97 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { AttemptOutcome, Receipt } from '@yarn-shop/core/api/orders';
+import { withoutBought } from '@yarn-shop/core/commerce/cart-merge';
+import { patternsGranted } from '@yarn-shop/core/commerce/order';
+import type { Context } from '../context';
+import type { Db } from '../db/open';
+import type { Draft } from '../db/schema/commerce';
+import { notFound } from '../errors';
+import { OutcomeUnknown } from '../payments/load';
+import type { CardProcessor } from '../payments/processor';
+import { claimAbandoned, closeAttempt, findAttempt, HOLD_MS, type Attempt } from '../repositories/attempts';
+import { lockCart, writeCart } from '../repositories/carts';
+import { returnStock } from '../repositories/goods';
+import { getOrder, insertOrder } from '../repositories/orders';
+import { entriesFrom, grantPatterns } from '../repositories/purchased-patterns';
+import { postPoints } from './loyalty';
+
+export type Till = Pick<Context, 'db' | 'log'> & { processor: CardProcessor };
+export type OpenAttempt = { id: string; userId: string; draft: Draft };
+
+/** Long enough for a dead process's hold to run out. */
+const WAIT_MS = HOLD_MS + 2_000;
+const POLL_MS = 200;
+
+/** Writes the order, library entries and points together. Returns nothing if another process got there first. */
+export function completeAttempt(
+  db: Db,
+  { id, userId, draft }: OpenAttempt,
+  paymentRef: string | null,
+): Promise<Receipt | undefined> {
+  return db.transaction(async (tx) => {
+    const cart = await lockCart(tx, userId);
+    if (!(await closeAttempt(tx, id, 'paid'))) return undefined;
+    const order = await insertOrder(tx, { ...draft.order, id, userId, paymentRef, status: 'paid' });
+    const libraryEntries = await grantPatterns(tx, userId, id, patternsGranted(order.items));
+    await postPoints(tx, { userId, orderId: id, delta: order.pointsEarned, reason: 'purchase' });
+    await writeCart(tx, userId, withoutBought(cart, draft.bought));
+    return { order, pointsEarned: order.pointsEarned, libraryEntries };
+  });
+}
+
+export function failAttempt(
+  db: Db,
+  { id, draft }: OpenAttempt,
+  status: 'declined' | 'voided',
+  message?: string,
+): Promise<void> {
+  return db.transaction(async (tx) => {
+    if (await closeAttempt(tx, id, status, message)) await returnStock(tx, draft.order.items);
+  });
+}
+
+/** Ends each attempt that no process is working on, with an order if its card was charged and without if not. */
+export async function settleAbandoned({ db, log, processor }: Till, onlyUserId?: string): Promise<void> {
+  async function settle({ id, userId, draft }: Attempt) {
+    if (!draft) return;
+    try {
+      const charge = await processor.settle(id);
+      if (charge.status === 'paid') await completeAttempt(db, { id, userId, draft }, charge.paymentRef);
+      else await failAttempt(db, { id, userId, draft }, 'voided');
+    } catch (error) {
+      if (!(error instanceof OutcomeUnknown)) throw error;
+      log.warn({ reference: id, reason: error.message }, 'A payment is still unsettled');
+    }
+  }
+  await Promise.all((await claimAbandoned(db, onlyUserId)).map(settle));
+}
+
+async function describe(db: Db, { id, userId, status, declineMessage }: Attempt): Promise<AttemptOutcome> {
+  if (status === 'pending') return { status };
+  if (status === 'voided')
+    return { status, message: 'The payment did not go through, and you were not charged. Try again.' };
+  if (status === 'declined')
+    return {
+      status,
+      message: declineMessage ?? 'Your card was declined. Check its details or try another card.',
+    };
+  const order = await getOrder(db, id);
+  return {
+    status,
+    order,
+    pointsEarned: order.pointsEarned,
+    libraryEntries: await entriesFrom(db, userId, id),
+  };
+}
+
+/** How the attempt under `key` ended, waiting a few seconds for one that is under way. */
+export async function outcomeOf(till: Till, userId: string, key: string): Promise<AttemptOutcome> {
+  const giveUpAt = Date.now() + WAIT_MS;
+  for (;;) {
+    await settleAbandoned(till, userId);
+    const attempt = await findAttempt(till.db, userId, key);
+    if (!attempt) throw notFound('payment');
+    if (attempt.status !== 'pending' || Date.now() > giveUpAt) return describe(till.db, attempt);
+    await sleep(POLL_MS);
+  }
+}

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { sum } from '../commerce/money';
+
+const LATEST_TIME_ZONE_MS = 12 * 3_600_000;
+const EXPIRED = 'That card has expired. Check the date or use another card.';
+
+function passesLuhn(digits: string): boolean {
+  const values = [...digits].reverse().map((digit, place) => Number(digit) * (place % 2 === 1 ? 2 : 1));
+  return sum(values.map((value) => (value > 9 ? value - 9 : value))) % 10 === 0;
+}
+
+/** A card works until its month has ended everywhere. */
+const isCurrent = ({ expMonth, expYear }: { expMonth: number; expYear: number }) =>
+  Date.now() < Date.UTC(expYear, expMonth) + LATEST_TIME_ZONE_MS;
+
+const number = z
+  .string('Enter the card number.')
+  .transform((typed) => typed.replace(/[\s-]/g, ''))
+  .pipe(
+    z
+      .string()
+      .regex(/^\d{12,19}$/, { error: 'Enter the long number on the card.', abort: true })
+      .refine(passesLuhn, 'That card number has a mistake in it. Check each digit.'),
+  );
+
+const digits = (pattern: RegExp, message: string) =>
+  z.union([z.string(), z.int()], message).transform(String).pipe(z.string().trim().regex(pattern, message));
+
+const cvc = digits(/^\d{3,4}$/, 'The security code has 3 or 4 digits.');
+
+const expiry = z.object({
+  expMonth: digits(/^(0?[1-9]|1[0-2])$/, 'The month runs from 1 to 12.').transform(Number),
+  expYear: digits(/^(20)?\d\d$/, 'Write the year as 29 or 2029.').transform(
+    (year) => 2000 + (Number(year) % 100),
+  ),
+});
+
+export const card = expiry.extend({ number, cvc }).refine(isCurrent, { error: EXPIRED, path: ['expYear'] });
+export type Card = z.output<typeof card>;
+
+/** The same card as a form takes it, with the date in one field: "4/29", "04 / 2029" or "0429". */
+export const typedCard = z
+  .object({
+    number,
+    cvc,
+    expiry: z
+      .string()
+      .transform((typed) => {
+        const [, expMonth, expYear] = /^(\d\d?)[\s/.-]*((?:20)?\d\d)$/.exec(typed.trim()) ?? [];
+        return expiry.safeParse({ expMonth, expYear }).data;
+      })
+      .pipe(
+        z
+          .object({ expMonth: z.number(), expYear: z.number() }, 'Enter the expiry date as MM/YY.')
+          .refine(isCurrent, EXPIRED),
+      ),
+  })
+  .transform(({ expiry: date, ...rest }): Card => ({ ...rest, ...date }));

@@ -1,0 +1,89 @@
+import type { Order, OrderLine } from '../api/orders';
+import { isBundle, linesOf, type CartEntry } from './cart';
+import { allocate, portion, sum } from './money';
+import { pointsFor } from './points';
+
+export const ORDER_STATUSES = ['pending', 'paid', 'shipped', 'delivered', 'cancelled', 'refunded'] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+const NEXT_STATUSES: Record<OrderStatus, OrderStatus[]> = {
+  pending: ['paid', 'cancelled'],
+  paid: ['shipped', 'cancelled', 'refunded'],
+  shipped: ['delivered', 'refunded'],
+  delivered: ['refunded'],
+  cancelled: [],
+  refunded: [],
+};
+
+export const canBecome = (from: OrderStatus, to: OrderStatus) => NEXT_STATUSES[from].includes(to);
+
+/** An order's own copy of the cart. Each line carries its share of the tax, so that it can be refunded alone. */
+export function orderLines(entries: CartEntry[], taxCents: number): OrderLine[] {
+  const lines = entries.flatMap((entry, group) => {
+    const { item, title } = entry;
+    const bundle = isBundle(item) ? { bundleId: item.bundleId, bundleTitle: title, size: item.size } : {};
+    return linesOf(entry).map(({ stock: _stock, ...line }) => ({ ...line, ...bundle, group }));
+  });
+  const taxes = allocate(
+    taxCents,
+    lines.map((line) => line.totalCents),
+  );
+  return lines.map((line, index) => ({
+    ...line,
+    line: index + 1,
+    taxCents: taxes[index] ?? 0,
+    refundedQty: 0,
+  }));
+}
+
+/** The patterns that these lines still put in a library. */
+export const patternsGranted = (lines: OrderLine[]) => [
+  ...new Set(
+    lines.filter((line) => line.type === 'pattern' && line.refundedQty === 0).map((line) => line.productId),
+  ),
+];
+
+export type RefundScope = { lines: { line: number; qty: number }[]; shipping: boolean };
+type Refundable = Pick<Order, 'items' | 'subtotalCents' | 'shippingCents' | 'shippingRefunded'>;
+
+export const allThatIsLeft = ({ items }: Refundable): RefundScope => ({
+  lines: items
+    .map(({ line, qty, refundedQty }) => ({ line, qty: qty - refundedQty }))
+    .filter(({ qty }) => qty > 0),
+  shipping: true,
+});
+
+// Worked from the running total of units, so that the last unit refunded takes the odd cents.
+const refunded = (lines: OrderLine[], amount: 'totalCents' | 'taxCents') =>
+  sum(lines.map((line) => portion(line[amount], line.refundedQty, line.qty)));
+
+function standing(order: Refundable) {
+  const goods = refunded(order.items, 'totalCents');
+  return {
+    cents: goods + refunded(order.items, 'taxCents') + (order.shippingRefunded ? order.shippingCents : 0),
+    points: pointsFor(order.subtotalCents - goods),
+  };
+}
+
+/** What refunding `scope` pays back and leaves behind, or why it cannot be done. */
+export function planRefund(order: Refundable, scope: RefundScope) {
+  const unknown = scope.lines.find(({ line }) => !order.items.some((item) => item.line === line));
+  if (unknown) return { problem: `This order has no line ${unknown.line}.` };
+
+  const asked = (line: number) => sum(scope.lines.filter((part) => part.line === line).map(({ qty }) => qty));
+  const over = order.items.find(({ line, qty, refundedQty }) => asked(line) > qty - refundedQty);
+  if (over) return { problem: `Line ${over.line} has ${over.qty - over.refundedQty} left to refund.` };
+
+  const items = order.items.map((item) => ({ ...item, refundedQty: item.refundedQty + asked(item.line) }));
+  const shippingRefunded = order.shippingRefunded || scope.shipping;
+  const [before, after] = [standing(order), standing({ ...order, items, shippingRefunded })];
+  if (scope.lines.length === 0 && after.cents === before.cents)
+    return { problem: 'Nothing is left to refund.' };
+  return {
+    items,
+    shippingRefunded,
+    amountCents: after.cents - before.cents,
+    pointsDelta: after.points - before.points,
+    isWhole: items.every(({ qty, refundedQty }) => qty === refundedQty),
+  };
+}
