@@ -29,6 +29,19 @@ export type View = {
   lastOpenedAt: string;
 };
 
+export const VIEW_FIELDS: readonly (keyof View)[] = [
+  'lastTab',
+  'readScroll',
+  'readAnchorLineId',
+  'textSize',
+  'showAllSizes',
+  'showPdf',
+  'pdfPage',
+  'pdfZoom',
+  'pdfRuler',
+  'lastOpenedAt',
+];
+
 export type Settings = {
   name: string;
   size: string;
@@ -45,7 +58,15 @@ export type Fields = Position &
   View &
   Settings & { lastTapAt: string | null; dismissedConflictId: string | null };
 
-export type Note = { id: string; body: string; lineId: string | null; createdAt: string; updatedAt: string };
+export type Note = {
+  id: string;
+  body: string;
+  lineId: string | null;
+  createdAt: string;
+  updatedAt: string;
+  /** Set on a note that holds the text which another device's edit or deletion would have erased. */
+  keptFromConflict?: boolean;
+};
 
 export type ExtraCounter = {
   id: string;

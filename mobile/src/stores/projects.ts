@@ -1,0 +1,101 @@
+import { countHistory, openConflict } from '@yarn-shop/core/project/history';
+import type { Project } from '@yarn-shop/core/project/project';
+import { randomUUID } from 'expo-crypto';
+import { useMemo } from 'react';
+import { projectActions } from '../sync/actions';
+import { useActive } from '../sync/active';
+import { hasUnsentWork, isUnsent } from '../sync/record';
+
+export { eraseProjects } from '../sync/active';
+
+export const newId = (): string => randomUUID();
+
+export const {
+  getProject,
+  createProject,
+  updateProject,
+  markOpened,
+  deleteProject,
+  changeCount,
+  undoCount,
+  takeOtherCount,
+  dismissConflict,
+  putItem,
+  removeItem,
+  saveNote,
+} = projectActions(() => useActive.getState().ledger, newId);
+
+/** Sends what is unsent and pulls other devices' changes. It never rejects: what fails stays queued. */
+export async function syncProjects(): Promise<void> {
+  await useActive.getState().queue?.sync();
+}
+
+/** False until the signed-in user's projects have been read from the device. */
+export const useProjectsLoaded = () => useActive((state) => Boolean(state.ledger ?? state.problem));
+
+/** Last opened first. */
+export function useProjects(): Project[] {
+  const records = useActive((state) => state.records);
+  return useMemo(
+    () =>
+      Object.values(records)
+        .filter((record) => !record.deleted)
+        .map(({ project }) => ({ project, openedAt: Date.parse(project.lastOpenedAt) }))
+        .sort((a, b) => b.openedAt - a.openedAt)
+        .map(({ project }) => project),
+    [records],
+  );
+}
+
+/** Renders again only when the selected value changes, so `select` must not build a new object. */
+export function useProject<Value>(id: string, select: (project: Project) => Value): Value | undefined {
+  return useActive(({ records: { [id]: record } }) =>
+    record && !record.deleted ? select(record.project) : undefined,
+  );
+}
+
+export function useCountHistory(id: string) {
+  const events = useActive((state) => state.records[id]?.events);
+  const conflicts = useProject(id, (project) => project.conflicts);
+  return useMemo(() => countHistory(events ?? [], conflicts ?? []), [events, conflicts]);
+}
+
+/** The event that `undoCount` would take back. */
+export const useUndoable = (id: string) => useActive((state) => state.records[id]?.events[0]);
+
+export const useCountConflict = (id: string) => useProject(id, openConflict);
+
+export const SYNC_LABELS = { synced: 'Synced', saved: 'Saved on this device', unsaved: 'Not saved yet' };
+
+export function useSyncStatus(id: string): keyof typeof SYNC_LABELS {
+  return useActive(({ records: { [id]: record }, unsavedIds }) => {
+    if (!record || !isUnsent(record)) return 'synced';
+    return unsavedIds.includes(id) ? 'unsaved' : 'saved';
+  });
+}
+
+/** How many projects hold work that only this device has. */
+export const useUnsentCount = () =>
+  useActive((state) => Object.values(state.records).filter(hasUnsentWork).length);
+
+const STORAGE_PROBLEMS = {
+  full: 'This device could not save your latest changes. Free some space, and keep the app open until it has.',
+  damaged:
+    'Some saved project data on this device could not be read. Whatever had synced comes back when you are online, and your other projects are fine.',
+  unavailable:
+    'Your projects could not be read from this device. Nothing was erased. Close the app and open it again.',
+};
+
+export function useStorageProblem(): string | null {
+  return useActive(({ unsavedIds, dismissedUnsaved, problem }) => {
+    if (unsavedIds.length > 0 && unsavedIds !== dismissedUnsaved) return STORAGE_PROBLEMS.full;
+    return problem ? STORAGE_PROBLEMS[problem] : null;
+  });
+}
+
+export function dismissStorageProblem() {
+  useActive.setState(({ unsavedIds, ledger, problem }) => ({
+    dismissedUnsaved: unsavedIds,
+    problem: ledger ? undefined : problem,
+  }));
+}
