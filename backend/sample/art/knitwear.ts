@@ -1,0 +1,184 @@
+import { cover, crease, crochet, knit, piece, rib, type Fabric } from './fabric';
+import { box, cycle, fill, line, mirrored, oval, place, pool, repeat, seeded, shade, solid } from './svg';
+
+/** A band of fabric whose first row starts at `top`. */
+const bandAt = (top: number, height: number, fabric: Fabric) =>
+  place(0, top, cover(box(-300, 0, 600, height), fabric));
+
+/** `chart` is the stranded band: 0 for the main colour and 1 for the contrast. */
+export function sweater(main: string, contrast: string, chart: string[]): string {
+  const size = 12;
+  const plain = knit(size, [main]);
+  const ferns = (bottom: number) => {
+    const height = chart.length * size * 0.75;
+    return bandAt(bottom - height, height, knit(size, [main, contrast], chart));
+  };
+  const pinstripes = knit(size, [main, contrast], ['00', '00', '00', '00', '11', '00', '00']);
+  const sleeve =
+    piece(box(-46, 590, 92, 84, 12), rib(10, main)) +
+    piece(
+      'M-70 0Q30-30 72 70 98 330 56 600H-54Q-84 300-70 0z',
+      pinstripes,
+      bandAt(420, 200, plain) + ferns(582) + crease('M-60 290Q0 320 50 300', 34),
+    );
+  const body =
+    'M-92-392Q0-310 92-392L232-340Q236-200 226-130 204 60 232 300H-232Q-204 60-226-130-236-200-232-340z';
+  return (
+    mirrored(place(246, -334, sleeve, -8.5)) +
+    piece(box(-222, 280, 444, 96, 14), rib(10, main)) +
+    piece('M-96-400Q0-420 96-400V-300H-96z', knit(size, [shade(main, -0.35)])) +
+    piece(body, plain, ferns(284) + mirrored(crease('M220-140Q150-90 130 20', 60, 0.025))) +
+    piece(
+      'M-92-408Q-100-424-76-420 0-396 76-420 100-424 92-408L70-390Q0-378-70-390z',
+      rib(9, shade(main, -0.15)),
+    ) +
+    piece('M-84-416Q-60-338 0-338T84-416L120-392Q90-296 0-296T-120-392z', rib(9, main))
+  );
+}
+
+const CROWN = 'M-300 190C-330-100-220-330 0-330S330-100 300 190z';
+const BRIM = 'M-316 150Q0 110 316 150 334 250 314 350 0 392-314 350-334 250-316 150z';
+const gathers =
+  mirrored(crease('M10-330Q90-250 120-110M20-330Q190-260 240-120', 30, 0.045)) +
+  crease('M290-200Q330 0 290 200', 220);
+
+function pompom(color: string): string {
+  const random = seeded('pompom');
+  const tufts = repeat(5, (layer) => {
+    const ends = repeat(90, () => {
+      const [angle, reach] = [random() * 2 * Math.PI, (1 - layer * 0.17) * (70 + random() * 34)];
+      const [x, y] = [Math.cos(angle) * reach, Math.sin(angle) * reach];
+      return `M${Math.round(x - layer * 5)} ${Math.round(y - layer * 6)}l${Math.round(x * 0.2)} ${Math.round(y * 0.2)}`;
+    });
+    return (
+      line(ends, shade(color, layer * 0.08 - 0.3), 10) + line(ends, shade(color, layer * 0.08 - 0.12), 5)
+    );
+  });
+  return pool(16, 22, 150, 150) + solid(oval(0, 0, 104), shade(color, -0.2), 'dome') + tufts;
+}
+
+export function waveHat(color: string): string {
+  const waves = [
+    'oo0000oo',
+    'ooo00ooo',
+    '0oooooo0',
+    '00oooo00',
+    '00000000',
+    '00000000',
+    '00000000',
+    'o000000o',
+  ];
+  return place(
+    0,
+    70,
+    piece(CROWN, knit(22, [color], waves), gathers) +
+      piece(BRIM, rib(22, color)) +
+      place(0, -400, pompom(color)),
+  );
+}
+
+export const beanie = (color: string) =>
+  piece(CROWN, crochet(27, [color, shade(color, 0.1)], 'tall'), gathers) +
+  piece(BRIM, rib(26, shade(color, 0.08))) +
+  place(
+    170,
+    260,
+    fill(box(-44, -30, 88, 60, 8), '#A9713F') + line(box(-34, -21, 68, 42, 5), '#EADDC2', 2),
+    -4,
+  );
+
+export function socks(color: string): string {
+  const outline =
+    'M-105-440H105L100 90Q104 150 60 200L-150 400Q-230 460-280 400T-260 270L-125 110Q-100 70-102 0z';
+  const heel = cover(
+    'M130 0H10Q-10 100 20 130L70 230 140 140z',
+    knit(13, [shade(color, -0.12)], ['0-', '00']),
+  );
+  const toe = cover('M-240 230Q-140 270-120 400L-260 500-360 340z', knit(13, [shade(color, -0.12)]));
+  const foot = place(0, 0, cover(box(-150, 10, 300, 560), knit(14, [color])), 42);
+  const sock =
+    piece(outline, knit(14, [color], ['000-', '000-']), foot + heel + toe) +
+    piece(box(-108, -490, 216, 90, 12), knit(12, [color], ['0-']));
+  return place(-50, -40, sock, 4) + place(200, 70, sock, -3);
+}
+
+export function cowl(color: string): string {
+  const eyelets = repeat(6, (diamond) =>
+    repeat(16, (hole) => {
+      const [down, side] = [hole >> 1, hole % 2 ? 1 : -1];
+      const x = ((diamond % 3) - 1) * 216 + side * (4 - Math.abs(down - 4)) * 27;
+      return oval(x, Math.floor(diamond / 3) * 216 + down * 27 - 125 - (x * x) / 1900, 8, 10);
+    }),
+  );
+  const ridges = knit(27, [color], ['o']);
+  return (
+    piece(
+      oval(0, -270, 310, 100),
+      knit(27, [shade(color, -0.22)], ['o']),
+      crease('M-300-220H300', 200, 0.08),
+    ) +
+    piece(
+      'M-310-270Q-350 30-330 320 0 460 330 320 350 30 310-270C280-140-280-140-310-270z',
+      knit(27, [color]),
+      line(eyelets, shade(color, 0.14), 11) +
+        fill(eyelets, shade(color, -0.62)) +
+        crease('M330-260V340', 240),
+    ) +
+    piece('M-312-280C-280-150 280-150 312-280L320-222C270-90-270-90-320-222z', ridges) +
+    piece('M-334 280Q0 410 334 280L332 340Q0 476-332 340z', ridges)
+  );
+}
+
+export function mitts(color: string): string {
+  const brokenRib = knit(19, [color], ['00', '0o']);
+  const mitt =
+    piece(
+      'M-70 130Q-170 30-186-90L-110-122-60-30z',
+      knit(17, [color]),
+      cover('M-200-130h120l10 40-120 46z', rib(12, color)),
+    ) +
+    piece(box(-98, 170, 196, 230, 18), rib(17, color)) +
+    piece('M-112-290H112Q134-40 102 190H-102Q-126-40-112-290z', brokenRib) +
+    piece(box(-115, -350, 230, 76, 14), rib(17, color));
+  return place(205, 60, mitt, 5, 1.08) + place(-205, -90, `<g transform="scale(-1 1)">${mitt}</g>`, -5, 1.08);
+}
+
+export function tote(color: string): string {
+  const short = crochet(18, [color], 'short');
+  const mesh = repeat(9, (row) =>
+    repeat(12, (column) => box(column * 54 - 328 + (row % 2) * 27, row * 44 - 58, 32, 28, 10)),
+  );
+  const handle = (rise: number, fabric: Fabric) =>
+    piece(`M-190-110C-200${-rise} 200${-rise} 190-110H140C150${66 - rise}-150${66 - rise}-140-110z`, fabric);
+  return (
+    place(20, 0, handle(650, crochet(18, [shade(color, -0.2)], 'short'))) +
+    handle(590, short) +
+    piece(
+      'M-310-130H310Q330 200 280 440 0 490-280 440-330 200-310-130z',
+      short,
+      line(mesh, shade(color, -0.2), 5) +
+        fill(mesh, shade(color, -0.58)) +
+        crease('M300-100Q320 200 270 440', 170),
+    ) +
+    piece('M-316-150Q0-130 316-150V-84Q0-64-316-84z', short)
+  );
+}
+
+/** A ripple blanket with one corner of the table showing. */
+export function rippleBlanket(colors: string[]): string {
+  const ripples = repeat(11, (stripe) => {
+    const fabric = crochet(22, [cycle(colors, stripe)], 'tall');
+    const slope = (direction: number) =>
+      `<g transform="skewY(${direction * 27})">${cover(box(direction < 0 ? -110 : 0, 0, 110.5, 119), fabric)}</g>`;
+    const chevron = slope(1) + slope(-1);
+    return repeat(5, (across) => place(across * 220 - 300, 330 - stripe * 118.8, chevron));
+  });
+  return place(
+    0,
+    0,
+    line(`M-410 510${repeat(5, () => 'l110-56 110 56')}`, '#2A1C10', 22, 0.12) +
+      ripples +
+      crease('M-60-800Q120-200-20 380M360-800Q460-200 330 380', 200, 0.028),
+    -9,
+  );
+}

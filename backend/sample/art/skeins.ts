@@ -1,0 +1,209 @@
+import { strands, tail, trace, type Look, type Point } from './strands';
+import {
+  blend,
+  BRONZE,
+  cycle,
+  fill,
+  line,
+  mirrored,
+  oval,
+  PAPER,
+  place,
+  pool,
+  range,
+  shade,
+  SHADOW,
+  solid,
+} from './svg';
+
+const { PI, sin, cos, sqrt } = Math;
+
+/** The paper and ink of a brand's label. */
+export type Label = { paper: string; ink: string };
+export const HOUSE_LABEL: Label = { paper: PAPER, ink: BRONZE };
+
+const depths = (look: Look) => shade(cycle(look.colors, 0), -0.52);
+
+/** The light on a surface that faces (x, y, z), z being towards the viewer. */
+const lightOn = (x: number, y: number, z: number) => (-0.42 * x - 0.48 * y + 0.77 * z - 0.72) * 0.46;
+
+/** A ball of yarn in a ring between two rules: a maker's mark that needs no font. */
+export function emblem(ink: string): string {
+  const winding = 'M-21-12Q2-8 15 19M-12-21Q12-14 22 9M-24-1Q-6 2 4 24M-9 4-19 15M-2 13-9 22M8-13 13-20';
+  return (
+    line(oval(0, 0, 36), ink, 1.6) +
+    line(oval(0, 0, 24) + winding, ink, 2.6) +
+    mirrored(line('M50 0H84', ink, 2))
+  );
+}
+
+/** A paper band round something `half` as wide. */
+function band({ paper, ink }: Label, half: number, height = 150): string {
+  const edge = (y: number) => `M${-half} ${y}Q0 ${y + 30} ${half} ${y}`;
+  const outline = `${edge(-height / 2)}v${height}Q0 ${height / 2 + 30} ${-half} ${height / 2}z`;
+  return (
+    place(0, 9, fill(outline, SHADOW, 0.22)) +
+    blend(outline, 'across', [
+      [0, shade(paper, -0.14)],
+      [0.25, shade(paper, 0.08)],
+      [0.65, paper],
+      [1, shade(paper, -0.26)],
+    ]) +
+    line(edge(14 - height / 2) + edge(height / 2 - 14), ink, 2, 0.75) +
+    place(0, 15, emblem(ink))
+  );
+}
+
+/** Two bundles of strands twisted round each other and tapering to both ends. */
+export function twist(look: Look, half = 175, length = 500): string {
+  const lobe = length * 0.47;
+  const across = Math.round((lobe * 0.66) / look.thickness) + 1;
+  const girth = (y: number) => sqrt(Math.max(0, 1 - Math.abs(y / length) ** 3.6)) * (1 - (0.08 * y) / length);
+  const lobes = range(7).map((turn) => {
+    const paths = range(across).map((strand) => {
+      const u = (strand + 0.5) / across;
+      const swell = sin(PI * u) ** 0.7;
+      return trace(30, (t) => {
+        const y = (turn - 4.2 + u + t * 2.1) * lobe + sin(strand * 3.7 + t * 5 + turn) * 2.5;
+        const x = cos(PI * t) * half * (0.7 + 0.3 * swell) * girth(y);
+        return [
+          x,
+          y,
+          lightOn(cos(PI * t) * 0.8, (u - 0.5) * 0.9, sin(PI * t) * 0.4 + 0.6) + (swell - 0.8) * 0.62,
+        ];
+      }).filter(([, y]) => Math.abs(y) < length);
+    });
+    return strands(
+      look,
+      paths.filter((points) => points.length > 1),
+    );
+  });
+  const body = trace(40, (t) => [cos(2 * PI * t) < 0 ? -1 : 1, sin(2 * PI * t) * length * 0.98, 0]);
+  const outline = `M${body.map(([side, y]) => `${Math.round(side * half * 0.72 * girth(y))} ${Math.round(y)}`).join(' ')}z`;
+  return pool(34, 26, half * 1.45, length * 1.12) + fill(outline, depths(look)) + lobes.join('');
+}
+
+export const hank = (look: Look, label: Label) => twist(look) + place(0, 40, band(label, 172));
+
+/** Bands of parallel turns, each wound at a new angle over the last: [angle, tilt, from, to]. */
+const WINDINGS = [
+  [1.75, 0.25, -0.98, 0.98],
+  [0.75, -0.42, -0.15, 0.72],
+  [-0.62, 0.4, -0.42, 0.2],
+] as const;
+
+function wound(look: Look, rx: number, ry: number): string {
+  const layers = WINDINGS.map(([angle, tilt, from, to], layer) => {
+    const step = (look.thickness * 1.04) / Math.min(rx, ry);
+    const grown = 0.94 + layer * 0.03;
+    const paths = range(Math.ceil((Math.asin(to) - Math.asin(from)) / step)).map((turn) => {
+      const latitude = Math.asin(from) + turn * step;
+      return trace(44, (t) => {
+        const around = (t - 0.5) * 2 * PI;
+        const [u, v, w] = [cos(latitude) * sin(around), sin(latitude), cos(latitude) * cos(around)];
+        const [up, z] = [v * cos(tilt) - w * sin(tilt), v * sin(tilt) + w * cos(tilt)];
+        const [x, y] = [u * cos(angle) - up * sin(angle), u * sin(angle) + up * cos(angle)];
+        return [x * rx * grown, y * ry * grown, z < -0.05 ? NaN : lightOn(x, y, z) + (layer - 1.4) * 0.07];
+      }).filter(([, , light]) => !Number.isNaN(light));
+    });
+    return strands(
+      look,
+      paths.filter((points) => points.length > 1),
+    );
+  });
+  return fill(oval(0, 0, rx * 0.94, ry * 0.94), depths(look)) + layers.join('');
+}
+
+export const bareBall = (look: Look, radius: number) =>
+  pool(radius * 0.14, radius * 0.5, radius * 1.2, radius * 0.8) + wound(look, radius, radius);
+
+export const ball = (look: Look) =>
+  place(
+    0,
+    -40,
+    pool(40, 280, 390, 120, 0.5) +
+      tail(look, [150, 250, 520, 420, -120, 360, -300, 490]) +
+      wound(look, 325, 315),
+  );
+
+export const skein = (look: Look, label: Label) =>
+  pool(40, 40, 340, 510) + wound(look, 255, 440) + band(label, 254, 190);
+
+/** The side of a cake or cone: turns that cross in a lattice. */
+function crossWound(look: Look, top: number, bottom: number, height: number, slope: number): string {
+  const layers = [-1, 1].map((direction, layer) => {
+    const spacing = look.thickness * (layer ? 2.1 : 1.15);
+    const paths = range(Math.ceil((height + slope) / spacing)).map((turn) => {
+      const start = (direction > 0 ? -slope : 0) + turn * spacing;
+      const [enter, leave] = [-start, height - start].map((y) =>
+        Math.max(0, Math.min(1, y / (slope * direction))),
+      );
+      return trace(24, (t): Point => {
+        const around = (enter ?? 0) + ((leave ?? 1) - (enter ?? 0)) * t;
+        const drop = (start + direction * slope * around) / height;
+        const radius = top + (bottom - top) * drop + sin(PI * drop) * 14;
+        const [x, z] = [-cos(PI * around), sin(PI * around)];
+        return [
+          x * radius,
+          (drop - 0.5) * height + z * radius * 0.36,
+          lightOn(x, drop * 0.5 - 0.3, z) + layer * 0.2 - 0.15,
+        ];
+      });
+    });
+    return strands(look, paths);
+  });
+  const side = `M${-top} ${-height / 2}H${top}L${bottom} ${height / 2}A${bottom} ${bottom * 0.36} 0 0 1 ${-bottom} ${height / 2}z`;
+  return (
+    pool(40, height / 2 + 40, bottom * 1.35, bottom * 0.55, 0.55) + fill(side, depths(look)) + layers.join('')
+  );
+}
+
+/** The top of a cake or cone: turns that sweep from the rim past the hole. */
+function crown(look: Look, radius: number, hole: number): string {
+  const count = Math.round((radius * 2.6) / look.thickness);
+  const paths = range(count).map((turn) =>
+    trace(14, (t) => {
+      const [angle, reach] = [(turn / count) * 2 * PI + t * 1.7, radius - (radius - hole) * t ** 1.3];
+      return [
+        cos(angle) * reach,
+        sin(angle) * reach * 0.36 - sin(PI * t) * 14,
+        0.14 - t ** 3 * 0.4 - cos(angle) * 0.06,
+      ];
+    }),
+  );
+  return fill(oval(0, 0, radius, radius * 0.36), depths(look)) + strands(look, paths);
+}
+
+export const cake = (look: Look, label: Label) =>
+  crossWound(look, 305, 305, 400, 420) +
+  place(0, -200, crown(look, 305, 56) + tail(look, [0, 6, -20, -260, 150, -120, 230, -250])) +
+  place(
+    0,
+    105,
+    place(
+      0,
+      0,
+      solid(oval(0, 0, 78), shade(label.paper, -0.02), 'dome') + place(0, 0, emblem(label.ink), 0, 0.8),
+    ),
+  );
+
+export function cone(look: Look, label: Label): string {
+  const card = label === HOUSE_LABEL ? '#C8A676' : label.paper;
+  const tip =
+    solid('M-50-130H50L62 0A62 22 0 0 1-62 0z', card) + fill(oval(0, -130, 50, 17), shade(card, -0.5));
+  return (
+    pool(30, 450, 290, 80) +
+    solid('M-170 300H170L184 420A184 60 0 0 1-184 420z', card) +
+    crossWound(look, 135, 245, 620, 300) +
+    place(0, -310, crown(look, 135, 60) + tip)
+  );
+}
+
+/** How each way of putting up yarn is pictured. */
+export const PUT_UPS = {
+  hank: (look: Look, label: Label) => place(0, 0, hank(look, label), 16, 1.04),
+  skein: (look: Look, label: Label) => place(0, 0, skein(look, label), -14, 1.04),
+  ball,
+  cake,
+  cone,
+};
