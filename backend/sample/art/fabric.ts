@@ -48,7 +48,7 @@ function tiled(size: number, grid: Grid, at: (column: number, row: number) => [S
   };
 }
 
-const thread = (d: string, color: string, width: number) =>
+export const thread = (d: string, color: string, width: number) =>
   line(d, shade(color, -0.24), width) +
   line(d, color, width * 0.74) +
   line(d, shade(color, 0.15), width * 0.26);

@@ -1,5 +1,19 @@
-import { cover, crease, crochet, knit, piece, rib, type Fabric } from './fabric';
-import { box, cycle, fill, line, mirrored, oval, place, pool, repeat, seeded, shade, solid } from './svg';
+import { cover, crease, crochet, knit, piece, rib, thread, type Fabric } from './fabric';
+import {
+  box,
+  cast,
+  cycle,
+  fill,
+  line,
+  mirrored,
+  oval,
+  place,
+  pool,
+  repeat,
+  seeded,
+  shade,
+  solid,
+} from './svg';
 
 /** A band of fabric whose first row starts at `top`. */
 const bandAt = (top: number, height: number, fabric: Fabric) =>
@@ -181,4 +195,21 @@ export function rippleBlanket(colors: string[]): string {
       crease('M-60-800Q120-200-20 380M360-800Q460-200 330 380', 200, 0.028),
     -9,
   );
+}
+
+/** Rounds of three-stitch clusters, one colour a round from the centre out. */
+export function grannySquare(colors: string[]): string {
+  const step = 58;
+  const rounds = colors.map((color, round) => {
+    const reach = (round + 1) * step;
+    const stitch = thread('M0 4V-40', shade(color, -0.06), 27) + thread('M-7-4 7-15M-7-24 7-35', color, 15);
+    const cluster = repeat(3, (n) => place((n - 1) * 22, 0, stitch, (n - 1) * 12));
+    const chain = repeat(Math.round(reach / 12), (n) =>
+      thread(`M${n * 24 - reach} ${-reach + 3}l22-6`, color, 15),
+    );
+    const side = repeat(round + 1, (n) => place((n * 2 - round) * step * 0.94, -reach + 46, cluster)) + chain;
+    return repeat(4, (turn) => place(0, 0, side, turn * 90));
+  });
+  const half = colors.length * step;
+  return cast(box(-half, -half, half * 2, half * 2, 20)) + rounds.join('');
 }

@@ -92,7 +92,7 @@ const WINDINGS = [
   [-0.62, 0.4, -0.42, 0.2],
 ] as const;
 
-function wound(look: Look, rx: number, ry: number): string {
+export function wound(look: Look, rx: number, ry: number): string {
   const layers = WINDINGS.map(([angle, tilt, from, to], layer) => {
     const step = (look.thickness * 1.04) / Math.min(rx, ry);
     const grown = 0.94 + layer * 0.03;
