@@ -88,20 +88,25 @@ const fieldsEdit = stamp
     return own.length > 0 && own.every((field) => groupOf(field) === group);
   }, 'An edit holds fields of the group that it names, and no others.');
 
-function itemEdit<Kind extends ItemKind, Item extends z.ZodType<{ id: string }>>(kind: Kind, item: Item) {
-  return stamp.extend({ kind: z.literal(kind), id: itemId, value: item.nullable() }).refine((given) => {
-    const { id: named, value } = given as { id: string; value: { id: string } | null };
-    return !value || value.id === named;
-  }, 'An edit and its item have the same id.');
+function itemEdit<Kind extends ItemKind, Item extends z.ZodType>(kind: Kind, item: Item) {
+  return stamp.extend({ kind: z.literal(kind), id: itemId, value: item.nullable() });
 }
 
-const edit = z.discriminatedUnion('kind', [
-  fieldsEdit,
-  itemEdit('notes', note),
-  itemEdit('counters', extraCounter),
-  itemEdit('reminders', reminder),
-  itemEdit('ticks', tick),
-]) satisfies z.ZodType<Edit>;
+const edit = z
+  .discriminatedUnion('kind', [
+    fieldsEdit,
+    itemEdit('notes', note).extend({ id }),
+    itemEdit('counters', extraCounter),
+    itemEdit('reminders', reminder),
+    itemEdit('ticks', tick),
+  ])
+  .refine(
+    (given) => given.kind === 'fields' || !given.value || given.value.id === given.id,
+    'An edit and its item have the same id.',
+  ) satisfies z.ZodType<Edit>;
+
+/** A null body deletes the note. */
+const plainNote = z.object({ id, body: note.shape.body.nullable(), lineId: lineId.optional() });
 
 const plainFields = fields.omit({ linePct: true }).partial();
 /** Picks out of a request the fields that it sets in the plain way. */
@@ -116,10 +121,7 @@ export const projectPut = plainFields
     patternId: id.optional(),
     createdAt: instant.optional(),
     updatedAt: instant.optional(),
-    notes: z
-      .array(note.partial({ lineId: true, createdAt: true, updatedAt: true }))
-      .max(MAX_ITEMS.notes)
-      .optional(),
+    notes: z.array(plainNote).max(MAX_ITEMS.notes).optional(),
     edits: z.array(edit).max(MAX_EDITS_PER_REQUEST).optional(),
   })
   .refine(

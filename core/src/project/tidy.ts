@@ -17,7 +17,9 @@ type Patch = Partial<View & Settings>;
 const whole = (value: number, min: number, max = MAX_COUNT) => clamp(Math.round(value) || min, min, max);
 const rowsOrNone = (rows: number | null) => (rows === null ? null : whole(rows, 1));
 
-function checked(text: string, problemWith: (text: string) => string | undefined): string {
+function checked(typed: string, problemWith: (text: string) => string | undefined): string {
+  // A NUL can come with pasted text, and the server cannot store it.
+  const text = typed.replaceAll('\0', '');
   const problem = problemWith(text);
   if (problem) throw new Error(problem);
   return text.trim();

@@ -1,6 +1,42 @@
+import { idParams } from '@yarn-shop/core/api/common';
+import { projectList, projectPut, projectReply, projectsQuery } from '@yarn-shop/core/api/projects';
 import type { Context } from '../../context';
-import type { Route } from '../route';
+import { projectStore } from '../../repositories/projects';
+import { projectService } from '../../services/projects';
+import { route, type Route } from '../route';
 
-export async function projectRoutes(_context: Context): Promise<Route[]> {
-  return [];
+export async function projectRoutes({ db }: Context): Promise<Route[]> {
+  const projects = projectService(projectStore(db));
+  const one = { path: '/projects/:id', access: 'user', params: idParams } as const;
+  return [
+    route(
+      {
+        method: 'get',
+        path: '/projects',
+        summary: 'List projects, or those changed since a cursor',
+        access: 'user',
+        query: projectsQuery,
+        reply: projectList,
+      },
+      ({ userId, query }) => projects.list(userId, query.since),
+    ),
+    route(
+      { ...one, method: 'get', summary: 'Read a project with its notes', reply: projectReply },
+      ({ userId, params }) => projects.get(userId, params.id),
+    ),
+    route(
+      {
+        ...one,
+        method: 'put',
+        summary: 'Create a project, or merge changes into it',
+        body: projectPut,
+        bodyLimit: '2mb',
+        reply: projectReply,
+      },
+      ({ userId, params, body }) => projects.save(userId, params.id, body),
+    ),
+    route({ ...one, method: 'delete', summary: 'Delete a project and its notes' }, ({ userId, params }) =>
+      projects.delete(userId, params.id),
+    ),
+  ];
 }

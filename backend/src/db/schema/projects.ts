@@ -1,0 +1,17 @@
+import type { Project } from '@yarn-shop/core/project/project';
+import { index, json, pgTable, text } from 'drizzle-orm/pg-core';
+import { writtenBy } from '../columns';
+import { ownerId } from './accounts';
+
+/** Nothing here points at the library, so a refund cannot take a maker's counts or notes with it. */
+export const projects = pgTable(
+  'projects',
+  {
+    id: text().primaryKey(),
+    userId: ownerId(),
+    /** The project with its notes, which is always read and merged whole. Null is a tombstone. */
+    project: json().$type<Project>(),
+    writtenBy: writtenBy(),
+  },
+  (table) => [index().on(table.userId, table.writtenBy)],
+);

@@ -1,0 +1,65 @@
+import { PLAIN_FIELDS, type ProjectPut } from '@yarn-shop/core/api/projects';
+import { linePct } from '@yarn-shop/core/project/counter';
+import { fieldChanges, stampKey, type Change, type Edit } from '@yarn-shop/core/project/edit';
+import type { Fields, Project } from '@yarn-shop/core/project/project';
+
+/** Clocks that agree still differ a little, and the order of such stamps is worth keeping. */
+const CLOCK_TOLERANCE_MS = 60_000;
+const PLAIN_WRITER = 'api';
+
+/** A stamp from the future counts as now, so that one wrong clock cannot lock out other devices. */
+export const clampTime = (at: number, now: number) => (at > now + CLOCK_TOLERANCE_MS ? now : Math.max(0, at));
+
+function plainPatch(project: Project, body: ProjectPut, lineIds: readonly string[]): Partial<Fields> {
+  const given = PLAIN_FIELDS.filter((field) => body[field] !== undefined);
+  const patch: Partial<Fields> = Object.fromEntries(given.map((field) => [field, body[field]]));
+  const { highlightLineId, readScroll } = patch;
+  // What the app worked out from the old line or scroll position must not outlive it.
+  if (highlightLineId !== undefined && highlightLineId !== project.highlightLineId) {
+    const lines = lineIds.map((id) => ({ id }));
+    patch.linePct = linePct(lines, highlightLineId);
+    patch.place ??= null;
+  }
+  if (readScroll !== undefined && readScroll !== project.readScroll) patch.readAnchorLineId ??= null;
+  return patch;
+}
+
+function plainNotes(project: Project, notes: ProjectPut['notes'] = [], at: number): Change[] {
+  const updatedAt = new Date(at).toISOString();
+  return notes.flatMap(({ id, body, lineId }): Change[] => {
+    const stored = project.notes.find((note) => note.id === id);
+    if (body === null) return [{ kind: 'notes', id, value: null }];
+    if (!stored && project.stamps[stampKey({ kind: 'notes', id })]) return [];
+    const pinned = lineId === undefined ? (stored?.lineId ?? null) : lineId;
+    if (stored?.body === body && stored.lineId === pinned) return [];
+    const value = { id, body, lineId: pinned, createdAt: stored?.createdAt ?? updatedAt, updatedAt };
+    return [{ kind: 'notes', id, value }];
+  });
+}
+
+/** Plain fields do not say what they were based on, so `updatedAt` alone decides, group by group. */
+function plainEdits(project: Project, body: ProjectPut, at: number, lineIds: readonly string[]): Edit[] {
+  const changes = [
+    ...fieldChanges(project, plainPatch(project, body, lineIds)),
+    ...plainNotes(project, body.notes, at),
+  ];
+  const lastRevision = Object.values(project.stamps)
+    .flatMap(({ seen }) => seen)
+    .reduce((last, [writer, revision]) => (writer === PLAIN_WRITER ? Math.max(last, revision) : last), 0);
+  return changes.flatMap((change, index): Edit[] => {
+    const current = project.stamps[stampKey(change)];
+    if (current && current.at > at) return [];
+    return [
+      { ...change, at, mark: [PLAIN_WRITER, lastRevision + 1 + index], seen: current ? [current.mark] : [] },
+    ];
+  });
+}
+
+/** All that a request asks for, as edits for the merge. */
+export function editsIn(project: Project, body: ProjectPut, now: number, lineIds: readonly string[]): Edit[] {
+  const { updatedAt, edits = [] } = body;
+  return [
+    ...(updatedAt ? plainEdits(project, body, clampTime(Date.parse(updatedAt), now), lineIds) : []),
+    ...edits.map((edit) => ({ ...edit, at: clampTime(edit.at, now) })),
+  ];
+}

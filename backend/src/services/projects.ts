@@ -1,0 +1,122 @@
+import type { OwnedProject, ProjectList, ProjectPut, ProjectReply } from '@yarn-shop/core/api/projects';
+import { MAX_ITEMS, MAX_NAME_LENGTH, MAX_PROJECTS } from '@yarn-shop/core/project/limits';
+import { mergeEdits } from '@yarn-shop/core/project/merge';
+import { blankProject, ITEM_KINDS, type Project } from '@yarn-shop/core/project/project';
+import { HttpError, invalidFields, notFound } from '../errors';
+import type { ProjectRow, ProjectStore } from '../repositories/projects';
+import { clampTime, editsIn } from './project-edits';
+
+/** Devices that each kept to the limits while apart can pass them together, so the server allows more. */
+const HEADROOM = 2;
+/** Bounds a project's tombstones. */
+const MAX_STAMPS = 5_000;
+
+const unknownProject = () =>
+  new HttpError(404, 'unknown_project', 'That project was not found. A new one needs a patternId.');
+
+function owned(project: Project, userId: string): OwnedProject {
+  return { ...project, userId, notes: project.notes.map((note) => ({ ...note, projectId: project.id })) };
+}
+
+function checkGrowth(before: Project, after: Project) {
+  const passes = (was: number, is: number, limit: number) => is > was && is > limit;
+  const stampCount = ({ stamps }: Project) => Object.keys(stamps).length;
+  const full = ITEM_KINDS.find((kind) =>
+    passes(before[kind].length, after[kind].length, MAX_ITEMS[kind] * HEADROOM),
+  );
+  if (full || passes(stampCount(before), stampCount(after), MAX_STAMPS)) {
+    throw new HttpError(409, 'project_full', `This project cannot hold any more ${full ?? 'items'}.`);
+  }
+}
+
+function checkPlainFields(project: Project, { patternId, size }: ProjectPut, sizes: string[] = []) {
+  if (patternId !== undefined && patternId !== project.patternId) {
+    throw invalidFields([
+      { path: 'patternId', message: 'A project keeps the pattern that it was started from.' },
+    ]);
+  }
+  if (size !== undefined && size !== project.size && !sizes.includes(size)) {
+    throw invalidFields([{ path: 'size', message: `Choose one of ${sizes.join(', ')}.` }]);
+  }
+}
+
+export function projectService(store: ProjectStore, clock: () => number = Date.now) {
+  const serverTime = () => new Date(clock()).toISOString();
+
+  /** Another user's project is answered like one that does not exist. */
+  async function findOwn(userId: string, id: string): Promise<ProjectRow | undefined> {
+    const row = await store.find(id);
+    if (row && row.userId !== userId) throw unknownProject();
+    return row;
+  }
+
+  /** Having once bought the pattern is enough: a project begun offline may arrive after a refund. */
+  async function begin(userId: string, id: string, { patternId, createdAt, updatedAt }: ProjectPut) {
+    if (!patternId) throw unknownProject();
+    const pattern = await store.pattern(userId, patternId);
+    if (!pattern) throw notFound('pattern');
+    if (!pattern.bought) throw new HttpError(403, 'not_owned', 'That pattern is not in your library.');
+    if ((await store.countLive(userId)) >= MAX_PROJECTS * HEADROOM) {
+      throw new HttpError(403, 'too_many_projects', 'This account cannot hold any more projects.');
+    }
+    const began = clampTime(Date.parse(createdAt ?? updatedAt ?? serverTime()), clock());
+    const name = pattern.title.slice(0, MAX_NAME_LENGTH);
+    return blankProject({
+      id,
+      patternId,
+      name,
+      size: pattern.sizes[0] ?? '',
+      createdAt: new Date(began).toISOString(),
+    });
+  }
+
+  /** Undefined if another request wrote the project first. */
+  async function trySave(userId: string, id: string, body: ProjectPut): Promise<Project | undefined> {
+    const row = await findOwn(userId, id);
+    if (row && !row.project) throw new HttpError(410, 'project_deleted', 'That project was deleted.');
+    const before = row?.project ?? (await begin(userId, id, body));
+    const pattern =
+      body.size || body.highlightLineId ? await store.pattern(userId, before.patternId) : undefined;
+    checkPlainFields(before, body, pattern?.sizes);
+    const after = mergeEdits(before, editsIn(before, body, clock(), pattern?.lineIds ?? []));
+    checkGrowth(before, after);
+    if (row && after === before) return after;
+    return (await (row ? store.replace(row, after) : store.insert(id, userId, after))) ? after : undefined;
+  }
+
+  return {
+    async get(userId: string, id: string): Promise<ProjectReply> {
+      const project = (await findOwn(userId, id))?.project;
+      if (!project) throw unknownProject();
+      return { ...owned(project, userId), serverTime: serverTime() };
+    },
+
+    async list(userId: string, since = '0'): Promise<ProjectList> {
+      const { rows, cursor } = await store.changedSince(userId, Number(since));
+      return {
+        items: rows
+          .flatMap(({ project }) => (project ? owned(project, userId) : []))
+          .sort((a, b) => Date.parse(b.lastOpenedAt) - Date.parse(a.lastOpenedAt)),
+        deletedIds: rows.filter(({ project }) => !project).map(({ id }) => id),
+        cursor: String(cursor),
+        serverTime: serverTime(),
+      };
+    },
+
+    async save(userId: string, id: string, body: ProjectPut): Promise<ProjectReply> {
+      for (;;) {
+        const saved = await trySave(userId, id, body);
+        if (saved) return { ...owned(saved, userId), serverTime: serverTime() };
+      }
+    },
+
+    /** An unknown id gets a tombstone too, since the request that creates it may still be on its way. */
+    async delete(userId: string, id: string): Promise<void> {
+      for (;;) {
+        const row = await findOwn(userId, id);
+        if (row && !row.project) return;
+        if (await (row ? store.replace(row, null) : store.insert(id, userId, null))) return;
+      }
+    },
+  };
+}
