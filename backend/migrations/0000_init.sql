@@ -176,6 +176,13 @@ CREATE TABLE "refunds" (
 	CONSTRAINT "refunds_orderId_key_unique" UNIQUE("order_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "projects" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"project" json,
+	"written_by" bigint DEFAULT (pg_current_xact_id()::text::bigint) NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundles" ADD CONSTRAINT "bundles_pattern_id_patterns_product_id_fk" FOREIGN KEY ("pattern_id") REFERENCES "public"."patterns"("product_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -190,6 +197,7 @@ ALTER TABLE "loyalty_ledger" ADD CONSTRAINT "loyalty_ledger_order_id_orders_id_f
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "projects" ADD CONSTRAINT "projects_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "products_written_by_index" ON "products" USING btree ("written_by");--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
@@ -198,4 +206,5 @@ CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--
 CREATE INDEX "orders_user_id_number_index" ON "orders" USING btree ("user_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_pending_attempt" ON "payment_attempts" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "recent_declines" ON "payment_attempts" USING btree ("user_id","created_at") WHERE status = 'declined';--> statement-breakpoint
-CREATE UNIQUE INDEX "one_pending_refund" ON "refunds" USING btree ("order_id") WHERE pending;
+CREATE UNIQUE INDEX "one_pending_refund" ON "refunds" USING btree ("order_id") WHERE pending;--> statement-breakpoint
+CREATE INDEX "projects_user_id_written_by_index" ON "projects" USING btree ("user_id","written_by");
