@@ -1,3 +1,4 @@
+import { colorway } from '../catalog/colors';
 import type { Draft, SamplePattern } from '../types';
 import { abbreviations } from './abbreviations';
 import { bySize, inches, measure, parentheses, picks, writtenWith } from './writing';
@@ -23,8 +24,8 @@ const draft: Draft = {
   // prettier-ignore
   tieUp: [[1, 2], [2, 3], [3, 4], [1, 4], [1, 3], [2, 4]],
   treadling: [...PLAIN, ...PLAIN, ...THREADING, ...ZIGZAG, ...ZIGZAG],
-  warp: { label: 'Warp (cloud) on top', fill: '#F3F1EC' },
-  weft: { label: 'Weft (indigo) on top', fill: '#34486E' },
+  warp: { label: 'Warp (cloud) on top', fill: colorway('cloud').hex },
+  weft: { label: 'Weft (indigo) on top', fill: colorway('indigo').hex },
 };
 
 const sizes = [
@@ -48,7 +49,7 @@ const sizes = [
 });
 const n = bySize(sizes);
 const hem = `${picks(draft, PLAIN)}\nWeave Picks 1-2 a total of ${HEM_PICKS / 2} times.`;
-const border = `${picks(draft, THREADING)}\nRepeat Picks 1-14 ${DIAMONDS - 1} more times.`;
+const border = `${picks(draft, THREADING)}\nRepeat Picks 1-14 another ${DIAMONDS - 1} times.`;
 
 export const farmhouseTowels: SamplePattern = {
   id: 'farmhouse-towels',

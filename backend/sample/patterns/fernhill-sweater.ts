@@ -1,3 +1,4 @@
+import { colorway } from '../catalog/colors';
 import type { Chart, SamplePattern } from '../types';
 import { abbreviations } from './abbreviations';
 import { fernhillSizes as sizes } from './fernhill-sizes';
@@ -27,8 +28,8 @@ const chart: Chart = {
     'o.o.o.o.',
   ],
   key: {
-    '.': { label: 'Knit with MC (moss)', fill: '#5F7248' },
-    o: { label: 'Knit with CC (oatmeal)', fill: '#E6DAC3' },
+    '.': { label: 'Knit with MC (moss)', fill: colorway('moss').hex },
+    o: { label: 'Knit with CC (oatmeal)', fill: colorway('oatmeal').hex },
   },
 };
 

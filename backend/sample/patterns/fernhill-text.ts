@@ -16,23 +16,25 @@ const body = (band: string) => text`
   Rnd 13: K${n('hemHalf')}, pm for side, knit to end.
   Rnd 14: Knit.
 
-  HEM BAND
+  Hem band
   Join CC. Follow the Fern band chart or the rounds below, keeping the floats loose.
   ${band}
   Break CC and continue with MC.
 
-  WAIST DECREASES
+  Waist decreases
   Rnd 1 (decrease): *K2, k2tog, knit to 4 sts before marker, ssk, k2, sm; rep from * once more. [4 sts decreased]
   Rnds 2-6: Knit.
   Repeat Rnds 1-6 three more times. [${n('waist')} sts]
   Work 4 rnds in stockinette.
 
-  BUST INCREASES
+  Bust increases
   Rnd 1 (increase): *K2, m1L, knit to 2 sts before marker, m1R, k2, sm; rep from * once more. [4 sts increased]
   Rnds 2-6: Knit.
   Work Rnds 1-6 twice in total. [${n('chestSts')} sts]
-  Rnd 13: Knit.
-  Repeat Rnd 13 until body measures ${n('body')} in / ${n('bodyCm')} cm from cast-on edge.
+
+  Upper body
+  Rnd 1: Knit.
+  Repeat Rnd 1 until body measures ${n('body')} in / ${n('bodyCm')} cm from cast-on edge.
 
   BACK
   Place the last ${n('half')} sts of the round on hold for the front and remove the markers. [${n('half')} sts]
@@ -40,7 +42,7 @@ const body = (band: string) => text`
   ${armholes}
   Work ${n('straightRows')} rows in stockinette, ending with a WS row.
 
-  BACK SHOULDERS
+  Back shoulders
   Row 1 (RS): Bind off ${n('step')} sts, knit to end.
   Row 2 (WS): Bind off ${n('step')} sts, purl to end.
   Row 3: Bind off ${n('step')} sts, knit to end.
@@ -57,7 +59,7 @@ const underarmShaping = (afterBindOff: number[], afterDecreases: number[]) =>
     Row 2 (WS): Bind off ${n('underarm')} sts, purl to end. [${afterBindOff} sts]
     Row 3 (decrease): K1, ssk, knit to last 3 sts, k2tog, k1. [2 sts decreased]
     Row 4: Purl.
-    Repeat Rows 3 and 4 ${n('moreArmholeDecs')} more times. [${afterDecreases} sts]
+    Repeat the last two rows ${n('moreArmholeDecs')} more times. [${afterDecreases} sts]
   `.join('\n');
 
 const armholes = underarmShaping(n('afterUnderarm'), n('upper'));
@@ -68,9 +70,9 @@ const front = text`
   ${armholes}
   Work ${n('frontRows')} rows in stockinette, ending with a WS row.
 
-  LEFT FRONT NECK
-  Place the last ${n('frontSide')} sts of the row on hold for the right front.
-  Place the next ${n('frontNeck')} sts on hold for the front neck. [${n('frontSide')} sts]
+  Left front neck
+  With RS facing, place the last ${n('frontSide')} sts on the needle on hold for the right front.
+  Place the ${n('frontNeck')} sts beside them on hold for the front neck. [${n('frontSide')} sts]
   Row 1 (RS): Knit.
   Row 2 (WS): Bind off 3 sts, purl to end. [${plus(n('shoulder'), 4)} sts]
   Row 3: Knit.
@@ -83,14 +85,14 @@ const front = text`
   Row 10: Purl.
   Repeat Rows 9 and 10 three more times.
 
-  LEFT SHOULDER
+  Left shoulder
   Row 1 (RS): Bind off ${n('step')} sts, knit to end.
   Row 2 (WS): Purl.
   Row 3: Bind off ${n('step')} sts, knit to end. [${n('lastStep')} sts]
   Row 4: Purl.
   Bind off the remaining ${n('lastStep')} sts.
 
-  RIGHT FRONT NECK
+  Right front neck
   Return the ${n('frontSide')} held right front sts to the larger needle and join MC at the neck edge with RS facing.
   Row 1 (RS): Bind off 3 sts, knit to end. [${plus(n('shoulder'), 4)} sts]
   Row 2 (WS): Purl.
@@ -104,7 +106,7 @@ const front = text`
   Row 10: Purl.
   Work Rows 9 and 10 four times in total.
 
-  RIGHT SHOULDER
+  Right shoulder
   Row 1 (RS): Knit.
   Row 2 (WS): Bind off ${n('step')} sts, purl to end.
   Row 3: Knit.

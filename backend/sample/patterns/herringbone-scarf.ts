@@ -1,3 +1,4 @@
+import { colorway } from '../catalog/colors';
 import type { Draft, SamplePattern } from '../types';
 import { abbreviations } from './abbreviations';
 import { brackets, bySize, inches, measure, picks, writtenWith } from './writing';
@@ -18,8 +19,8 @@ const draft: Draft = {
   // prettier-ignore
   tieUp: [[1, 2], [2, 3], [3, 4], [1, 4]],
   treadling: [...TWILL, ...TWILL, ...TWILL, ...TWILL],
-  warp: { label: 'Warp (charcoal) on top', fill: '#45464A' },
-  weft: { label: 'Weft (oatmeal) on top', fill: '#E6DAC3' },
+  warp: { label: 'Warp (charcoal) on top', fill: colorway('charcoal').hex },
+  weft: { label: 'Weft (oatmeal) on top', fill: colorway('oatmeal').hex },
 };
 
 const sizes = [
@@ -80,8 +81,7 @@ export const herringboneScarf: SamplePattern = {
     ${picks(draft, TWILL)}
     Repeat Picks 1-4 twice more.
     Hemstitch the starting edge with the tail, in groups of 4 ends; each outer group takes a selvedge end too.
-    Picks 13-16: Treadles 1, 2, 3 and 4 in turn.
-    Repeat Picks 13-16 until the cloth measures ${WOVEN} in with the tension eased.
+    Repeat Picks 1-4 until the cloth measures ${WOVEN} in with the tension eased.
     Hemstitch the last edge in the same groups.
 
     Finishing

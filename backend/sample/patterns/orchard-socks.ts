@@ -85,7 +85,7 @@ export const orchardSocks: SamplePattern = {
     Repeat Rows 3 and 4 ${n('moreTurnPairs')} more times. [${n('heelSts')} sts]
 
     Gusset
-    Set-up rnd: Pick up and knit ${n('pickUp')} sts along the flap, pm, k${n('half')} held instep sts, pm, pick up and knit ${n('pickUp')} sts along the flap, k${n('halfHeel')}. [${n('gussetSts')} sts]
+    Set-up rnd: Pick up and knit ${n('pickUp')} sts along the flap, pm, k${n('half')} held instep sts, pm, pick up and knit ${n('pickUp')} sts along the flap, k${n('halfHeel')} heel sts. [${n('gussetSts')} sts]
     The round now begins here, at the middle of the heel.
     Rnd 1 (decrease): Knit to 3 sts before marker, k2tog, k1, sm, knit to marker, sm, k1, ssk, knit to end. [2 sts decreased]
     Rnd 2: Knit.

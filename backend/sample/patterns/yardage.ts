@@ -12,7 +12,7 @@ const YARDS_PER_UNIT = {
 const GRAMS_PER_BRAID = 100;
 
 /** Yarn in one stitch, as a multiple of the stitch's width. Crochet stitches have their US names. */
-const YARN_PER_STITCH = { knit: 4, sc: 6.5, hdc: 8.5, dc: 11 };
+const YARN_PER_STITCH = { knit: 4, sc: 7.5, hdc: 11, dc: 13 };
 
 /** For the swatch, tails and seams. */
 const ALLOWANCE = 1.1;

@@ -46,16 +46,15 @@ export function titlePage(doc: Doc, pattern: SamplePattern, cover?: Buffer): voi
 }
 
 /** A label and its values, which share the rest of the line equally. */
-function tableRow(
-  doc: Doc,
-  label: string,
-  values: string[],
-  { header = false, labelWidth = LABEL_WIDTH } = {},
-): void {
-  const width = (PAGE.column - labelWidth) / values.length;
+function tableRow(doc: Doc, label: string, values: string[], { header = false } = {}): void {
+  const width = (PAGE.column - LABEL_WIDTH) / values.length;
   const cells = [
-    { text: label, x: PAGE.margin + 6, width: labelWidth - 12 },
-    ...values.map((text, index) => ({ text, x: PAGE.margin + labelWidth + index * width, width: width - 4 })),
+    { text: label, x: PAGE.margin + 6, width: LABEL_WIDTH - 12 },
+    ...values.map((text, index) => ({
+      text,
+      x: PAGE.margin + LABEL_WIDTH + index * width,
+      width: width - 4,
+    })),
   ];
   style(doc, 'strong', 9);
   const height = Math.max(...cells.map((cell) => doc.heightOfString(cell.text, { width: cell.width }))) + 8;
@@ -70,15 +69,31 @@ function tableRow(
   rule(doc, doc.y);
 }
 
-function amount({ yards, grams, units }: YarnNeed): string {
+function amount({ variantId, yards, grams, units }: YarnNeed): string {
   const need = yards === null ? `${grams} g` : `${yards} yd\n${toMetres(yards)} m`;
-  return `${need}\nBuy ${units}`;
+  const putUp = yards === null ? 'braid' : variantId.startsWith('loom-') ? 'cone' : 'skein';
+  return `${need}\n${units} ${putUp}${units === 1 ? '' : 's'}`;
 }
 
 /** A house variant's id is its product's name followed by its colour. */
 function yarnName({ role, variantId }: YarnNeed): string {
   const words = variantId.split('-').map(termLabel);
   return `${role}\n${words.slice(0, -1).join(' ')}, ${words.at(-1)}`;
+}
+
+/** In two columns, so that the list shares a page with the materials. */
+function abbreviationList(doc: Doc, { abbreviations, crochetTerms }: SamplePattern): void {
+  const [half, termWidth] = [PAGE.column / 2, 44];
+  const entries = Object.entries(abbreviations);
+  const perColumn = Math.ceil(entries.length / 2);
+  heading(doc, crochetTerms ? `Abbreviations (${crochetTerms} terms)` : 'Abbreviations');
+  const top = doc.y;
+  entries.forEach(([term, meaning], index) => {
+    const x = PAGE.margin + (index < perColumn ? 6 : half + 6);
+    const y = index % perColumn === 0 ? top : doc.y + 4;
+    style(doc, 'strong', 9).text(term, x, y);
+    style(doc, 'regular', 9).text(meaning, x + termWidth, y, { width: half - termWidth - 18 });
+  });
 }
 
 export function materialsPage(doc: Doc, pattern: SamplePattern): void {
@@ -99,8 +114,5 @@ export function materialsPage(doc: Doc, pattern: SamplePattern): void {
   tableRow(doc, pattern.crochetTerms === 'UK' ? 'Tension' : 'Gauge', [pattern.gauge]);
   tableRow(doc, 'Tools', [pattern.tools.join('\n')]);
   tableRow(doc, 'Notions', [[...new Set(sizeTable.flatMap((row) => row.notions))].join(', ')]);
-
-  heading(doc, pattern.crochetTerms ? `Abbreviations (${pattern.crochetTerms} terms)` : 'Abbreviations');
-  for (const [term, meaning] of Object.entries(pattern.abbreviations))
-    tableRow(doc, term, [meaning], { labelWidth: 60 });
+  abbreviationList(doc, pattern);
 }

@@ -69,6 +69,13 @@ export function heading(doc: Doc, title: string): void {
   doc.y += 9;
 }
 
+export function subheading(doc: Doc, title: string): void {
+  keepRoom(doc, 80);
+  doc.y += 7;
+  paragraph(style(doc, 'serif', 15, COLORS.bronze), title);
+  doc.y += 1;
+}
+
 export function footers(doc: Doc, text: string): void {
   const { count } = doc.bufferedPageRange();
   const y = PAGE.bottom + 26;

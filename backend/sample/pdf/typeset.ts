@@ -2,10 +2,22 @@ import { buffer } from 'node:stream/consumers';
 import type { SamplePattern } from '../types';
 import { drawFigure } from './figures';
 import { materialsPage, titlePage } from './front-matter';
-import { COLORS, type Doc, footers, heading, keepRoom, openDocument, PAGE, paragraph, style } from './page';
+import {
+  COLORS,
+  type Doc,
+  footers,
+  heading,
+  keepRoom,
+  openDocument,
+  PAGE,
+  paragraph,
+  style,
+  subheading,
+} from './page';
 
 /** In the sample patterns only a heading is without a full stop or a colon. */
 const HEADING = /^[^.:]+$/;
+const PIECE = /^[A-Z]{2}[^.:]*$/;
 const LABEL = /^([^.:]{1,40}:|AT THE SAME TIME,)( .+)$/;
 
 function instruction(doc: Doc, line: string): void {
@@ -22,6 +34,16 @@ function instruction(doc: Doc, line: string): void {
   doc.y += 3;
 }
 
+/** A pattern that heads its pieces in capitals heads their parts in lower case. */
+function instructions(doc: Doc, lines: string[]): void {
+  const hasPieces = lines.some((line) => PIECE.test(line));
+  for (const line of lines) {
+    if (!HEADING.test(line)) instruction(doc, line);
+    else if (hasPieces && !PIECE.test(line)) subheading(doc, line);
+    else heading(doc, line.charAt(0) + line.slice(1).toLowerCase());
+  }
+}
+
 /** Typesets a pattern as a PDF. The cover is a JPEG or a PNG. */
 export function typesetPattern(pattern: SamplePattern, cover?: Buffer): Promise<Buffer> {
   const doc = openDocument(pattern.title, pattern.designer);
@@ -29,10 +51,7 @@ export function typesetPattern(pattern: SamplePattern, cover?: Buffer): Promise<
   materialsPage(doc, pattern);
 
   doc.addPage();
-  for (const line of pattern.lines) {
-    if (HEADING.test(line)) heading(doc, line.charAt(0) + line.slice(1).toLowerCase());
-    else instruction(doc, line);
-  }
+  instructions(doc, pattern.lines);
   if (pattern.figure) drawFigure(doc, pattern.figure);
 
   footers(doc, `${pattern.title} · ${pattern.designer} · A Heddle & Hank sample pattern`);
