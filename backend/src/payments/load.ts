@@ -2,6 +2,7 @@ import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
 import type { Config } from '../config/config';
+import { StartupError } from '../errors';
 import type { CardProcessor } from './processor';
 import { openSandbox } from './sandbox';
 
@@ -47,14 +48,14 @@ function guarded(processor: CardProcessor): CardProcessor {
 
 async function importProcessor(path: string): Promise<CardProcessor> {
   const { default: exported } = await import(pathToFileURL(resolve(path)).href).catch((cause: unknown) => {
-    throw new Error(`CARD_PROCESSOR: ${path} could not be loaded. ${String(cause)}`);
+    throw new StartupError(`CARD_PROCESSOR: ${path} could not be loaded. ${String(cause)}`);
   });
   const processor = typeof exported === 'function' ? await exported() : exported;
   const missing = ['charge', 'settle', 'refund'].filter(
     (method) => typeof processor?.[method] !== 'function',
   );
   if (missing.length > 0) {
-    throw new Error(`CARD_PROCESSOR: the default export of ${path} lacks ${missing.join(', ')}.`);
+    throw new StartupError(`CARD_PROCESSOR: the default export of ${path} lacks ${missing.join(', ')}.`);
   }
   return processor;
 }
@@ -66,7 +67,7 @@ export async function loadProcessor({
 }: Config): Promise<CardProcessor> {
   if (cardProcessor !== 'sandbox') return guarded(await importProcessor(cardProcessor));
   if (mode === 'production') {
-    throw new Error(
+    throw new StartupError(
       'CARD_PROCESSOR must be the path of your own processor module. The sandbox takes no money.',
     );
   }

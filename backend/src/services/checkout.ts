@@ -5,7 +5,7 @@ import { formatCents } from '@yarn-shop/core/commerce/money';
 import { orderLines } from '@yarn-shop/core/commerce/order';
 import type { Db } from '../db/open';
 import type { Draft } from '../db/schema/commerce';
-import { HttpError } from '../errors';
+import { HttpError, invalidFields } from '../errors';
 import { OutcomeUnknown } from '../payments/load';
 import type { Card } from '../payments/processor';
 import { attemptsBearingOn, HOLD_MS, holdAttempt, openAttempt } from '../repositories/attempts';
@@ -31,8 +31,7 @@ const paymentUnknown = () =>
     'The payment is not confirmed yet. Ask again with the same Idempotency-Key.',
   );
 
-const missing = (path: string, message: string) =>
-  new HttpError(400, 'invalid_request', message, [{ path, message }]);
+const missing = (path: string, message: string) => invalidFields([{ path, message }]);
 
 /** Prices the cart afresh, and refuses all that can be refused before a card is tried. */
 async function draftOrder(tx: Db, userId: string, items: CartItem[], body: OrderBody): Promise<Draft> {

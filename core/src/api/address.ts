@@ -2,11 +2,8 @@ import { z } from 'zod';
 import { STATE_NAMES, stateCode, zipFitsState } from '../commerce/states';
 import { requiredText } from './common';
 
-export const PRINTABLE = /^[^\p{Cc}\p{Cs}]*$/u;
-
 const tidy = (typed: string) => typed.replace(/\s+/g, ' ');
-const printable = z.string().regex(PRINTABLE, 'That holds a character that cannot go on a label.');
-const labelText = (what: string, max: number) => requiredText(what, max).transform(tidy).pipe(printable);
+const labelText = (what: string, max: number) => requiredText(what, max).transform(tidy);
 
 export const state = z
   .string('Enter the state.')
@@ -40,8 +37,7 @@ export const addressBody = z
       .trim()
       .max(120, 'Use 120 characters or fewer.')
       .nullish()
-      .transform((typed) => tidy(typed ?? '') || null)
-      .pipe(printable.nullable()),
+      .transform((typed) => tidy(typed ?? '') || null),
     city: labelText('the city', 80),
     state,
     zip,

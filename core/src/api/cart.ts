@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PRODUCT_TYPES } from '../catalog/terms';
 import { itemKey, MAX_CART_ITEMS, MAX_QTY, type CartItem } from '../commerce/cart';
 import { SHIPPING_METHODS } from '../commerce/shipping';
-import { destination, PRINTABLE } from './address';
+import { destination } from './address';
 import { cents, id } from './common';
 
 const QTY_RANGE = `Quantities run from 1 to ${MAX_QTY}.`;
@@ -11,7 +11,7 @@ const qty = z.int(QTY_RANGE).min(1, QTY_RANGE).max(MAX_QTY, QTY_RANGE);
 const variantItem = z.object({ variantId: id, qty });
 const bundleItem = z.object({
   bundleId: id,
-  size: z.string().max(60).regex(PRINTABLE),
+  size: z.string().max(60),
   yarnVariantIds: z.array(id).max(20).optional(),
   withoutPattern: z.boolean().optional(),
   qty,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ORDER_STATUSES } from '../commerce/order';
-import { address, addressBody, PRINTABLE, state } from './address';
+import { address, addressBody, state } from './address';
 import { email } from './auth';
 import { card } from './card';
 import { line, shippingMethod } from './cart';
@@ -126,7 +126,7 @@ export const pointsBody = z.strictObject({
     .min(-1_000_000)
     .max(1_000_000)
     .refine((delta) => delta !== 0, 'Add or take at least 1 point.'),
-  note: requiredText('a note, which the customer sees', 200).regex(PRINTABLE, 'Write the note on one line.'),
+  note: requiredText('a note, which the customer sees', 200),
 });
 export type PointsBody = z.output<typeof pointsBody>;
 
