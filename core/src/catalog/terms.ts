@@ -55,3 +55,6 @@ const IRREGULAR_LABELS: Record<string, string> = { dk: 'DK', 'super-bulky': 'Sup
 export function termLabel(term: string): string {
   return IRREGULAR_LABELS[term] ?? term.charAt(0).toUpperCase() + term.slice(1);
 }
+
+/** A term without its case, spaces and dashes, for comparing what people type. */
+export const squeezed = (name: string) => name.toLowerCase().replace(/[\s_\u2010-\u2015-]+/g, '');

@@ -1,6 +1,4 @@
-import { WEIGHT_ALIASES, WEIGHTS, type Weight } from './terms';
-
-const squeezed = (name: string) => name.toLowerCase().replace(/[\s_\u2010-\u2015-]+/g, '');
+import { squeezed, WEIGHT_ALIASES, WEIGHTS, type Weight } from './terms';
 
 const WEIGHT_BY_NAME = new Map<string, Weight>(
   WEIGHTS.flatMap((weight, standardNumber) =>

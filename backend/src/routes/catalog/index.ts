@@ -2,7 +2,8 @@ import type { Context } from '../../context';
 import type { Route } from '../route';
 import { libraryRoutes } from './library';
 import { mediaRoute } from './media';
+import { productRoutes } from './products';
 
 export async function catalogRoutes(context: Context): Promise<Route[]> {
-  return [mediaRoute(context), ...libraryRoutes(context)];
+  return [...(await productRoutes(context)), mediaRoute(context), ...libraryRoutes(context)];
 }

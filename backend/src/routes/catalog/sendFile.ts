@@ -1,17 +1,17 @@
 import type { Response } from 'express';
 
+type SendError = Error & { status?: number; code?: string };
+
 /** Streams a file from inside `root`, with ranges and validators. `root` confines `name`. */
 export function sendFile(res: Response, root: string, name: string, headers: Record<string, string>) {
   return new Promise<Response>((resolve, reject) => {
-    res.sendFile(
-      name,
-      { root, headers, cacheControl: false },
-      (error?: Error & { status?: number; code?: string }) => {
-        if (!error || error.code === 'ECONNABORTED') resolve(res);
-        // The caller knew of this file, so its absence is the server's fault.
-        else if (error.status === 404) reject(new Error('A stored file is missing', { cause: error }));
-        else reject(error);
-      },
-    );
+    res.sendFile(name, { root, headers, cacheControl: false }, (error?: SendError) => {
+      if (!error || error.code === 'ECONNABORTED') return resolve(res);
+      // The file's headers must not describe the error that is sent in its place.
+      if (!res.headersSent)
+        ['Content-Type', ...Object.keys(headers)].forEach((header) => res.removeHeader(header));
+      // The caller knew of this file, so its absence is the server's fault.
+      reject(error.status === 404 ? new Error('A stored file is missing', { cause: error }) : error);
+    });
   });
 }

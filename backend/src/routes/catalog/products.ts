@@ -1,0 +1,81 @@
+import { idParams, listOf } from '@yarn-shop/core/api/common';
+import {
+  bundleDetail,
+  bundleSummary,
+  productDetail,
+  productPage,
+  productQuery,
+} from '@yarn-shop/core/api/shop';
+import { squeezed } from '@yarn-shop/core/catalog/terms';
+import compression from 'compression';
+import type { RequestHandler, Response } from 'express';
+import type { Context } from '../../context';
+import { describeBundle, describeProduct, listBundles } from '../../services/catalog/details';
+import { liveCatalog } from '../../services/catalog/live';
+import { route, type Route } from '../route';
+
+const PARAMETER_NAMES = new Map([
+  ...Object.keys(productQuery.shape).map((name) => [squeezed(name), name] as const),
+  ['colourfamily', 'colorFamily'],
+  ['category', 'type'],
+]);
+
+/** Reads `color_family` or `colorFamily[]` as `colorFamily`: ignoring it would list the wrong products. */
+const respellParameters: RequestHandler = (req, _res, next) => {
+  const query: Record<string, unknown> = {};
+  for (const [typed, value] of Object.entries(req.query)) {
+    const name = PARAMETER_NAMES.get(squeezed(typed).replace(/\[\d*\]$/, ''));
+    if (name) query[name] = name in query ? [query[name], value].flat() : value;
+  }
+  Object.defineProperty(req, 'query', { value: query });
+  next();
+};
+
+/** Stock changes by the second, so these replies skip the cost of an ETag and are never reused. */
+function sendFresh(res: Response, json: Buffer | string): Response {
+  res.setHeader('Content-Type', 'application/json; charset=utf-8');
+  res.setHeader('Cache-Control', 'no-cache');
+  return res.end(json);
+}
+
+export async function productRoutes(context: Context): Promise<Route[]> {
+  const catalog = await liveCatalog(context);
+  const publicGet = { method: 'get', access: 'public' } as const;
+  return [
+    route(
+      {
+        ...publicGet,
+        path: '/products',
+        summary: 'List, filter and search products, 24 a page',
+        before: [respellParameters, compression()],
+        query: productQuery,
+        reply: productPage,
+      },
+      async ({ query, res }) => sendFresh(res, (await catalog()).pageJson(query)),
+    ),
+    route(
+      {
+        ...publicGet,
+        path: '/products/:id',
+        summary: 'Read a product',
+        params: idParams,
+        reply: productDetail,
+      },
+      async ({ params, res }) => sendFresh(res, JSON.stringify(describeProduct(await catalog(), params.id))),
+    ),
+    route(
+      { ...publicGet, path: '/bundles', summary: 'List project bundles', reply: listOf(bundleSummary) },
+      async () => ({ items: listBundles(await catalog()) }),
+    ),
+    route(
+      {
+        ...publicGet,
+        path: '/bundles/:id',
+        summary: 'Read a bundle: its pattern, its yarn by size and its notions',
+        params: idParams,
+        reply: bundleDetail,
+      },
+      async ({ params }) => describeBundle(await catalog(), params.id),
+    ),
+  ];
+}

@@ -1,0 +1,38 @@
+import type { Context } from '../../context';
+import { readChanges, readCursor } from '../../repositories/catalogChanges';
+import { CatalogSnapshot } from './snapshot';
+
+const POLL_MS = 250;
+
+/**
+ * Keeps a snapshot in step with the database, and gives a function that reads it.
+ * Another process's write shows after the next poll, and this process's own at once.
+ */
+export async function liveCatalog(context: Context): Promise<() => Promise<CatalogSnapshot>> {
+  const { db, catalogWrites = { count: 0 } } = context;
+  const snapshot = new CatalogSnapshot();
+  let cursor: string | undefined;
+  let writesSeen = 0;
+  let running: Promise<void> | undefined;
+
+  async function catchUp(): Promise<void> {
+    const writes = catalogWrites.count;
+    if ((await readCursor(db)) !== cursor) {
+      const changes = await readChanges(db, cursor);
+      snapshot.apply(changes);
+      cursor = changes.cursor;
+    }
+    writesSeen = writes;
+  }
+  const refresh = () => (running ??= catchUp().finally(() => (running = undefined)));
+
+  await refresh();
+  context.every(POLL_MS, 'Refreshing the catalogue', refresh);
+
+  return async () => {
+    const writes = catalogWrites.count;
+    // A refresh that was already under way may have started before the write.
+    while (writesSeen < writes) await refresh();
+    return snapshot;
+  };
+}
