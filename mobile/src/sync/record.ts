@@ -61,22 +61,19 @@ function bounded(marks: Mark[]): Mark[] {
 
 function withEdit(record: ProjectRecord, change: Change, at: number, mark: Mark): ProjectRecord {
   const key = stampKey(change);
-  const agreed = record.base.stamps[key];
-  const shown = record.project.stamps[key];
-  const earlier = record.pending.filter((edit) => stampKey(edit) === key);
-  const known = [
-    ...(agreed ? [agreed.mark] : []),
-    ...earlier.flatMap((edit) => [...edit.seen, edit.mark]),
-    ...(shown ? [shown.mark] : []),
-  ];
-  const edit: Edit = { ...change, at, mark, seen: bounded(latestMarks(known)) };
-  // An edit in conflict with the server's value stays queued, since merging it is what keeps the losing side.
-  const replaced = earlier.filter((queued) => follows(queued, agreed));
-  return {
-    ...record,
-    pending: [...record.pending.filter((queued) => !replaced.includes(queued)), edit],
-    project: mergeEdits(record.project, [edit]),
-  };
+  const shown = record.project.stamps[key]?.mark;
+  // Only the edit on show is replaced. One that lost a conflict stays queued, since merging it is what keeps it.
+  const replaced = record.pending.find(
+    (queued) => stampKey(queued) === key && String(queued.mark) === String(shown),
+  );
+  const seen = bounded(latestMarks([...(replaced?.seen ?? []), ...(shown ? [shown] : [])]));
+  const edit: Edit = { ...change, at, mark, seen };
+  const pending = [...record.pending.filter((queued) => queued !== replaced), edit];
+  // The usual edit clashes with nothing, and can go on top of what is shown without merging the rest again.
+  const project = follows(edit, record.base.stamps[key])
+    ? mergeEdits(record.project, [edit])
+    : replaceEqualDeep(record.project, mergeEdits(record.base, pending));
+  return { ...record, pending, project };
 }
 
 /** Queues the changes of one action under one time, which is never before that of what they replace. */

@@ -260,7 +260,7 @@ describe('access', () => {
     const key = () => ({ 'idempotency-key': randomUUID() });
     const { order } = (await me.post('/orders', { payment, expectedTotalCents: 800 }, key())).body;
     const before = await newProject(me);
-    await shop.staff.post(`/admin/orders/${order.id}/refund`, {}, key());
+    await shop.staff.post(`/admin/orders/${order.id}/refunds`, {}, key());
     expect((await me.get('/library')).body.items).toEqual([]);
 
     for (const { put } of [before, await newProject(me)]) {
