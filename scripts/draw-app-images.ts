@@ -31,10 +31,10 @@ const ICONS = [
 ];
 
 const leaning = (color: ColorId, x: number, turn: number) =>
-  place(x, 0, hank(prop(color, 22), HOUSE_LABEL), turn, 0.86);
+  place(x, Math.abs(x) * 0.25, hank(prop(color, 22), HOUSE_LABEL), turn, 0.84);
 
 const TILES: Record<string, [ground: string, subject: string]> = {
-  yarn: ['#E6D9C3', leaning('indigo', -230, -13) + leaning('ochre', 230, 13) + leaning('madder', 0, 0)],
+  yarn: ['#E6D9C3', leaning('indigo', -235, -3) + leaning('ochre', 235, 3) + leaning('madder', 0, 0)],
   patterns: [
     '#E2CFC2',
     place(50, 10, leaflet('', '#D5DCCF'), 7, 0.58) +
@@ -42,8 +42,8 @@ const TILES: Record<string, [ground: string, subject: string]> = {
   ],
   knitting: [
     '#E3DFC8',
-    place(0, -30, onTheNeedle(hex('moss'), hex('cloud')), -8, 1.05) +
-      place(230, 290, bareBall(prop('moss', 18), 150)),
+    place(0, -30, onTheNeedle(hex('moss'), hex('butter')), -8, 1.05) +
+      place(230, 290, bareBall(prop('butter', 18), 150)),
   ],
   crochet: [
     '#E8D5C0',
@@ -66,7 +66,7 @@ for (const { name, size, scale, ground } of ICONS) {
 
 // The lowest quarter of a tile stays clear for its caption.
 for (const [craft, [ground, subject]] of Object.entries(TILES)) {
-  await sharp(Buffer.from(picture(place(0, -110, subject, 0, 0.88), ground)))
+  await sharp(Buffer.from(picture(place(0, -95, subject, 0, 0.84), ground)))
     .resize(360)
     .webp({ quality: 74, effort: 6 })
     .toFile(target(`tile-${craft}.webp`));

@@ -81,14 +81,12 @@ export async function loadSampleShop({ db, config }: Context): Promise<void> {
     await tx
       .insert(users)
       .values({ id: userId, email: SAMPLE_ACCOUNT.email, displayName: 'Sample Maker', passwordHash });
-    await tx
-      .insert(libraryEntries)
-      .values(
-        OWNED.map((patternId, age) => ({
-          userId,
-          patternId,
-          acquiredAt: new Date(Date.now() - age * WEEK_MS),
-        })),
-      );
+    await tx.insert(libraryEntries).values(
+      OWNED.map((patternId, age) => ({
+        userId,
+        patternId,
+        acquiredAt: new Date(Date.now() - age * WEEK_MS),
+      })),
+    );
   });
 }

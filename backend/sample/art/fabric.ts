@@ -57,7 +57,7 @@ const knitStitch: Stitch = (color) =>
   thread('M3.6-1Q4.5 8 7.8 14', color, 8.4) + thread('M16.4-1Q15.5 8 12.2 14', shade(color, -0.05), 8.4);
 const purlStitch: Stitch = (color) => thread('M2 9Q10 3 18 9', shade(color, -0.2), 9);
 const bump: Stitch = (color) =>
-  thread('M-5 12Q0 16 5 12', shade(color, -0.16), 7) + thread('M4 7Q10 1 16 7', color, 8.5);
+  thread('M-5 12Q0 16 5 12', shade(color, -0.16), 7) + thread('M4 7Q10 1 16 7', shade(color, 0.12), 9.5);
 const KNIT_SYMBOLS: Record<string, Stitch> = { '-': purlStitch, o: bump };
 
 /** Hand-knitting is never quite even. */
@@ -97,6 +97,16 @@ export const crochet = (size: number, rows: readonly string[], stitch: 'tall' | 
     { columns: 2, rows: rows.length, width: 20, height: stitch === 'tall' ? 36 : 21 },
     (column, row) => [stitch === 'tall' ? post : shortPost, shade(cycle(rows, row), column * -0.04)],
   );
+
+const pebble: Stitch = (color) =>
+  thread('M9 7 11 13', shade(color, 0.1), 18) + line('M6 13 14 7', shade(color, -0.25), 1.2);
+
+/** Crochet in which short stitches push the tall ones between them out into bumps. */
+export const pebbles = (size: number, color: string) =>
+  tiled(size, { columns: 2, rows: 2, width: 20, height: 21 }, (column, row) => [
+    (column + row) % 2 ? pebble : shortPost,
+    color,
+  ]);
 
 const end: Stitch = (color) =>
   fill(box(0, 0, 20, 20), shade(color, -0.2)) +

@@ -1,5 +1,5 @@
 import { part } from './needles';
-import { box, clipped, cycle, fill, HEIGHT, line, PAPER, place, WIDTH } from './svg';
+import { box, clipped, fill, GOLD, HEIGHT, line, PAPER, place, WIDTH } from './svg';
 
 /** A printed pattern with its cover picture. */
 export function leaflet(subject: string, ground: string): string {
@@ -10,24 +10,18 @@ export function leaflet(subject: string, ground: string): string {
     fill(page, PAPER) +
     clipped(frame, fill(frame, ground) + subject) +
     line('M-200 676H200', '#5C524A', 16) +
-    line('M-120 730H120', '#B7956C', 9)
+    line('M-120 730H120', GOLD, 9)
   );
 }
 
-/** A bundle laid out on the table: its leaflet, its yarns in front, and its notions beside them. */
-export function flatLay(pattern: string, yarns: string[], notions: string[]): string {
-  const spots = [
-    [280, -270, 6],
-    [-235, 330, -8],
-    [15, 350, 4],
-  ] as const;
-  const besides = [
-    [275, 130],
-    [290, 410],
-  ] as const;
+/** A bundle laid out on the table: its leaflet, the first of `goods` beside it and the rest in a row below. */
+export function flatLay(pattern: string, [first = '', ...rest]: string[]): string {
+  const pitch = Math.min(330, 820 / rest.length);
   return (
-    place(-125, -215, pattern, -5, 0.5) +
-    besides.map(([x, y], n) => place(x, y, notions.at(n ? -1 : 0) ?? '', 0, 0.28)).join('') +
-    spots.map(([x, y, turn], n) => place(x, y, cycle(yarns, n), turn, 0.44)).join('')
+    place(-135, -195, pattern, -5, 0.5) +
+    place(255, -110, first, 4, 0.5) +
+    rest
+      .map((good, n) => place((n - (rest.length - 1) / 2) * pitch, 385, good, 0, Math.min(0.36, pitch / 720)))
+      .join('')
   );
 }

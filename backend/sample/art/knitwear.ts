@@ -1,19 +1,5 @@
-import { cover, crease, crochet, knit, piece, rib, thread, type Fabric } from './fabric';
-import {
-  box,
-  cast,
-  cycle,
-  fill,
-  line,
-  mirrored,
-  oval,
-  place,
-  pool,
-  repeat,
-  seeded,
-  shade,
-  solid,
-} from './svg';
+import { cover, crease, crochet, knit, pebbles, piece, rib, thread, type Fabric } from './fabric';
+import { box, cast, fill, line, mirrored, oval, place, repeat, shade, SHADOW } from './svg';
 
 /** A band of fabric whose first row starts at `top`. */
 const bandAt = (top: number, height: number, fabric: Fabric) =>
@@ -56,49 +42,28 @@ const gathers =
   mirrored(crease('M10-330Q90-250 120-110M20-330Q190-260 240-120', 30, 0.045)) +
   crease('M290-200Q330 0 290 200', 220);
 
-function pompom(color: string): string {
-  const random = seeded('pompom');
-  const tufts = repeat(5, (layer) => {
-    const ends = repeat(90, () => {
-      const [angle, reach] = [random() * 2 * Math.PI, (1 - layer * 0.17) * (70 + random() * 34)];
-      const [x, y] = [Math.cos(angle) * reach, Math.sin(angle) * reach];
-      return `M${Math.round(x - layer * 5)} ${Math.round(y - layer * 6)}l${Math.round(x * 0.2)} ${Math.round(y * 0.2)}`;
-    });
-    return (
-      line(ends, shade(color, layer * 0.08 - 0.3), 10) + line(ends, shade(color, layer * 0.08 - 0.12), 5)
-    );
-  });
-  return pool(16, 22, 150, 150) + solid(oval(0, 0, 104), shade(color, -0.2), 'dome') + tufts;
-}
-
 export function waveHat(color: string): string {
   const waves = [
-    'oo0000oo',
-    'ooo00ooo',
-    '0oooooo0',
+    '00000000',
+    '00000000',
+    '000oo000',
     '00oooo00',
-    '00000000',
-    '00000000',
-    '00000000',
+    '0oo00oo0',
+    'oo0000oo',
     'o000000o',
+    '00000000',
   ];
-  return place(
-    0,
-    70,
-    piece(CROWN, knit(22, [color], waves), gathers) +
-      piece(BRIM, rib(22, color)) +
-      place(0, -400, pompom(color)),
-  );
+  const fabric = knit(24, [shade(color, 0.08)], waves);
+  return place(0, -20, piece(CROWN, fabric, gathers) + piece(BRIM, rib(24, shade(color, 0.08))), -5, 1.12);
 }
 
 export const beanie = (color: string) =>
-  piece(CROWN, crochet(27, [color, shade(color, 0.1)], 'tall'), gathers) +
-  piece(BRIM, rib(26, shade(color, 0.08))) +
   place(
-    170,
-    260,
-    fill(box(-44, -30, 88, 60, 8), '#A9713F') + line(box(-34, -21, 68, 42, 5), '#EADDC2', 2),
-    -4,
+    0,
+    -20,
+    piece(CROWN, pebbles(30, shade(color, 0.12)), gathers) + piece(BRIM, rib(26, shade(color, 0.12))),
+    5,
+    1.12,
   );
 
 export function socks(color: string): string {
@@ -178,21 +143,18 @@ export function tote(color: string): string {
   );
 }
 
-/** A ripple blanket with one corner of the table showing. */
-export function rippleBlanket(colors: string[]): string {
-  const ripples = repeat(11, (stripe) => {
-    const fabric = crochet(22, [cycle(colors, stripe)], 'tall');
-    const slope = (direction: number) =>
-      `<g transform="skewY(${direction * 27})">${cover(box(direction < 0 ? -110 : 0, 0, 110.5, 119), fabric)}</g>`;
-    const chevron = slope(1) + slope(-1);
-    return repeat(5, (across) => place(across * 220 - 300, 330 - stripe * 118.8, chevron));
-  });
+/** The corner of a ripple blanket, one colour a row. */
+export function rippleBlanket(rows: string[]): string {
+  const fabric = crochet(27, rows, 'tall');
+  const slope = (direction: number) =>
+    `<g transform="skewY(${direction * 27})">${cover(box(direction < 0 ? -108 : -1, -1400, 109.5, 1400), fabric)}</g>`;
+  const chevron = slope(1) + slope(-1);
   return place(
     0,
     0,
-    line(`M-410 510${repeat(5, () => 'l110-56 110 56')}`, '#2A1C10', 22, 0.12) +
-      ripples +
-      crease('M-60-800Q120-200-20 380M360-800Q460-200 330 380', 200, 0.028),
+    line(`M-406 448${repeat(5, () => 'l108-55 108 55')}`, SHADOW, 24, 0.14) +
+      repeat(5, (across) => place(across * 216 - 300, 390, chevron)) +
+      crease('M-60-800Q120-200-20 280M360-800Q460-200 330 280', 200, 0.028),
     -9,
   );
 }

@@ -32,7 +32,7 @@ const wire = (d: string, color: string, width: number) =>
 /** Small things spilled over the table. */
 function scattered(draw: (index: number) => string, scale = 1): string {
   const random = seeded('scatter');
-  return repeat(11, (n) => {
+  return repeat(13, (n) => {
     const [column, row] = [(n * 2) % 5, Math.floor((n * 2) / 5)];
     return place(
       (column - 2) * 125 + random() * 40 - 20,

@@ -1,7 +1,8 @@
-import { strands, tail, trace, type Look, type Point } from './strands';
+import { polyline, strands, tail, trace, type Look, type Point } from './strands';
 import {
   blend,
   BRONZE,
+  clipped,
   cycle,
   fill,
   line,
@@ -11,6 +12,7 @@ import {
   place,
   pool,
   range,
+  repeat,
   shade,
   SHADOW,
   solid,
@@ -22,7 +24,7 @@ const { PI, sin, cos, sqrt } = Math;
 export type Label = { paper: string; ink: string };
 export const HOUSE_LABEL: Label = { paper: PAPER, ink: BRONZE };
 
-const depths = (look: Look) => shade(cycle(look.colors, 0), -0.52);
+const depths = (look: Look) => shade(cycle(look.colors, 0), -0.46);
 
 /** The light on a surface that faces (x, y, z), z being towards the viewer. */
 const lightOn = (x: number, y: number, z: number) => (-0.42 * x - 0.48 * y + 0.77 * z - 0.72) * 0.46;
@@ -38,9 +40,9 @@ export function emblem(ink: string): string {
 }
 
 /** A paper band round something `half` as wide. */
-function band({ paper, ink }: Label, half: number, height = 150): string {
-  const edge = (y: number) => `M${-half} ${y}Q0 ${y + 30} ${half} ${y}`;
-  const outline = `${edge(-height / 2)}v${height}Q0 ${height / 2 + 30} ${-half} ${height / 2}z`;
+function band({ paper, ink }: Label, half: number, height = 150, sag = 20): string {
+  const edge = (y: number) => `M${-half} ${y}a${half * 1.02} ${sag} 0 0 0 ${half * 2} 0`;
+  const outline = `${edge(-height / 2)}v${height}a${half * 1.02} ${sag} 0 0 1 ${-half * 2} 0z`;
   return (
     place(0, 9, fill(outline, SHADOW, 0.22)) +
     blend(outline, 'across', [
@@ -50,68 +52,83 @@ function band({ paper, ink }: Label, half: number, height = 150): string {
       [1, shade(paper, -0.26)],
     ]) +
     line(edge(14 - height / 2) + edge(height / 2 - 14), ink, 2, 0.75) +
-    place(0, 15, emblem(ink))
+    place(0, sag * 0.8, emblem(ink))
   );
 }
 
 /** Two bundles of strands twisted round each other and tapering to both ends. */
 export function twist(look: Look, half = 175, length = 500): string {
   const lobe = length * 0.47;
-  const across = Math.round((lobe * 0.66) / look.thickness) + 1;
+  const across = Math.round((lobe * 0.6) / look.thickness) + 1;
   const girth = (y: number) => sqrt(Math.max(0, 1 - Math.abs(y / length) ** 3.6)) * (1 - (0.08 * y) / length);
   const lobes = range(7).map((turn) => {
     const paths = range(across).map((strand) => {
       const u = (strand + 0.5) / across;
       const swell = sin(PI * u) ** 0.7;
-      return trace(30, (t) => {
+      return trace(20, (t) => {
         const y = (turn - 4.2 + u + t * 2.1) * lobe + sin(strand * 3.7 + t * 5 + turn) * 2.5;
         const x = cos(PI * t) * half * (0.7 + 0.3 * swell) * girth(y);
         return [
           x,
           y,
-          lightOn(cos(PI * t) * 0.8, (u - 0.5) * 0.9, sin(PI * t) * 0.4 + 0.6) + (swell - 0.8) * 0.62,
+          lightOn(cos(PI * t) * 0.8, (u - 0.5) * 0.9, sin(PI * t) * 0.4 + 0.6) + (swell - 0.76) * 0.55,
         ];
       }).filter(([, y]) => Math.abs(y) < length);
     });
-    return strands(
-      look,
-      paths.filter((points) => points.length > 1),
-    );
+    return strands(look, paths);
   });
-  const body = trace(40, (t) => [cos(2 * PI * t) < 0 ? -1 : 1, sin(2 * PI * t) * length * 0.98, 0]);
-  const outline = `M${body.map(([side, y]) => `${Math.round(side * half * 0.72 * girth(y))} ${Math.round(y)}`).join(' ')}z`;
-  return pool(34, 26, half * 1.45, length * 1.12) + fill(outline, depths(look)) + lobes.join('');
+  const core = trace(40, (t) => {
+    const y = sin(2 * PI * t) * length * 0.98;
+    return [Math.sign(cos(2 * PI * t)) * half * 0.84 * girth(y), y, 0];
+  });
+  return pool(34, 26, half * 1.45, length * 1.12) + fill(polyline(core), depths(look)) + lobes.join('');
 }
 
-export const hank = (look: Look, label: Label) => twist(look) + place(0, 40, band(label, 172));
+export const hank = (look: Look, label: Label) => twist(look) + place(0, 40, band(label, 178));
 
 /** Bands of parallel turns, each wound at a new angle over the last: [angle, tilt, from, to]. */
 const WINDINGS = [
-  [1.75, 0.25, -0.98, 0.98],
-  [0.75, -0.42, -0.15, 0.72],
-  [-0.62, 0.4, -0.42, 0.2],
+  [1.75, 0.12, -0.97, 0.97],
+  [0.75, -0.3, -0.1, 0.62],
+  [-0.62, 0.3, -0.4, 0.2],
 ] as const;
 
-export function wound(look: Look, rx: number, ry: number): string {
+/** A ball, or with `shoulders` a barrel, wound from bands of parallel turns. */
+export function wound(look: Look, rx: number, ry: number, shoulders = 0): string {
+  const core = trace(32, (t) => {
+    const [x, y] = [cos(2 * PI * t), sin(2 * PI * t)];
+    return [x * rx * 0.95 * (1 + shoulders * y * y), y * ry * 0.95, 0];
+  });
   const layers = WINDINGS.map(([angle, tilt, from, to], layer) => {
-    const step = (look.thickness * 1.04) / Math.min(rx, ry);
-    const grown = 0.94 + layer * 0.03;
-    const paths = range(Math.ceil((Math.asin(to) - Math.asin(from)) / step)).map((turn) => {
-      const latitude = Math.asin(from) + turn * step;
-      return trace(44, (t) => {
-        const around = (t - 0.5) * 2 * PI;
+    const girth = Math.hypot(rx * (1 + shoulders / 2) * sin(angle), ry * cos(angle));
+    const turns = Math.ceil(((Math.asin(to) - Math.asin(from)) * girth) / look.thickness / 1.2);
+    const grown = 0.96 + layer * 0.016;
+    const latitudes = range(turns).map(
+      (turn) => Math.asin(from) + ((turn + 0.5) / turns) * (Math.asin(to) - Math.asin(from)),
+    );
+    // The turns nearest the viewer are drawn last.
+    latitudes.sort((a, b) => Math.abs(b - tilt) - Math.abs(a - tilt));
+    const paths = latitudes.map((latitude) => {
+      const horizon = Math.acos(Math.max(-0.6, Math.min(1, -Math.tan(latitude) * Math.tan(tilt))));
+      return trace(14, (t) => {
+        const around = (t * 2 - 1) * horizon;
         const [u, v, w] = [cos(latitude) * sin(around), sin(latitude), cos(latitude) * cos(around)];
         const [up, z] = [v * cos(tilt) - w * sin(tilt), v * sin(tilt) + w * cos(tilt)];
         const [x, y] = [u * cos(angle) - up * sin(angle), u * sin(angle) + up * cos(angle)];
-        return [x * rx * grown, y * ry * grown, z < -0.05 ? NaN : lightOn(x, y, z) + (layer - 1.4) * 0.07];
-      }).filter(([, , light]) => !Number.isNaN(light));
+        return [
+          x * rx * grown * (1 + shoulders * y * y),
+          y * ry * grown,
+          lightOn(x, y, z) * 0.85 + (layer - 1.2) * 0.08,
+        ];
+      });
     });
-    return strands(
-      look,
-      paths.filter((points) => points.length > 1),
+    const edges = paths.slice(0, layer ? 4 : 0).map((points) => polyline(points.slice(1, -1)));
+    const shadow = repeat(2, (step) =>
+      line(edges.join(''), depths(look), look.thickness + 16 + step * 18, 0.2),
     );
+    return (layer ? clipped(polyline(core), shadow) : '') + strands(look, paths);
   });
-  return fill(oval(0, 0, rx * 0.94, ry * 0.94), depths(look)) + layers.join('');
+  return fill(polyline(core), depths(look)) + layers.join('');
 }
 
 export const bareBall = (look: Look, radius: number) =>
@@ -127,18 +144,18 @@ export const ball = (look: Look) =>
   );
 
 export const skein = (look: Look, label: Label) =>
-  pool(40, 40, 340, 510) + wound(look, 255, 440) + band(label, 254, 190);
+  pool(40, 40, 340, 510) + wound(look, 245, 440, 0.42) + band(label, 252, 190);
 
 /** The side of a cake or cone: turns that cross in a lattice. */
 function crossWound(look: Look, top: number, bottom: number, height: number, slope: number): string {
   const layers = [-1, 1].map((direction, layer) => {
-    const spacing = look.thickness * (layer ? 2.1 : 1.15);
+    const spacing = look.thickness * (layer ? 2.5 : 1.9);
     const paths = range(Math.ceil((height + slope) / spacing)).map((turn) => {
       const start = (direction > 0 ? -slope : 0) + turn * spacing;
       const [enter, leave] = [-start, height - start].map((y) =>
         Math.max(0, Math.min(1, y / (slope * direction))),
       );
-      return trace(24, (t): Point => {
+      return trace(10, (t): Point => {
         const around = (enter ?? 0) + ((leave ?? 1) - (enter ?? 0)) * t;
         const drop = (start + direction * slope * around) / height;
         const radius = top + (bottom - top) * drop + sin(PI * drop) * 14;
@@ -146,7 +163,7 @@ function crossWound(look: Look, top: number, bottom: number, height: number, slo
         return [
           x * radius,
           (drop - 0.5) * height + z * radius * 0.36,
-          lightOn(x, drop * 0.5 - 0.3, z) + layer * 0.2 - 0.15,
+          lightOn(x, drop * 0.5 - 0.3, z) + layer * 0.16 + 0.02,
         ];
       });
     });
@@ -154,20 +171,22 @@ function crossWound(look: Look, top: number, bottom: number, height: number, slo
   });
   const side = `M${-top} ${-height / 2}H${top}L${bottom} ${height / 2}A${bottom} ${bottom * 0.36} 0 0 1 ${-bottom} ${height / 2}z`;
   return (
-    pool(40, height / 2 + 40, bottom * 1.35, bottom * 0.55, 0.55) + fill(side, depths(look)) + layers.join('')
+    pool(40, height / 2 + 40, bottom * 1.35, bottom * 0.55, 0.55) +
+    fill(side, shade(cycle(look.colors, 0), -0.3)) +
+    layers.join('')
   );
 }
 
 /** The top of a cake or cone: turns that sweep from the rim past the hole. */
 function crown(look: Look, radius: number, hole: number): string {
-  const count = Math.round((radius * 2.6) / look.thickness);
+  const count = Math.round((radius * 1.9) / look.thickness);
   const paths = range(count).map((turn) =>
-    trace(14, (t) => {
+    trace(8, (t) => {
       const [angle, reach] = [(turn / count) * 2 * PI + t * 1.7, radius - (radius - hole) * t ** 1.3];
       return [
         cos(angle) * reach,
         sin(angle) * reach * 0.36 - sin(PI * t) * 14,
-        0.14 - t ** 3 * 0.4 - cos(angle) * 0.06,
+        0.24 - t ** 3 * 0.4 - cos(angle) * 0.06,
       ];
     }),
   );
@@ -175,17 +194,10 @@ function crown(look: Look, radius: number, hole: number): string {
 }
 
 export const cake = (look: Look, label: Label) =>
-  crossWound(look, 305, 305, 400, 420) +
-  place(0, -200, crown(look, 305, 56) + tail(look, [0, 6, -20, -260, 150, -120, 230, -250])) +
-  place(
-    0,
-    105,
-    place(
-      0,
-      0,
-      solid(oval(0, 0, 78), shade(label.paper, -0.02), 'dome') + place(0, 0, emblem(label.ink), 0, 0.8),
-    ),
-  );
+  tail(look, [250, 250, 520, 400, 0, 400, -220, 470]) +
+  crossWound(look, 305, 305, 420, 420) +
+  place(0, -210, crown(look, 305, 56)) +
+  place(0, 10, band(label, 326, 130, 122));
 
 export function cone(look: Look, label: Label): string {
   const card = label === HOUSE_LABEL ? '#C8A676' : label.paper;

@@ -1,4 +1,4 @@
-import { cycle, idFor, line, range, round, seeded, shade, SHADOW } from './svg';
+import { cycle, idFor, line, range, round, seeded, shade } from './svg';
 
 export type Texture = 'smooth' | 'heathered' | 'tweed' | 'halo' | 'marl' | 'speckled';
 
@@ -8,106 +8,117 @@ export type Look = { colors: readonly string[]; thickness: number; texture?: Tex
 /** A point on a strand, with the light that falls on it, from -1 (deep shade) to 1. */
 export type Point = readonly [x: number, y: number, light: number];
 
-type Ply = { x: number; y: number; heading: number; light: number; strand: number; along: number };
+/** A place on a strand, and the way that the strand runs there. */
+type Mark = { x: number; y: number; heading: number };
 
 const TWEED_FLECKS = ['#F1E6CF', '#C98A3C', '#3A2E27', '#F1E6CF'];
-const LIGHT_STEP = 0.07;
-const PLY_ANGLE = 0.62;
+const PLY_ANGLE = 0.6;
+/** Round ends are slow to rasterise, and show only on thick yarn. */
+const ROUND_PLIES_FROM = 20;
+const DEEPEST_SHADE = -0.4;
 
 export const trace = (steps: number, at: (t: number) => Point) =>
   range(steps + 1).map((step) => at(step / steps));
 
-/** Walks each strand, marking every place where a ply crosses its face. */
-function pliesOf(strands: Point[][], pitch: number, random: () => number): Ply[] {
-  const plies: Ply[] = [];
-  strands.forEach((points, strand) => {
-    let ahead = random() * pitch;
-    let along = 0;
-    points.slice(1).forEach(([toX, toY, light], index) => {
-      const [x, y] = cycle(points, index);
-      const length = Math.hypot(toX - x, toY - y);
-      const heading = Math.atan2(toY - y, toX - x);
-      for (; ahead < length; ahead += pitch) {
-        const part = ahead / length;
-        plies.push({
-          x: x + (toX - x) * part,
-          y: y + (toY - y) * part,
-          heading,
-          light,
-          strand,
-          along: along++,
-        });
-      }
-      ahead -= length;
-    });
+export const polyline = (points: Point[]) =>
+  `M${points.map(([x, y]) => `${Math.round(x)} ${Math.round(y)}`).join(' ')}`;
+
+function marksAlong(points: Point[], pitch: number, offset: number): Mark[] {
+  const marks: Mark[] = [];
+  let ahead = offset;
+  points.slice(1).forEach(([toX, toY], index) => {
+    const [x, y] = cycle(points, index);
+    const length = Math.hypot(toX - x, toY - y);
+    const heading = Math.atan2(toY - y, toX - x);
+    for (; ahead < length; ahead += pitch) {
+      marks.push({ x: x + ((toX - x) * ahead) / length, y: y + ((toY - y) * ahead) / length, heading });
+    }
+    ahead -= length;
   });
-  return plies;
+  return marks;
 }
 
-function dyeOf({ colors, texture, thickness }: Look, { strand, along, x, y }: Ply): string {
-  if (texture === 'speckled') return cycle(colors, 0);
-  if (texture === 'marl') return cycle(colors, along);
-  return cycle(colors, (y + x * 0.4) / 190 + Math.sin(strand * 2.4) * 0.55 + (along * thickness) / 900);
+/** Short strokes that cross a strand the way its plies do. */
+function slants(marks: Mark[], length: number): string {
+  let [penX, penY] = [0, 0];
+  return marks.reduce((d, { x, y, heading }) => {
+    const dx = Math.round(Math.cos(heading + PLY_ANGLE) * length);
+    const dy = Math.round(Math.sin(heading + PLY_ANGLE) * length);
+    const [fromX, fromY] = [Math.round(x - dx / 2), Math.round(y - dy / 2)];
+    const stroke = `m${fromX - penX} ${fromY - penY} ${dx} ${dy}`;
+    [penX, penY] = [fromX + dx, fromY + dy];
+    return d + stroke;
+  }, '');
 }
 
-function dash(x: number, y: number, heading: number, length: number): string {
-  const [dx, dy] = [Math.cos(heading) * length, Math.sin(heading) * length];
-  return `M${Math.round(x - dx / 2)} ${Math.round(y - dy / 2)}l${Math.round(dx)} ${Math.round(dy)}`;
+/** The stops of a gradient from one end of a strand to the other, carrying its dyes and its light. */
+function dyeStops({ colors, texture }: Look, points: Point[], index: number, tint: number): string {
+  const [[fromX, fromY], [toX, toY]] = [cycle(points, 0), cycle(points, -1)];
+  const span = (toX - fromX) ** 2 + (toY - fromY) ** 2 || 1;
+  const isVariegated = colors.length > 1 && texture !== 'speckled' && texture !== 'marl';
+  const count = isVariegated ? 8 : 4;
+  return range(count)
+    .map((stop) => {
+      const [x, y, light] = cycle(points, Math.round((stop / (count - 1)) * (points.length - 1)));
+      const offset = ((x - fromX) * (toX - fromX) + (y - fromY) * (toY - fromY)) / span;
+      const dye = cycle(colors, isVariegated ? (y + x * 0.6) / 150 + Math.sin(index * 2.4) * 0.6 : 0);
+      return `<stop offset="${offset.toFixed(2)}" stop-color="${shade(dye, Math.max(DEEPEST_SHADE, light) + tint)}"/>`;
+    })
+    .join('');
+}
+
+/** One strand: a dark edge, its dyed body, a dashed sheen on each ply and the grooves between them. */
+function strand(look: Look, points: Point[], index: number, id: string, random: () => number) {
+  const { colors, thickness, texture } = look;
+  const pitch = Math.round(Math.max(thickness * 1.15, 15));
+  const firstGroove = Math.round((0.6 + random() * 0.8) * pitch);
+  const marks = marksAlong(points, pitch, firstGroove).slice(0, -1);
+  const tint = (random() - 0.4) * (texture === 'heathered' || texture === 'tweed' ? 0.16 : 0.09);
+  const [[x1, y1], [x2, y2]] = [cycle(points, 0), cycle(points, -1)];
+  const ends = `x1="${Math.round(x1)}" y1="${Math.round(y1)}" x2="${Math.round(x2)}" y2="${Math.round(y2)}"`;
+  const main = cycle(colors, 0);
+  const over = (paint: string, width: number, extra: string) =>
+    `<use href="#${id}" stroke="${paint}" stroke-width="${round(thickness * width)}" ${extra}/>`;
+  const otherPly = texture === 'marl' && (cycle(colors.slice(1), index) ?? shade(main, 0.7));
+  const sheen = `stroke-dasharray="${round(pitch * 0.5)} ${round(pitch * 0.5)}" stroke-dashoffset="${round(pitch * 1.75 - firstGroove)}"`;
+  const drawing =
+    `<defs><path id="${id}" d="${polyline(points)}"/></defs>` +
+    `<linearGradient id="${id}g" gradientUnits="userSpaceOnUse" ${ends}>${dyeStops(look, points, index, tint)}</linearGradient>` +
+    over(shade(main, -0.55), 1.14, 'stroke-opacity=".4"') +
+    over(`url(#${id}g)`, 0.92, '') +
+    `<g stroke-linecap="${thickness < ROUND_PLIES_FROM ? 'butt' : 'round'}">` +
+    (otherPly
+      ? line(slants(marks, thickness * 1.1), otherPly, thickness * 0.42, 0.85)
+      : over(shade(main, 0.7), 0.44, `stroke-opacity=".2" ${sheen}`) +
+        line(slants(marks, thickness * 1.1), shade(main, -0.55), thickness * 0.22, 0.24)) +
+    '</g>';
+  return { drawing, marks };
 }
 
 /** Loose fibres standing off the yarn, and flecks of other colours caught in it. */
-function surface({ colors, texture, thickness }: Look, plies: Ply[], random: () => number): string {
-  const some = (share: number) => plies.filter(() => random() < share);
-  const reach = texture === 'halo' ? 60 : 18 + thickness * 0.5;
+function surface({ colors, texture, thickness }: Look, marks: Mark[], random: () => number): string {
+  const some = (share: number) => marks.filter(() => random() < share);
+  const reach = texture === 'halo' ? 56 : 18 + thickness * 0.5;
   const stray = () => Math.round((random() - 0.5) * reach);
-  const hairs = some((texture === 'halo' ? 0.035 : texture === 'smooth' ? 0 : 0.006) * thickness)
-    .map(
-      ({ x, y }) => `M${Math.round(x)} ${Math.round(y)}q${stray()} ${stray()} ${stray() * 2} ${stray() * 2}`,
-    )
-    .join('');
+  const hairs = some((texture === 'halo' ? 0.04 : texture === 'smooth' ? 0 : 0.012) * thickness).map(
+    ({ x, y }) => `M${Math.round(x)} ${Math.round(y)}q${stray()} ${stray()} ${stray() * 2} ${stray() * 2}`,
+  );
   const fleckColors = texture === 'tweed' ? TWEED_FLECKS : texture === 'speckled' ? colors.slice(1) : [];
-  const flecks = fleckColors.map((color) => {
-    const marks = some(texture === 'tweed' ? 0.018 : 0.05).map(({ x, y, heading }) =>
-      dash(x, y, heading + PLY_ANGLE, thickness * random() * 0.8),
-    );
-    return line(marks.join(''), color, thickness * 0.42, 0.85);
-  });
-  return flecks.join('') + line(hairs, shade(cycle(colors, 0), 0.35), 1.3, 0.45);
+  const flecks = fleckColors.map((color) =>
+    line(slants(some(texture === 'tweed' ? 0.02 : 0.06), thickness * 0.4), color, thickness * 0.38, 0.8),
+  );
+  return flecks.join('') + line(hairs.join(''), shade(cycle(colors, 0), 0.3), 1.2, 0.4);
 }
 
-/** Draws one layer of plied strands. Plies of one tone share a path, which keeps the file quick to render. */
+/** Draws plied strands, each over the one before. */
 export function strands(look: Look, paths: Point[][]): string {
-  const { thickness, texture } = look;
-  const random = seeded(`${look.colors.join()}${paths.length}`);
-  const pitch = Math.max(thickness * 1.05, 13);
-  const plies = pliesOf(paths, pitch, random);
-  const unevenness = texture === 'heathered' || texture === 'tweed' ? 0.2 : 0.08;
-  const tones = new Map<string, string>();
-  for (const ply of plies) {
-    const light = ply.light + (random() - 0.5) * unevenness + Math.sin(ply.strand * 5.1) * 0.03;
-    const key = `${dyeOf(look, ply)}${Math.round(light / LIGHT_STEP)}`;
-    const mark = dash(ply.x, ply.y, ply.heading + (PLY_ANGLE * thickness * 0.8) / pitch, pitch * 1.12);
-    tones.set(key, (tones.get(key) ?? '') + mark);
-  }
-  const cores = paths.map(
-    (points) => `M${points.map(([x, y]) => `${Math.round(x)} ${Math.round(y)}`).join(' ')}`,
-  );
-  const core = idFor(cores.join(''));
-  const lit = [...tones].map(([key, d]) => {
-    const [id, tone] = [idFor(d), shade(key.slice(0, 7), Number(key.slice(7)) * LIGHT_STEP)];
-    return (
-      `<defs><path id="${id}" d="${d}"/></defs>` +
-      `<use href="#${id}" stroke="${shade(tone, -0.07)}" stroke-width="${round(thickness * 0.52)}"/>` +
-      `<use href="#${id}" stroke="${shade(tone, 0.13)}" stroke-width="${round(thickness * 0.24)}" stroke-linecap="butt" y="-1"/>`
-    );
-  });
-  return (
-    `<defs><path id="${core}" d="${cores.join('')}" stroke-linejoin="bevel"/></defs>` +
-    `<use href="#${core}" stroke="${SHADOW}" stroke-opacity=".2" stroke-width="${round(thickness * 1.5)}" y="3"/>` +
-    `<use href="#${core}" stroke="${shade(cycle(look.colors, 0), -0.3)}" stroke-width="${round(thickness * 0.86)}"/>` +
-    lit.join('') +
-    surface(look, plies, random)
-  );
+  const layer = idFor(JSON.stringify([look, paths.length, paths.flat()[0], paths.flat().at(-1)]));
+  const random = seeded(layer);
+  const drawn = paths
+    .filter((points) => points.length > 1)
+    .map((points, index) => strand(look, points, index, layer + index, random));
+  const marks = drawn.flatMap((each) => each.marks);
+  return drawn.map(({ drawing }) => drawing).join('') + surface(look, marks, random);
 }
 
 /** A loose length of yarn along a cubic curve, given as its four points' coordinates. */

@@ -45,13 +45,16 @@ export function shade(hex: string, amount: number): string {
 export const place = (x: number, y: number, content: string, turn = 0, scale = 1) =>
   `<g transform="translate(${round(x)} ${round(y)}) rotate(${round(turn)}) scale(${scale})">${content}</g>`;
 
-export const mirrored = (content: string) => `${content}<g transform="scale(-1 1)">${content}</g>`;
+export function mirrored(content: string): string {
+  const id = idFor(content);
+  return `<g id="${id}">${content}</g><use href="#${id}" transform="scale(-1 1)"/>`;
+}
 
 export const fill = (d: string, paint: string, opacity = 1) =>
   `<path d="${d}" fill="${paint}" fill-opacity="${opacity}"/>`;
 
 export const line = (d: string, paint: string, width: number, opacity = 1) =>
-  `<path d="${d}" stroke="${paint}" stroke-width="${round(width)}" stroke-opacity="${opacity}"/>`;
+  d && `<path d="${d}" stroke="${paint}" stroke-width="${round(width)}" stroke-opacity="${opacity}"/>`;
 
 /** Path data for an ellipse. */
 export const oval = (x: number, y: number, rx: number, ry = rx) =>

@@ -4,37 +4,23 @@ import { box, cast, line, place, range, repeat, seeded, shade } from './svg';
 const times = (count: number, color: string) => range(count).map(() => color);
 const twill = (column: number, row: number) => (column + row) % 4 < 2;
 
-export function towels(ground: string, stripe: string): string {
-  const warp = times(4, ground);
-  const band = (top: number, picks: number) =>
-    cover(
-      box(-260, top, 520, picks * 8),
-      weave(8, warp, times(4, stripe), (column, row) => (column + row) % 4 === 0),
-    );
-  const towel = (weft: string, bands: string) =>
-    piece(
-      'M-230-400Q0-412 230-400 240 0 232 400 0 410-232 400-240 0-230-400z',
-      weave(8, warp, times(4, weft), twill),
-      bands + line('M-240 372H240', shade(ground, -0.3), 3, 0.6) + crease('M90-400Q110 0 84 400', 70, 0.02),
-    );
-  return (
-    place(110, -90, towel(stripe, ''), 8) +
-    place(
-      -90,
-      90,
-      towel(
-        ground,
-        band(96, 2) +
-          band(136, 4) +
-          band(192, 8) +
-          band(280, 4) +
-          band(336, 2) +
-          band(-328, 2) +
-          band(-296, 2),
-      ),
-      -6,
-    )
+/** Two towels in a point twill: zigzags in the centre, and diamonds where the treadling turns back too. */
+export function towels(warp: string, weft: string): string {
+  const point = (thread: number) => Math.abs((thread % 6) - 3);
+  const woven = (picks: number, lifted: (column: number, row: number) => boolean) =>
+    weave(9, times(6, warp), times(picks, weft), lifted);
+  const zigzags = woven(4, (column, row) => twill(point(column), row));
+  const diamonds = woven(6, (column, row) => twill(point(column) + 1, point(row)));
+  const hem = woven(2, (column, row) => (column + row) % 2 === 0);
+  const ends =
+    cover(box(-260, 162, 520, 216) + box(-260, -378, 520, 108), diamonds) +
+    cover(box(-260, 378, 520, 40), hem);
+  const towel = piece(
+    'M-230-400Q0-412 230-400 240 0 232 410 0 420-232 410-240 0-230-400z',
+    zigzags,
+    ends + crease('M-240 376H240', 10, 0.08) + crease('M90-400Q110 0 84 400', 70, 0.02),
   );
+  return place(110, -90, towel, 8) + place(-90, 90, towel, -6);
 }
 
 export function herringboneScarf(warp: string, weft: string): string {

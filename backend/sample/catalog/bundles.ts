@@ -31,8 +31,8 @@ export const sampleBundles: SampleBundle[] = [
     patternId: 'orchard-socks',
     title: 'Orchard Socks Bundle',
     description:
-      'The pattern and enough Thicket Sock for a pair, with markers and the tapestry needles for closing the toes.',
-    notionVariantIds: ['locking-markers-standard', 'tapestry-needles-standard'],
+      'The pattern and enough Thicket Sock for a pair, with markers, stitch holders and tapestry needles for closing the toes.',
+    notionVariantIds: ['ring-markers-standard', 'stitch-holders-standard', 'tapestry-needles-standard'],
   },
   {
     id: 'market-day-bundle',
@@ -55,8 +55,8 @@ export const sampleBundles: SampleBundle[] = [
     patternId: 'farmhouse-towels',
     title: 'Farmhouse Towels Bundle',
     description:
-      'The draft and cones of Loom Cotton for warp and weft, with scissors and tapestry needles for finishing.',
-    notionVariantIds: ['yarn-scissors-standard', 'tapestry-needles-standard'],
+      'The draft and cones of Loom Cotton for warp and weft, with a tape measure and thread for the hems.',
+    notionVariantIds: ['tape-measure-rust', 'sewing-thread-cloud'],
   },
 ];
 
@@ -85,13 +85,13 @@ export function assemble(bundle: SampleBundle, pattern: SamplePattern, parts: Ma
     ]),
   );
   const yarnIds = new Set(pattern.sizeTable.flatMap(({ yarns }) => yarns.map((yarn) => yarn.variantId)));
+  const goods = [...[...yarnIds].map(part), ...notions];
   return {
     sizePrices,
     priceCents: Math.min(...Object.values(sizePrices)),
     subject: flatLay(
       leaflet(cover.subject, cover.ground),
-      [...yarnIds].map((id) => part(id).subject),
-      notions.map(({ subject }) => subject),
+      goods.map(({ subject }) => subject),
     ),
   };
 }

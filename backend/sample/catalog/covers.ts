@@ -24,7 +24,10 @@ const COVERS: Record<string, [ground: string, draw: (pattern: SamplePattern) => 
   'lantern-cowl': ['#D8D5CE', () => cowl(hex('ochre'))],
   'wrenwood-mitts': ['#E9DCD3', () => mitts(hex('heather'))],
   'market-day-tote': ['#D5DCCF', () => tote(hex('ochre'))],
-  'hearthside-blanket': ['#EDE4D6', () => rippleBlanket(hexes('madder', 'oatmeal'))],
+  'hearthside-blanket': [
+    '#EDE4D6',
+    () => rippleBlanket(hexes('madder', 'madder', 'oatmeal', 'oatmeal', 'madder', 'madder')),
+  ],
   'pebble-beanie': ['#E8D5C0', () => beanie(hex('charcoal'))],
   'farmhouse-towels': ['#D6C3A5', () => towels(hex('cloud'), hex('indigo'))],
   'herringbone-scarf': ['#E2CFC2', () => herringboneScarf(hex('charcoal'), hex('oatmeal'))],

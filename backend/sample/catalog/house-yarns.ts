@@ -168,7 +168,8 @@ export const houseYarns: Yarn[] = [
     look: ['ball', 'halo'],
     colors: ['rose', 'cloud', 'lilac', 'sky', 'apricot', 'sage', 'dove', 'damson'],
     description:
-      'A thread of silk in a cloud of kid mohair. Knit it alone for a weightless wrap, or hold it with another yarn to blur the stitches.',
+      'A thread of silk in a cloud of kid mohair. Knit it alone for a weightless wrap, hold it with another yarn to blur the stitches, or use it as the core of a handspun.',
+    crafts: ['knitting', 'crochet', 'spinning'],
   },
   {
     id: 'cradle-sport',

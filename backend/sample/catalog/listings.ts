@@ -7,6 +7,7 @@ import { BRANDS } from './brands';
 import { colorway, type ColorId } from './colors';
 import { coverOf } from './covers';
 import type { Good } from './good';
+import { guestWools } from './guest-wools';
 import { guestYarns } from './guest-yarns';
 import { houseYarns } from './house-yarns';
 import { knittingTools } from './knitting-tools';
@@ -98,7 +99,7 @@ function patternListing(pattern: SamplePattern): Listing {
 }
 
 export const listingsFor = (patterns: SamplePattern[]): Listing[] => [
-  ...[...houseYarns, ...guestYarns].map(yarnListing),
+  ...[...houseYarns, ...guestWools, ...guestYarns].map(yarnListing),
   ...patterns.map(patternListing),
   ...[...knittingTools, ...weavingTools, ...spinningTools].map(goodListing('tool')),
   ...notions.map(goodListing('notion')),

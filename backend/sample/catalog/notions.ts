@@ -1,3 +1,4 @@
+import { bobbin } from '../art/looms';
 import { cableNeedles, MATERIALS } from '../art/needles';
 import {
   buttons,
@@ -97,7 +98,7 @@ export const notions: Good[] = [
     brand: 'Burrowby Woodworks',
     priceCents: 850,
     crafts: ['knitting', 'crochet'],
-    description: "Eleven four-hole buttons, light enough not to drag on a cardigan's band.",
+    description: "Thirteen four-hole buttons, light enough not to drag on a cardigan's band.",
     draw: () => buttons(walnut),
   },
   {
@@ -106,7 +107,7 @@ export const notions: Good[] = [
     brand: 'Atelier Brumélie',
     priceCents: 750,
     crafts: ['knitting', 'crochet'],
-    description: 'Eleven small, pearly buttons for baby clothes and cuffs.',
+    description: 'Thirteen small, pearly buttons for baby clothes and cuffs.',
     draw: () => buttons('#E6DCD2'),
   },
   {
@@ -127,5 +128,16 @@ export const notions: Good[] = [
     crafts: ['knitting'],
     description: 'They keep shoulder and neck stitches safe until you come back to them.',
     draw: () => stitchHolders(hexes('teal', 'madder', 'ochre')),
+  },
+  {
+    id: 'sewing-thread',
+    title: 'Cotton Sewing Thread',
+    brand: 'Saltmarrow Fibres',
+    priceCents: 400,
+    crafts: ['weaving', 'knitting'],
+    description:
+      'Fine, strong thread for hemming handwovens and sewing on buttons. 220 yd on a wooden spool.',
+    colors: ['cloud', 'indigo', 'soot'],
+    draw: (color) => place(0, 0, bobbin(birch, { ...prop(color, 8), texture: 'smooth' }), -12, 1.3),
   },
 ];
