@@ -1,0 +1,114 @@
+import { DrawerActions } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { isSection, parentOf, useAppNavigation, useScreenName } from '../navigation/routes';
+import { useCartCount } from '../stores/cart';
+import { fonts, radius, space, TARGET, themedStyles } from '../theme';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+export type HeaderProps = {
+  title: string;
+  subtitle?: string;
+  /** Up to two icon buttons, in place of search and the bag. */
+  actions?: ReactNode;
+};
+
+function ShopActions() {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const count = useCartCount();
+  return (
+    <>
+      <IconButton
+        icon="search"
+        label="Search the shop"
+        onPress={() => navigation.navigate('ProductList', { focusSearch: 'true' })}
+      />
+      <View>
+        <IconButton
+          icon="shopping-bag"
+          testID="open-cart"
+          label={`Cart, ${count} ${count === 1 ? 'item' : 'items'}`}
+          onPress={() => navigation.navigate('Cart', undefined, { pop: true })}
+        />
+        {count > 0 && (
+          <View style={styles.badge} aria-hidden>
+            <Text tone="onBronze" allowFontScaling={false} style={styles.count}>
+              {count > 99 ? '99+' : count}
+            </Text>
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+export function Header({ title, subtitle, actions = <ShopActions /> }: HeaderProps) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const screen = useScreenName();
+  const isFirst = navigation.getState().routes[0]?.name === screen;
+  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace(parentOf(screen)));
+
+  return (
+    <View role="banner" style={styles.bar}>
+      <View style={styles.side}>
+        {isFirst && isSection(screen) ? (
+          <IconButton
+            icon="menu"
+            label="Open menu"
+            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+          />
+        ) : (
+          <IconButton icon="chevron-left" label="Back" onPress={goBack} />
+        )}
+      </View>
+      <View style={styles.titles}>
+        <Text variant="heading" level={1} center numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text
+            variant="small"
+            tone="muted"
+            center
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.side, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  side: { width: TARGET * 2, flexDirection: 'row' },
+  actions: { justifyContent: 'flex-end' },
+  titles: { flex: 1 },
+  subtitle: { fontSize: 11.5, lineHeight: 15 },
+  badge: {
+    position: 'absolute',
+    top: 3,
+    right: 1,
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.bronze,
+    pointerEvents: 'none',
+  },
+  count: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 18 },
+}));

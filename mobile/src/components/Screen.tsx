@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '../stores/network';
+import { COLUMN, space, themedStyles } from '../theme';
+import { Header, type HeaderProps } from './Header';
+import { Text } from './Text';
+
+type Props = HeaderProps & {
+  children: ReactNode;
+  /** Pinned under the content and above the keyboard: an `ActionBar` or the workspace's tabs. */
+  footer?: ReactNode;
+  /** Shows or hides the offline strip. Left out, it follows the connection. */
+  offline?: boolean;
+};
+
+/** The frame of every screen. Its content is a `ScrollBody`, a list, or a layout of its own. */
+export function Screen({ children, footer, offline, ...header }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const online = useOnline();
+  return (
+    // Android draws edge to edge and no longer resizes for the keyboard, so both systems need the padding.
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View
+        style={[
+          styles.fill,
+          {
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <Header {...header} />
+        <View role="main" style={styles.fill}>
+          {(offline ?? !online) && (
+            <Text
+              variant="small"
+              tone="page"
+              center
+              role="status"
+              testID="offline-banner"
+              style={styles.offline}
+            >
+              Offline. Showing what is saved on this device.
+            </Text>
+          )}
+          <View style={styles.fill}>{children}</View>
+          {footer}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+type BodyProps = { children: ReactNode; onRefresh?: () => void; refreshing?: boolean };
+
+/** A scrolling column with the gutter, centred on wide screens. */
+export function ScrollBody({ children, onRefresh, refreshing = false }: BodyProps) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().body}
+      refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function ActionBar({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.barColumn}>{children}</View>
+    </View>
+  );
+}
+
+const column = { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: space.lg } as const;
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  offline: { padding: 6, backgroundColor: colors.ink },
+  body: { ...column, gap: space.lg, paddingTop: space.lg, paddingBottom: space.xxl },
+  bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
+  barColumn: { ...column, gap: space.sm, paddingVertical: space.md },
+}));

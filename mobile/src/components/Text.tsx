@@ -1,0 +1,26 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { typography, useColors, type Colors } from '../theme';
+
+export type Tone = keyof Pick<
+  Colors,
+  'ink' | 'muted' | 'bronze' | 'onBronze' | 'page' | 'success' | 'warning' | 'error'
+>;
+
+type Props = TextProps & {
+  variant?: keyof typeof typography;
+  tone?: Tone;
+  center?: boolean;
+  /** Makes the text a heading of this level for screen readers. The screen's title is level 1. */
+  level?: 1 | 2 | 3;
+};
+
+export function Text({ variant = 'body', tone = 'ink', center, level, style, ...rest }: Props) {
+  const color = useColors()[tone];
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[typography[variant], { color }, center && { textAlign: 'center' }, style]}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { InitialState } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
+import { watchReducedMotion } from './hooks/useReducedMotion';
+import { resumedState } from './navigation/linking';
+import { loadMakerScreens } from './navigation/screens';
+import { prepareFirstScreen } from './platform/startup';
+import { connectQueries } from './services/queryClient';
+import { startCartSync } from './stores/cart';
+import { watchNetwork } from './stores/network';
+import { restorePreferences } from './stores/preferences';
+import { restoreSession, useSession } from './stores/session';
+
+export type Launched = { resumed?: InitialState };
+
+/** Reads what the first screen needs from the device. Nothing here waits for the API. */
+export async function launch(): Promise<Launched> {
+  const prepared = prepareFirstScreen();
+  watchNetwork();
+  watchReducedMotion();
+  connectQueries();
+  await Promise.all([restoreSession(), restorePreferences()]);
+  if (useSession.getState().user) void loadMakerScreens();
+  startCartSync();
+  await Promise.all([prepared /*SYNC*/]);
+  return { resumed: resumedState(getLinkingURL()) };
+}

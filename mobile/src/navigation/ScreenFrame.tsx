@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Fragment, useState, type ReactNode } from 'react';
+import { useUserId } from '../stores/session';
+import { ROUTES, useScreenName } from './routes';
+import { SignInGate } from './screens';
+
+/**
+ * Wraps every screen. One that lies under a restored screen is not drawn until it is reached, and
+ * one that needs an account shows Sign in in its place, so signing in carries on with what was asked for.
+ */
+export function ScreenFrame({ children }: { children: ReactNode }) {
+  const focused = useIsFocused();
+  const [reached, setReached] = useState(focused);
+  const userId = useUserId();
+  const { needsUser } = ROUTES[useScreenName()];
+  if (focused && !reached) setReached(true);
+
+  if (!reached) return null;
+  if (!needsUser) return children;
+  if (!userId) return focused && <SignInGate />;
+  return <Fragment key={userId}>{children}</Fragment>;
+}

@@ -1,0 +1,37 @@
+import type { ComponentType } from 'react';
+import { ProductListScreen } from '../screens/ProductList';
+import { ShopHomeScreen } from '../screens/ShopHome';
+import { lazyScreens } from './lazyScreens';
+import type { ScreenName } from './routes';
+
+const details = lazyScreens(() => import('./detailScreens'));
+const maker = lazyScreens(() => import('./makerScreens'));
+const customer = lazyScreens(() => import('./customerScreens'));
+
+export const loadMakerScreens = maker.load;
+export const loadAllScreens = () => Promise.all([details.load(), maker.load(), customer.load()]);
+
+export const SignInGate = customer.screen('SignInGate');
+
+export const SCREENS: Record<ScreenName, ComponentType> = {
+  ShopHome: ShopHomeScreen,
+  ProductList: ProductListScreen,
+  ProductDetail: details.screen('ProductDetailScreen'),
+  Bundles: details.screen('BundlesScreen'),
+  BundleDetail: details.screen('BundleDetailScreen'),
+  Library: maker.screen('LibraryScreen'),
+  PatternDetail: maker.screen('PatternDetailScreen'),
+  PatternReader: maker.screen('PatternReaderScreen'),
+  Projects: maker.screen('ProjectsScreen'),
+  Workspace: maker.screen('WorkspaceScreen'),
+  Cart: customer.screen('CartScreen'),
+  Checkout: customer.screen('CheckoutScreen'),
+  OrderConfirmation: customer.screen('OrderConfirmationScreen'),
+  Account: customer.screen('AccountScreen'),
+  Orders: customer.screen('OrdersScreen'),
+  Points: customer.screen('PointsScreen'),
+  Addresses: customer.screen('AddressesScreen'),
+  SignIn: customer.screen('SignInScreen'),
+  SignUp: customer.screen('SignUpScreen'),
+  Help: customer.screen('HelpScreen'),
+};

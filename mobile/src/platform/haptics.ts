@@ -1,0 +1,16 @@
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+const feels = {
+  press: () => impactAsync(ImpactFeedbackStyle.Light),
+  add: () => impactAsync(ImpactFeedbackStyle.Heavy),
+  subtract: () => notificationAsync(NotificationFeedbackType.Warning),
+  done: () => notificationAsync(NotificationFeedbackType.Success),
+  refused: () => notificationAsync(NotificationFeedbackType.Error),
+};
+
+export type Feel = keyof typeof feels;
+
+/** A device with no vibration motor refuses, which is no fault. */
+export function haptic(feel: Feel): void {
+  feels[feel]().catch(() => {});
+}

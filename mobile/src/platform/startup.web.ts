@@ -1,0 +1,19 @@
+import { loadAllScreens } from '../navigation/screens';
+import { loadFonts } from '../theme/fonts';
+
+/** Long enough for the first screen's own requests to go first. */
+const SETTLE_MS = 2_000;
+
+/** A browser redraws text when its font arrives, so nothing waits. */
+export async function prepareFirstScreen(): Promise<void> {
+  loadFonts().catch(() => {});
+}
+
+/** Fetches the rest of the app, so that it also opens with no connection. */
+export function afterFirstScreen(): void {
+  setTimeout(() => {
+    void loadAllScreens();
+    // Service workers exist on HTTPS and loopback only.
+    navigator.serviceWorker?.register('/app/sw.js').catch(() => {});
+  }, SETTLE_MS);
+}

@@ -1,0 +1,45 @@
+import type { ErrorReply } from '@yarn-shop/core/api/common';
+import { create, type AxiosError } from 'axios';
+import { API_URL } from '../config';
+import { tokenRefused, useSession } from '../stores/session';
+
+/** A failed call, with a message fit to show. `status` is 0 when no answer came. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly details?: unknown,
+  ) {
+    super(message);
+  }
+}
+
+export const unreachable = () =>
+  new ApiError(0, 'unreachable', 'The shop cannot be reached. Check your connection and try again.');
+
+/** Sends the session's token, unless the call gives its own Authorization header. */
+export const http = create({ baseURL: API_URL, timeout: 15_000, paramsSerializer: { indexes: null } });
+
+http.interceptors.request.use(
+  (request) => {
+    const { token } = useSession.getState();
+    if (token) request.headers.set('Authorization', `Bearer ${token}`, false);
+    return request;
+  },
+  null,
+  // The token is read at the moment of the call, before the account can change.
+  { synchronous: true },
+);
+
+http.interceptors.response.use(null, ({ response, config }: AxiosError<Partial<ErrorReply> | undefined>) => {
+  if (!response) throw unreachable();
+  const {
+    code = 'unexpected',
+    message = 'The shop had a problem. Try again in a moment.',
+    details,
+  } = response.data?.error ?? {};
+  if (response.status === 401)
+    tokenRefused(String(config?.headers.get('Authorization')).replace('Bearer ', ''));
+  throw new ApiError(response.status, code, message, details);
+});

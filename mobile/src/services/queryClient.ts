@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { AppState } from 'react-native';
+import { deviceKey } from '../storage/keys';
+import { useOnline } from '../stores/network';
+import { useSession } from '../stores/session';
+import { ApiError } from './http';
+
+/** Spread into a public query that should show offline after a restart. Never for an account's data. */
+export const keptOnDevice = { meta: { persist: true }, gcTime: Infinity } as const;
+
+/** Android gives AsyncStorage 6 MB in all, and the cache must never crowd out a maker's work. */
+const CACHE_CHARACTERS = 500_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 30_000,
+      gcTime: 30 * 60_000,
+      // Offline, a query fails at once and keeps its data, so no screen waits on a paused one.
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failures, error) => failures < 1 && error instanceof ApiError && error.status >= 500,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Keeps the newest queries that fit, each as its last good answer, and of a paged one the first page. */
+function serialize(client: PersistedClient): string {
+  let room = CACHE_CHARACTERS;
+  const queries = [...client.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, data: firstPage(query.state.data) },
+    }))
+    .filter((query) => room > 0 && (room -= JSON.stringify(query).length) > 0);
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+function firstPage(data: unknown): unknown {
+  const { pages, pageParams } = data as { pages?: unknown[]; pageParams?: unknown[] };
+  return pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : data;
+}
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: deviceKey('queries'),
+    throttleTime: 1_000,
+    serialize,
+  }),
+  maxAge: Infinity,
+  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
+  },
+};
+
+/** Refetches on reconnect and focus, and drops an account's answers when it signs out. */
+export function connectQueries(): void {
+  onlineManager.setEventListener((setOnline) => useOnline.subscribe(setOnline));
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  useSession.subscribe(({ user }, before) => {
+    if (before.user && user?.id !== before.user.id)
+      queryClient.removeQueries({ predicate: ({ meta }) => !meta?.persist });
+  });
+}
