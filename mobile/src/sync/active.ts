@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { userKey } from '../storage/keys';
 import { projectDisk } from '../storage/projectDisk';
 import { openLedger, type Ledger, type LedgerState } from './ledger';
 import type { Queue } from './queue';
@@ -23,7 +24,16 @@ export const useActive = create<Active>(() => NOBODY);
 const ledgers = new Map<string, Promise<Ledger>>();
 let unsubscribe = () => {};
 
-const diskOf = (userId: string) => projectDisk(AsyncStorage, `user:${userId}:projects/`);
+const prefixOf = (userId: string) => userKey(userId, 'projects/');
+const diskOf = (userId: string) => projectDisk(AsyncStorage, prefixOf(userId));
+
+/** Reads again the projects of whichever user `key` belongs to. */
+export function reloadOwnerOf(key: string) {
+  for (const [userId, ledger] of ledgers) {
+    // If it fails, what is in memory is still whole.
+    if (key.startsWith(prefixOf(userId))) ledger.then(({ reload }) => reload()).catch(() => undefined);
+  }
+}
 
 function ledgerOf(userId: string): Promise<Ledger> {
   const writer = randomUUID().replaceAll('-', '').slice(-12);

@@ -1,4 +1,4 @@
-import type { Change } from '@yarn-shop/core/project/edit';
+import type { Change, Edit } from '@yarn-shop/core/project/edit';
 import type { CountEvent } from '@yarn-shop/core/project/history';
 import { blankProject, type Mark, type Project } from '@yarn-shop/core/project/project';
 import { createStore } from 'zustand/vanilla';
@@ -26,11 +26,17 @@ type Surroundings = {
   deviceTime: () => number;
 };
 
+const opened = (records: SavedRecord[]) =>
+  Object.fromEntries(records.map((saved) => [saved.base.id, openRecord(saved)]));
+
+const highestRevision = (edits: Edit[]) =>
+  edits.reduce((highest, edit) => Math.max(highest, edit.mark[1]), 0);
+
 /** Loads one user's projects. Every change is in memory when its call returns, and on its way to disk. */
 export async function openLedger({ disk, writer, deviceTime }: Surroundings) {
   const { records, strayEdits, sync, damaged } = await disk.load();
   const state = createStore<LedgerState>(() => ({
-    records: Object.fromEntries(records.map((saved) => [saved.base.id, openRecord(saved)])),
+    records: opened(records),
     unsavedIds: [],
   }));
   const files = projectWriter(disk, records, (unsavedIds) => state.setState({ unsavedIds }));
@@ -38,10 +44,10 @@ export async function openLedger({ disk, writer, deviceTime }: Surroundings) {
   let cursor = damaged ? undefined : sync?.cursor;
   let clockOffset = sync?.clockOffset ?? 0;
   // Revisions go on from those on disk, so that sorting by them restores the queue's order.
-  let revision = [...records.flatMap((saved) => saved.pending), ...[...strayEdits.values()].flat()].reduce(
-    (highest, edit) => Math.max(highest, edit.mark[1]),
-    0,
-  );
+  let revision = highestRevision([
+    ...records.flatMap((saved) => saved.pending),
+    ...[...strayEdits.values()].flat(),
+  ]);
 
   const now = () => deviceTime() + clockOffset;
   const nextMark = (): Mark => [writer, ++revision];
@@ -109,6 +115,16 @@ export async function openLedger({ disk, writer, deviceTime }: Surroundings) {
         ...projects.map((project): [string, ProjectRecord] => [project.id, received(project)]),
         ...deletedIds.map((id): [string, undefined] => [id, undefined]),
       ]);
+    },
+
+    /** Takes up what another browser tab wrote, unless this one holds changes that the disk lacks. */
+    async reload() {
+      const shown = state.getState().records;
+      if (!(await files.flush())) return;
+      const saved = (await disk.load()).records;
+      if (state.getState().records !== shown) return;
+      revision = Math.max(revision, highestRevision(saved.flatMap(({ pending }) => pending)));
+      state.setState({ records: opened(saved) });
     },
 
     setServerTime(serverTime: number) {
