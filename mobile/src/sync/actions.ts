@@ -121,16 +121,18 @@ export function projectActions(openLedger: () => Ledger | undefined, newId: () =
     if (exists) current().edit(id, [{ kind, id: itemId, value: null }]);
   }
 
-  function saveNote(id: string, draft: NoteDraft): string {
-    const stored = getProject(id)?.notes.find((note) => note.id === draft.id);
-    const overtaken = draft.openedWith !== undefined && stored?.body !== draft.openedWith;
-    const replaced = overtaken && stored?.body !== draft.body.trim() ? undefined : stored;
+  function saveNote(id: string, { id: noteId, body: typed, lineId, openedWith }: NoteDraft): string {
+    const stored = getProject(id)?.notes.find((note) => note.id === noteId);
+    // A text that the maker left alone gives way to whatever another device made of it.
+    const body = stored && typed === openedWith ? stored.body : typed;
+    const overtaken = Boolean(openedWith) && stored?.body !== openedWith && stored?.body !== body.trim();
     const note = {
-      id: replaced?.id ?? (overtaken ? undefined : draft.id) ?? newId(),
-      body: draft.body,
-      lineId: draft.lineId === undefined ? (stored?.lineId ?? null) : draft.lineId,
-      createdAt: replaced?.createdAt ?? timeNow(),
+      id: overtaken ? newId() : (noteId ?? newId()),
+      body,
+      lineId: lineId === undefined ? (stored?.lineId ?? null) : lineId,
+      createdAt: stored?.createdAt ?? timeNow(),
       updatedAt: timeNow(),
+      ...(overtaken && { keptFromConflict: true }),
     };
     putItem(id, 'notes', note);
     return note.id;

@@ -11,6 +11,7 @@ import {
   withChanges,
   withServerState,
   type ProjectRecord,
+  type SavedRecord,
 } from './record';
 
 export type LedgerState = {
