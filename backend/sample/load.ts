@@ -64,10 +64,11 @@ export async function loadSampleShop({ db, config }: Context): Promise<void> {
   const [existing] = await db.select({ id: products.id }).from(products).limit(1);
   if (existing) return;
 
-  const catalog = buildCatalog(samplePatterns);
-  const [patternRows, passwordHash] = await Promise.all([
+  // Covers and the password are worked on other threads while this one draws the catalogue.
+  const [patternRows, passwordHash, catalog] = await Promise.all([
     Promise.all(samplePatterns.map((pattern) => filePattern(pattern, config.patternsDir))),
     hashPassword(SAMPLE_ACCOUNT.password),
+    buildCatalog(samplePatterns),
   ]);
   for (const [name, svg] of catalog.pictures) await writeFile(join(config.mediaDir, name), svg);
 

@@ -41,7 +41,9 @@ function tiled(size: number, grid: Grid, at: (column: number, row: number) => [S
   const id = idFor(size + cells);
   const library = [...shapes].map(([shape, name]) => `<g id="${name}">${shape}</g>`).join('');
   const frame = `width="${round((tileWidth * size) / 20)}" height="${round((tileHeight * size) / 20)}" viewBox="0 0 ${tileWidth} ${tileHeight}"`;
-  const ground = fill(box(-2, -2, tileWidth + 4, tileHeight + 4), shade(at(0, 0)[1], -0.42));
+  const ground = repeat(rows, (row) =>
+    fill(box(-2, row * height - 1, tileWidth + 4, height + 3), shade(at(0, row)[1], -0.42)),
+  );
   return {
     id,
     definition: `<defs>${library}</defs><pattern id="${id}" patternUnits="userSpaceOnUse" ${frame} preserveAspectRatio="none">${ground}${cells}</pattern>`,

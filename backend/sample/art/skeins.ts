@@ -186,11 +186,15 @@ function crown(look: Look, radius: number, hole: number): string {
       return [
         cos(angle) * reach,
         sin(angle) * reach * 0.36 - sin(PI * t) * 14,
-        0.24 - t ** 3 * 0.4 - cos(angle) * 0.06,
+        0.28 - t ** 3 * 0.34 - cos(angle) * 0.06,
       ];
     }),
   );
-  return fill(oval(0, 0, radius, radius * 0.36), depths(look)) + strands(look, paths);
+  return (
+    fill(oval(0, 0, radius, radius * 0.36), shade(cycle(look.colors, 0), -0.26)) +
+    pool(0, 0, hole * 1.2, hole * 0.44, 0.6) +
+    strands(look, paths)
+  );
 }
 
 export const cake = (look: Look, label: Label) =>

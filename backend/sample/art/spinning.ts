@@ -2,53 +2,9 @@ import { bobbin, wrapped } from './looms';
 import { MATERIALS, part, plank } from './needles';
 import { bareBall } from './skeins';
 import { strands, tail, trace, type Look } from './strands';
-import {
-  blend,
-  box,
-  cast,
-  cycle,
-  fill,
-  idFor,
-  line,
-  mirrored,
-  oval,
-  place,
-  pool,
-  range,
-  repeat,
-  round,
-  seeded,
-  shade,
-  solid,
-} from './svg';
+import { blend, box, fill, line, mirrored, oval, place, pool, range, repeat, shade, solid } from './svg';
 
 const { brass, steel, walnut } = MATERIALS;
-
-/** One soft, combed lock of a braid, running down to the right. */
-function lock(color: string): string {
-  const random = seeded(color);
-  const outline = 'M-120-150C-260-60-170 70 60 170 150 130 150 50 70-10 0-60-60-90-120-150z';
-  const fibers = repeat(4, (tone) => {
-    const combed = repeat(22, () => {
-      const u = random();
-      const wander = () => (random() - 0.5) * 18;
-      return `M${round(-124 + u * 20)} ${round(-146 + u * 8)}C${round(-256 + u * 260 + wander())} ${round(-60 + wander())} ${round(-170 + u * 400)} ${round(70 - u * 50)} ${round(60 + u * 26)} ${round(168 - u * 20)}`;
-    });
-    return line(combed, shade(color, tone * 0.14 - 0.16), 2.2, 0.5);
-  });
-  return cast(outline) + solid(outline, color, 'dome') + fibers;
-}
-
-/** Combed top, chained into a braid. */
-export function braid(colors: readonly string[]): string {
-  const locks = colors.map(lock);
-  const library = locks.map((drawing) => `<g id="${idFor(drawing)}">${drawing}</g>`).join('');
-  const chain = repeat(9, (n) => {
-    const size = 1.02 - Math.abs(n - 4.4) ** 2 * 0.012;
-    return `<use href="#${idFor(cycle(locks, n * 0.6))}" transform="translate(0 ${350 - n * 88}) scale(${n % 2 ? -size : size} ${size})"/>`;
-  });
-  return pool(30, 30, 290, 560, 0.3) + `<defs>${library}</defs>${chain}`;
-}
 
 export const spindle = (wood: string, look: Look) =>
   line('M0-400v-40c34-10 26-56-4-50', brass, 7) +

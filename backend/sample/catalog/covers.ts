@@ -1,8 +1,9 @@
+import { braid } from '../art/braid';
 import { beanie, cowl, mitts, rippleBlanket, socks, sweater, tote, waveHat } from '../art/knitwear';
 import { bobbin } from '../art/looms';
 import { MATERIALS } from '../art/needles';
 import { twist } from '../art/skeins';
-import { braid, spindle } from '../art/spinning';
+import { spindle } from '../art/spinning';
 import { place } from '../art/svg';
 import { herringboneScarf, towels } from '../art/wovens';
 import type { SamplePattern } from '../types';

@@ -1,6 +1,6 @@
+import { braid } from '../art/braid';
 import { blockingMats, bottle, dyeJar, notebook } from '../art/notions';
 import { cone, HOUSE_LABEL } from '../art/skeins';
-import { braid } from '../art/spinning';
 import { place } from '../art/svg';
 import { HOUSE } from './brands';
 import { colorway, type ColorId } from './colors';
