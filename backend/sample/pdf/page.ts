@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { create } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 export type Doc = PDFKit.PDFDocument;
@@ -24,9 +26,17 @@ const FONTS = {
   strong: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
 };
 
+let parsedFonts: (readonly [name: string, font: unknown])[] | undefined;
+
+/** Parsing the fonts takes longer than setting a pattern, so every document shares one copy. */
+function sharedFonts() {
+  const { resolve } = createRequire(import.meta.url);
+  parsedFonts ??= Object.entries(FONTS).map(([name, file]) => [name, create(readFileSync(resolve(file)))]);
+  return parsedFonts;
+}
+
 /** Pages stay buffered so that their footers can give the total. */
 export function openDocument(title: string, author: string): Doc {
-  const { resolve } = createRequire(import.meta.url);
   const doc = new PDFDocument({
     size: [PAGE.width, PAGE.height],
     margins: { top: PAGE.margin, left: PAGE.margin, right: PAGE.margin, bottom: PAGE.height - PAGE.bottom },
@@ -35,7 +45,8 @@ export function openDocument(title: string, author: string): Doc {
     displayTitle: true,
     info: { Title: title, Author: author },
   });
-  for (const [name, file] of Object.entries(FONTS)) doc.registerFont(name, resolve(file));
+  // pdfkit takes a parsed font as well as a file, though its types list only the file.
+  for (const [name, font] of sharedFonts()) doc.registerFont(name, font as PDFKit.Mixins.PDFFontSource);
   return doc;
 }
 

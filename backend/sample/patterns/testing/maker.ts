@@ -100,7 +100,7 @@ class Maker {
     const like = /^(?:Work as|As) /.test(instruction) ? this.section[numberIn(instruction) - 1] : undefined;
     if (this.hasStitches) this.needle = workRow(like?.instruction ?? instruction, this.needle);
     for (const [, sts] of instruction.matchAll(/k(\d+) held/gi)) this.takeHeld(Number(sts));
-    this.worked.push({ line, open, sts: this.needle.sts });
+    this.worked.push({ line: like?.line ?? line, open, sts: this.needle.sts });
   }
 
   private repeat(words: string) {

@@ -1,0 +1,121 @@
+import { readPattern } from '@yarn-shop/core/pattern/reading';
+import { stepAt } from '@yarn-shop/core/pattern/step';
+import { advance, moveOn } from '@yarn-shop/core/pattern/walk';
+import { describe, expect, test } from 'vitest';
+import { fernhillSweater } from './fernhill-sweater';
+import { samplePatterns } from './index';
+import { linesForSize, make } from './testing/maker';
+
+const MAX_STEPS = 5000;
+
+function read(pattern, size) {
+  const lines = pattern.lines.map((text, index) => ({ id: `line-${index}`, text }));
+  return readPattern(
+    lines,
+    pattern.sizeTable.map((row) => row.size),
+    size,
+  );
+}
+
+/** Taps through a pattern, and says "Move on" at once wherever it holds. The last step is the end. */
+function walk(reading) {
+  const steps = [stepAt(reading, null)];
+  for (let place = null; steps.at(-1).line && steps.length < MAX_STEPS;) {
+    place = steps.at(-1).hold ? moveOn(reading, place) : advance(reading, place);
+    steps.push(stepAt(reading, place));
+  }
+  return steps;
+}
+
+const isTap = (step) => step.line && !step.hold;
+
+describe.each(
+  samplePatterns.flatMap((pattern) =>
+    pattern.sizeTable.map(({ size }) => ({ id: pattern.id, pattern, size })),
+  ),
+)('$id in size $size', ({ pattern, size }) => {
+  const reading = read(pattern, size);
+  const steps = walk(reading);
+  const own = linesForSize(pattern, size).filter(({ text }) => !/^(Sizes?|All sizes)\b/.test(text));
+  const fixedRows = make(pattern, size).rows.filter((row) => !row.open);
+
+  test('shows the numbers of that size alone', () => {
+    const shown = reading.lines.filter(
+      ({ skipped, written }) => !skipped && !/^(Sizes?|All sizes)\b/.test(written),
+    );
+    expect(shown.map(({ text }) => text)).toEqual(own.map(({ text }) => text));
+  });
+
+  test('is worked to its end, a tap for each row, in the order that a maker works them', () => {
+    expect(steps.at(-1).line).toBeNull();
+    expect(steps.filter(isTap).map(({ line }) => line.written)).toEqual(
+      fixedRows.map(({ line }) => pattern.lines[line]),
+    );
+  });
+
+  test('holds only where a length is to be measured, or at each instruction if it has no rows', () => {
+    const held = steps.filter((step) => step.hold).map((step) => (step.repeatLine ?? step.line).text);
+    const holding = fixedRows.length ? /^Rep.* until / : /\.$/;
+    expect(new Set(held)).toEqual(new Set(own.map(({ text }) => text).filter((text) => holding.test(text))));
+  });
+
+  test('shows every instruction on the way', () => {
+    const shown = steps.flatMap((step) => [step.line, step.repeatLine, ...step.before, ...step.alongside]);
+    const texts = new Set(shown.map((line) => line?.text));
+    expect(own.filter(({ text }) => /[.:]/.test(text) && !texts.has(text))).toEqual([]);
+  });
+
+  test('never gives a wrong stitch count to check', () => {
+    const wrong = steps
+      .filter(isTap)
+      .map((step, index) => ({ text: step.line.text, shown: step.stitchCount, sts: fixedRows[index]?.sts }))
+      .filter(({ shown, sts }) => shown && shown !== `${sts} sts`);
+    expect(wrong).toEqual([]);
+  });
+});
+
+describe.each([
+  // Rows in the armhole's shaping, in its straight part, and in the sleeve's increases; then the total.
+  ['XS', 8, 34, 42, 423],
+  ['S', 10, 34, 60, 467],
+  ['M', 12, 36, 65, 489],
+  ['L', 14, 38, 60, 491],
+  ['XL', 16, 38, 60, 499],
+  ['2XL', 18, 40, 72, 535],
+])('the sweater in size %s', (size, armhole, straight, increases, total) => {
+  const reading = read(fernhillSweater, size);
+  const steps = walk(reading);
+  const sectionOf = (line) =>
+    reading.sections.findLast(({ index }) => index <= line.index).title.toLowerCase();
+
+  test('has the rows that its design calls for, section by section', () => {
+    // prettier-ignore
+    const sleeve = [['sleeves', 16], ['cuff band', 15], ['sleeve shaping', increases + 1], ['sleeve cap', armhole]];
+    // prettier-ignore
+    const design = [
+      ['body', 14], ['hem band', 15], ['waist decreases', 4 * 6 + 4], ['bust increases', 2 * 6], ['upper body', 1],
+      ['back', armhole + straight], ['back shoulders', 6],
+      ['front', armhole + straight - 16],
+      ['left front neck', 16], ['left shoulder', 4], ['right front neck', 16], ['right shoulder', 5],
+      ...sleeve, ...sleeve,
+      ['elbow patches', 2 * 33], ['neckband', 8],
+    ];
+    const worked = steps.filter(isTap).map(({ line }) => sectionOf(line).replace(' (make 2)', ''));
+
+    expect(worked).toEqual(design.flatMap(([section, rows]) => Array(rows).fill(section)));
+    expect(worked).toHaveLength(total);
+    expect(steps.filter((step) => step.hold === 'open')).toHaveLength(3);
+  });
+
+  test('changes needles after each cuff, before the next round', () => {
+    const changes = steps.filter((step) =>
+      step.before.some(({ text }) => text.startsWith('Change to larger double')),
+    );
+    expect(changes.map(({ line }) => line.text.slice(0, 6))).toEqual(['Rnd 15', 'Rnd 15']);
+  });
+
+  test('keeps the pinstripe on show for the sleeve shaping and nowhere else', () => {
+    const striped = steps.filter((step) => step.alongside.some(({ text }) => text.includes('pinstripe')));
+    expect(striped).toEqual(steps.filter(({ line }) => line && sectionOf(line) === 'sleeve shaping'));
+  });
+});
