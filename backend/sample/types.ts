@@ -5,7 +5,7 @@ import type { Craft } from '@yarn-shop/core/catalog/terms';
 export type ChartKey = {
   label: string;
   fill?: string;
-  symbol?: 'dot' | 'ring' | 'right' | 'left' | 'cross' | 'post';
+  symbol?: 'dot' | 'ring' | 'right' | 'left' | 'post';
 };
 
 /** A stitch chart as it is printed: top row first, one character of `key` a stitch. */

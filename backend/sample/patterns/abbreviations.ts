@@ -5,7 +5,6 @@ const MEANINGS = {
   WS: 'wrong side',
   rep: 'repeat',
   rnd: 'round',
-  st: 'stitch',
   sts: 'stitches',
   k: 'knit',
   p: 'purl',

@@ -107,6 +107,12 @@ describe.each([
     expect(steps.filter((step) => step.hold === 'open')).toHaveLength(3);
   });
 
+  test('gives the stitch count to check at the end of the waist', () => {
+    const waist = steps.filter(({ line }) => line && sectionOf(line) === 'waist decreases');
+    const castOn = Number(/cast on (\d+)/.exec(steps[0].before.map(({ text }) => text).join(' '))[1]);
+    expect(waist[23].stitchCount).toBe(`${castOn - 16} sts`);
+  });
+
   test('changes needles after each cuff, before the next round', () => {
     const changes = steps.filter((step) =>
       step.before.some(({ text }) => text.startsWith('Change to larger double')),

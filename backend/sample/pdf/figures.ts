@@ -10,7 +10,6 @@ const SYMBOLS: Record<NonNullable<ChartKey['symbol']>, string> = {
   ring: 'M2.5 5a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0 -5 0',
   right: 'M2 8L8 2',
   left: 'M2 2L8 8',
-  cross: 'M2.5 5H7.5M5 2.5V7.5',
   post: 'M3 1.5H7M5 1.5V8.5M3.5 4L6.5 5.5',
 };
 
