@@ -68,9 +68,7 @@ export async function priceCart(
       'Express shipping is not offered to that address. Choose standard.',
     );
   }
-  const patternIds = entries.flatMap(({ parts }) =>
-    parts.filter(({ type }) => type === 'pattern').map(({ productId }) => productId),
-  );
+  const patternIds = entries.flatMap((entry) => patternIn(entry) ?? []);
   const ownedPatternIds = userId ? await ownedAmong(db, userId, patternIds) : [];
   return { ...totals, entries, ownedPatternIds, shortages: shortagesIn(entries) };
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { bundleEntry } from './bundle';
-import { addEntry, costOf, linesOf, maxQty, savingOf, variantEntry } from './cart';
+import { addEntry, costOf, leavePatternOut, linesOf, maxQty, savingOf, variantEntry } from './cart';
 import { anyBundle, catalogue, holds, kit } from './testing/carts';
 
 const [pattern, moss] = catalogue();
@@ -60,4 +60,12 @@ test('a pattern goes in once, and nothing goes past 99', () => {
   expect([once.added, addEntry(once.cart, variantEntry(pattern, 1)).added]).toEqual([1, 0]);
   const plenty = variantEntry({ ...moss, stock: 500 }, 60);
   expect(addEntry([plenty], plenty).added).toBe(39);
+});
+
+test('leaving the pattern out gives the row that the server would price, joined with its twin', () => {
+  const cart = [make({ size: 'M' }), variantEntry(moss, 1), make({ size: 'M', withoutPattern: true })];
+  expect(leavePatternOut(cart, cart[0])).toEqual([
+    make({ size: 'M', withoutPattern: true, qty: 2 }),
+    cart[1],
+  ]);
 });

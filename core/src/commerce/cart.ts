@@ -111,3 +111,20 @@ export function addEntry(cart: CartEntry[], entry: CartEntry): { cart: CartEntry
     added: qty - had,
   };
 }
+
+export const patternIn = ({ parts }: CartEntry) => parts.find(({ type }) => type === 'pattern')?.productId;
+
+/** Removes a pattern's own row, or takes it and its share of the price out of a bundle. */
+export function leavePatternOut(cart: CartEntry[], entry: CartEntry): CartEntry[] {
+  const others = cart.filter(({ item }) => itemKey(item) !== itemKey(entry.item));
+  if (!isBundle(entry.item)) return others;
+  const item = { ...entry.item, withoutPattern: true };
+  const twin = others.find((row) => itemKey(row.item) === itemKey(item));
+  const qty = Math.min(MAX_QTY, item.qty + (twin?.item.qty ?? 0));
+  const rest = {
+    ...entry,
+    item: { ...item, qty },
+    parts: entry.parts.filter(({ type }) => type !== 'pattern'),
+  };
+  return cart.filter((row) => row !== twin).map((row) => (others.includes(row) ? row : rest));
+}

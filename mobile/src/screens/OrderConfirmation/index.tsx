@@ -1,5 +1,97 @@
-import { Screen } from '../../components/Screen';
+import type { Order, OrderLine } from '@yarn-shop/core/api/orders';
+import { termLabel } from '@yarn-shop/core/catalog/terms';
+import { formatCents } from '@yarn-shop/core/commerce/money';
+import { patternsGranted } from '@yarn-shop/core/commerce/order';
+import { Button } from '../../components/Button';
+import { LineRow } from '../../components/commerce/LineRow';
+import { OrderStatusBadge } from '../../components/commerce/OrderStatusBadge';
+import { Panel } from '../../components/commerce/Panel';
+import { Amount, Totals } from '../../components/commerce/Totals';
+import { counted, longDate, postalLines } from '../../components/commerce/wording';
+import { Column, Divider, Row } from '../../components/Layout';
+import { Picture } from '../../components/Picture';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { ErrorCard, SkeletonRows, StateCard } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useOrder } from '../../hooks/useOrders';
+import { useAppNavigation, useParams } from '../../navigation/routes';
 
+const noteOn = ({ size, refundedQty }: OrderLine) =>
+  [size && `Size ${size} bundle`, refundedQty > 0 && `${refundedQty} refunded`].filter(Boolean).join(' · ');
+
+function NewPatterns({ items }: Pick<Order, 'items'>) {
+  const navigation = useAppNavigation();
+  const lines = patternsGranted(items).flatMap((id) => items.find(({ productId }) => productId === id) ?? []);
+  if (lines.length === 0) return null;
+  return (
+    <Panel title="In your library">
+      {lines.map(({ productId, title, imageUrl }) => (
+        <Row key={productId} gap="md">
+          <Picture path={imageUrl} width={66} />
+          <Column grow gap="sm">
+            <Text variant="strong">{title}</Text>
+            <Button
+              compact
+              label="Start project"
+              aria-label={`Start project: ${title}`}
+              onPress={() => navigation.navigate('PatternDetail', { patternId: productId, start: 'true' })}
+            />
+          </Column>
+        </Row>
+      ))}
+    </Panel>
+  );
+}
+
+function Details({ order, isNew }: { order: Order; isNew: boolean }) {
+  const { number, items, address, shippingMethod, pointsEarned, refundedCents } = order;
+  return (
+    <>
+      {isNew ? (
+        <StateCard
+          icon="check"
+          title="Thank you"
+          message={`Order ${number} is paid. You earned ${counted(pointsEarned, 'point')}.`}
+        />
+      ) : (
+        <Row spread wrap>
+          <Text tone="muted">{longDate(order.createdAt)}</Text>
+          <OrderStatusBadge order={order} />
+        </Row>
+      )}
+      <NewPatterns items={items} />
+      <Panel title="Items">
+        {items.map((line) => (
+          <LineRow key={line.line} line={line} note={noteOn(line)} />
+        ))}
+        <Divider />
+        <Totals amounts={order} ships={!!shippingMethod} />
+        {refundedCents > 0 && <Amount name="Refunded" tone="success" value={formatCents(refundedCents)} />}
+      </Panel>
+      {address && shippingMethod && (
+        <Panel title={`${termLabel(shippingMethod)} shipping to`}>
+          <Text>{`${address.name}\n${postalLines(address)}`}</Text>
+        </Panel>
+      )}
+    </>
+  );
+}
+
+/** An order's page, which opens with thanks when the order has just been paid for. */
 export function OrderConfirmationScreen() {
-  return <Screen title="OrderConfirmation">{null}</Screen>;
+  const { query, isNew } = useOrder(useParams<'OrderConfirmation'>().orderId);
+  const { data: order, error, refetch } = query;
+  return (
+    <Screen title={isNew ? 'Order confirmed' : order ? `Order ${order.number}` : 'Order'}>
+      <ScrollBody>
+        {order ? (
+          <Details order={order} isNew={isNew} />
+        ) : error ? (
+          <ErrorCard error={error} onRetry={refetch} />
+        ) : (
+          <SkeletonRows />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
 }

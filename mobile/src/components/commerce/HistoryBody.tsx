@@ -1,0 +1,27 @@
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { messageOf } from '../../stores/toast';
+import { Button } from '../Button';
+import { ScrollBody } from '../Screen';
+import { ErrorCard, Notice, SkeletonRows } from '../States';
+
+type Props = { query: UseInfiniteQueryResult<InfiniteData<unknown>>; children: ReactNode };
+
+/** A history that loads a page at a time, newest first. */
+export function HistoryBody({ query, children }: Props) {
+  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = query;
+  return (
+    <ScrollBody onRefresh={() => void refetch()}>
+      {data ? children : error ? <ErrorCard error={error} onRetry={refetch} /> : <SkeletonRows />}
+      {data && error && <Notice tone="error" message={messageOf(error)} />}
+      {hasNextPage && (
+        <Button
+          kind="secondary"
+          label="Show earlier"
+          busy={isFetchingNextPage}
+          onPress={() => void fetchNextPage()}
+        />
+      )}
+    </ScrollBody>
+  );
+}

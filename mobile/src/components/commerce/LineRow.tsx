@@ -1,0 +1,28 @@
+import type { Line } from '@yarn-shop/core/commerce/cart';
+import { formatCents } from '@yarn-shop/core/commerce/money';
+import { Column, Row } from '../Layout';
+import { Picture } from '../Picture';
+import { Text } from '../Text';
+
+type Props = { line: Omit<Line, 'stock'>; note?: string };
+
+export function LineRow({ line: { title, type, colorName, imageUrl, qty, totalCents }, note }: Props) {
+  const detail =
+    type === 'pattern' ? 'Digital pattern' : [colorName, `Qty ${qty}`].filter(Boolean).join(' · ');
+  return (
+    <Row gap="md" accessible testID="line">
+      <Picture path={imageUrl} width={42} />
+      <Column grow gap="xs">
+        <Row spread wrap gap="xs">
+          <Text variant="strong" style={{ flexShrink: 1 }}>
+            {title}
+          </Text>
+          <Text>{formatCents(totalCents)}</Text>
+        </Row>
+        <Text variant="small" tone="muted">
+          {note ? `${detail} · ${note}` : detail}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,53 @@
+import { formatCents } from '@yarn-shop/core/commerce/money';
+import { Column, Divider, Row } from '../Layout';
+import { Text, type Tone } from '../Text';
+
+type AmountProps = { name: string; value: string; large?: boolean; tone?: Tone; testID?: string };
+
+export function Amount({ name, value, large, tone, testID }: AmountProps) {
+  return (
+    <Row spread wrap accessible>
+      <Text variant={large ? 'heading' : 'body'} tone={large ? 'ink' : 'muted'}>
+        {name}
+      </Text>
+      <Text variant={large ? 'figure' : 'strong'} tone={tone} testID={testID}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+type Props = {
+  amounts: { subtotalCents: number; shippingCents: number; taxCents: number; totalCents: number };
+  ships: boolean;
+  /** Until the address is known, shipping and the total are estimates. */
+  estimated?: boolean;
+};
+
+export function Totals({
+  amounts: { subtotalCents, shippingCents, taxCents, totalCents },
+  ships,
+  estimated,
+}: Props) {
+  const isEstimate = ships && estimated;
+  return (
+    <Column gap="sm">
+      <Amount name="Subtotal" value={formatCents(subtotalCents)} testID="subtotal" />
+      {ships && (
+        <Amount
+          name={isEstimate ? 'Estimated shipping' : 'Shipping'}
+          value={formatCents(shippingCents)}
+          testID="shipping"
+        />
+      )}
+      {taxCents > 0 && <Amount name="Tax" value={formatCents(taxCents)} />}
+      <Divider />
+      <Amount
+        large
+        name={isEstimate ? 'Estimated total' : 'Total'}
+        value={formatCents(totalCents)}
+        testID="total"
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,162 @@
+import {
+  costOf,
+  isBundle,
+  itemKey,
+  linesOf,
+  maxQty,
+  needsShipping,
+  patternIn,
+  savingOf,
+  type CartEntry,
+  type Line,
+} from '@yarn-shop/core/commerce/cart';
+import { formatCents } from '@yarn-shop/core/commerce/money';
+import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/Button';
+import { LineRow } from '../../components/commerce/LineRow';
+import { Card, Column, Divider, Row } from '../../components/Layout';
+import { Picture } from '../../components/Picture';
+import { Press } from '../../components/Press';
+import { Notice } from '../../components/States';
+import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/routes';
+import { addToCart, dropPattern, removeFromCart, setQuantity } from '../../stores/cart';
+import { showToast } from '../../stores/toast';
+import { space, TARGET } from '../../theme';
+
+type Props = { entry: CartEntry; cart: CartEntry[]; ownedPatternIds: string[] };
+
+function StockWarning({ entry: { item, parts }, most }: { entry: CartEntry; most: number }) {
+  const key = itemKey(item);
+  if (most > 0) {
+    const reduce = { label: `Change to ${most}`, onPress: () => setQuantity(key, most) };
+    return <Notice tone="error" message={`Only ${most} left for this line.`} actions={[reduce]} />;
+  }
+  const message =
+    parts.length === 0
+      ? 'This is no longer sold.'
+      : isBundle(item)
+        ? 'There is not enough stock to make up this bundle.'
+        : 'None left for this line.';
+  return (
+    <Notice
+      tone="error"
+      message={message}
+      actions={[{ label: 'Remove', onPress: () => removeFromCart(key) }]}
+    />
+  );
+}
+
+function PatternWarning({ entry, cart, ownedPatternIds }: Props) {
+  const patternId = patternIn(entry);
+  if (!patternId) return null;
+  const isOwned = ownedPatternIds.includes(patternId);
+  if (!isOwned && cart.find((row) => patternIn(row) === patternId) === entry) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={isOwned ? 'This pattern is already in your library.' : 'This pattern is in your cart twice.'}
+      actions={[{ label: 'Leave the pattern out', onPress: () => dropPattern(entry) }]}
+    />
+  );
+}
+
+function Heading({ entry: { item, title }, line }: { entry: CartEntry; line?: Line }) {
+  const navigation = useAppNavigation();
+  function open() {
+    if (isBundle(item)) navigation.navigate('BundleDetail', { bundleId: item.bundleId });
+    else if (line)
+      navigation.navigate('ProductDetail', { productId: line.productId, variantId: line.variantId });
+  }
+  return (
+    <Press
+      quiet
+      role="link"
+      onPress={open}
+      style={{ flex: 1, minHeight: TARGET, flexDirection: 'row', gap: space.md }}
+    >
+      {!isBundle(item) && <Picture path={line?.imageUrl} width={72} />}
+      <Column grow gap="xs">
+        <Text variant="heading">{title}</Text>
+        {isBundle(item) ? (
+          <Badge label={`Bundle · Size ${item.size}`} />
+        ) : (
+          line && (
+            <>
+              {!!line.colorName && <Text tone="muted">{line.colorName}</Text>}
+              <Text variant="small" tone="muted">
+                {line.type === 'pattern' ? 'Digital pattern' : `${formatCents(line.unitCents)} each`}
+              </Text>
+            </>
+          )
+        )}
+      </Column>
+    </Press>
+  );
+}
+
+export function CartRow(props: Props) {
+  const { entry, cart } = props;
+  const { item, title } = entry;
+  const lines = linesOf(entry);
+  const most = maxQty(entry, cart);
+  const saving = savingOf(lines);
+  const name = isBundle(item)
+    ? `${title}, size ${item.size}`
+    : [title, lines[0]?.colorName].filter(Boolean).join(', ');
+
+  function remove() {
+    removeFromCart(itemKey(item));
+    showToast(`Removed ${title}`, {
+      action: most > 0 ? { label: 'Undo', onPress: () => addToCart(entry) } : undefined,
+    });
+  }
+
+  return (
+    <Card testID="cart-row" role="group" aria-label={name}>
+      <Row style={{ alignItems: 'flex-start' }}>
+        <Heading entry={entry} line={lines[0]} />
+        <IconButton
+          icon="x"
+          tone="muted"
+          label={`Remove ${name}`}
+          onPress={remove}
+          style={{ margin: -space.sm }}
+        />
+      </Row>
+      {isBundle(item) && lines.map((line, index) => <LineRow key={index} line={line} />)}
+      {item.qty > most && <StockWarning entry={entry} most={most} />}
+      <PatternWarning {...props} />
+      <Divider />
+      <Row spread wrap>
+        {needsShipping(lines) ? (
+          <Stepper
+            label={`quantity of ${name}`}
+            value={item.qty}
+            min={1}
+            max={most}
+            onChange={(qty) => setQuantity(itemKey(item), qty)}
+          />
+        ) : (
+          <Text variant="small" tone="muted">
+            {lines.length > 0 && 'Goes straight to your library'}
+          </Text>
+        )}
+        <Column gap="xs" style={{ alignItems: 'flex-end' }}>
+          <Text variant="figure">{formatCents(costOf(lines))}</Text>
+          {saving > 0 && (
+            <Text variant="small" tone="success">
+              You save {formatCents(saving)}
+            </Text>
+          )}
+          {item.qty === most && needsShipping(lines) && (
+            <Text variant="small" tone="muted">
+              That is all we can send
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,9 @@
+import type { SavedAddress, SavedAddressBody } from '@yarn-shop/core/api/address';
+import { http } from './http';
+
+export const getAddresses = async () => (await http.get<{ items: SavedAddress[] }>('/addresses')).data.items;
+
+export const saveAddress = ({ id, ...body }: SavedAddressBody & { id?: string }) =>
+  id ? http.put(`/addresses/${id}`, body) : http.post('/addresses', body);
+
+export const deleteAddress = (id: string) => http.delete(`/addresses/${id}`);

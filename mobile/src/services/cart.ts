@@ -1,0 +1,7 @@
+import type { Cart, Quote, QuoteBody } from '@yarn-shop/core/api/cart';
+import type { CartItem } from '@yarn-shop/core/commerce/cart';
+import { http } from './http';
+
+export const getCart = async () => (await http.get<Cart>('/cart')).data;
+export const putCart = (items: CartItem[]) => http.put('/cart', { items });
+export const getQuote = async (body: QuoteBody) => (await http.post<Quote>('/cart/quote', body)).data;
