@@ -1,5 +1,95 @@
-import { Screen } from '../../components/Screen';
+import type { Product, Variant } from '@yarn-shop/core/api/catalog';
+import { termLabel } from '@yarn-shop/core/catalog/terms';
+import { defaultVariant } from '@yarn-shop/core/catalog/variants';
+import { formatCents } from '@yarn-shop/core/commerce/money';
+import { Badge } from '../../components/Badge';
+import { Column, Row } from '../../components/Layout';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { ColorPicker } from '../../components/shop/ColorPicker';
+import { DetailFallback, DetailHeading } from '../../components/shop/DetailParts';
+import { Gallery } from '../../components/shop/Gallery';
+import { SkeletonRows } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useProduct, useShowsSaved } from '../../hooks/useCatalog';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useAppNavigation, useParams } from '../../navigation/routes';
+import { BuyBar, OwnedBar } from './BuyBar';
+import { GoodsFacts, putUp, StockLine } from './GoodsFacts';
+import { PatternFacts } from './PatternFacts';
+import { Related } from './Related';
+
+/** A colour's own picture takes the place of the product's first, which shows one colour too. */
+const picturesOf = ({ imageUrls }: Product, variant?: Variant) =>
+  variant?.imageUrl ? [...new Set([variant.imageUrl, ...imageUrls.slice(1)])] : imageUrls;
+
+function VariantChoice({ product, variant }: { product: Product; variant: Variant }) {
+  const navigation = useAppNavigation();
+  if (!variant.colorName && product.variants.length === 1) return <StockLine variant={variant} />;
+  return (
+    <Column gap="sm">
+      <Row spread wrap>
+        <Text variant="label" tone="muted">
+          Colour · {variant.colorName ?? variant.sku}
+        </Text>
+        <StockLine variant={variant} />
+      </Row>
+      <ColorPicker
+        label="Colour"
+        variants={product.variants}
+        chosenId={variant.id}
+        onChoose={({ id }) => navigation.setParams({ variantId: id })}
+      />
+    </Column>
+  );
+}
 
 export function ProductDetailScreen() {
-  return <Screen title="ProductDetail">{null}</Screen>;
+  const { productId, variantId } = useParams<'ProductDetail'>();
+  const { query, product } = useProduct(productId);
+  const showsSaved = useShowsSaved(!!product, query);
+  const isOwned = useLibrary().data?.some(({ patternId }) => patternId === productId);
+  const ownedBar = isOwned && <OwnedBar patternId={productId} />;
+
+  if (!product) {
+    return (
+      <Screen title="Shop" footer={ownedBar}>
+        <ScrollBody>
+          <DetailFallback query={query} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  const detail = query.data;
+  const isPattern = product.type === 'pattern';
+  const variant = product.variants.find(({ id }) => id === variantId) ?? defaultVariant(product);
+  return (
+    <Screen
+      title={termLabel(product.type)}
+      offline={showsSaved}
+      footer={ownedBar || <BuyBar product={product} variant={variant} />}
+    >
+      <ScrollBody>
+        <Gallery key={variant?.id} paths={picturesOf(product, variant)} name={product.title} />
+        <DetailHeading
+          eyebrow={product.designer ?? product.brand}
+          title={product.title}
+          price={formatCents(product.priceCents)}
+        >
+          {!!putUp(product) && (
+            <Text variant="small" tone="muted">
+              {putUp(product)} each
+            </Text>
+          )}
+          {isOwned && <Badge icon="check" tone="success" label="In your library" />}
+        </DetailHeading>
+        {variant && !isPattern && <VariantChoice product={product} variant={variant} />}
+        {!!product.description && <Text>{product.description}</Text>}
+        {!isPattern && <GoodsFacts product={product} />}
+        {isPattern && query.isPending && <SkeletonRows count={1} height={220} />}
+        {detail?.pattern && <PatternFacts pattern={detail.pattern} yarns={detail.yarnProducts} />}
+        {detail && <Related detail={detail} />}
+      </ScrollBody>
+    </Screen>
+  );
 }

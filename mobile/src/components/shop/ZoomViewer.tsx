@@ -1,0 +1,115 @@
+import { useRef, useState } from 'react';
+import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, themedStyles } from '../../theme';
+import { IconButton } from '../Button';
+import { Row } from '../Layout';
+import { Picture } from '../Picture';
+import { Text } from '../Text';
+
+const MAX_ZOOM = 3;
+
+type Props = { paths: string[]; first: number; name: string; onClose: () => void };
+
+export function ZoomViewer({ paths, first, name, onClose }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [index, setIndex] = useState(first);
+  const [zoom, setZoom] = useState(2);
+  const [frame, setFrame] = useState({ width: window.width, height: window.height });
+  const down = useRef<ScrollView>(null);
+  const across = useRef<ScrollView>(null);
+  const width = Math.min(frame.width, frame.height * 0.75) * zoom;
+  const turn = (step: number) => setIndex((index + step + paths.length) % paths.length);
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={name}
+      onRequestClose={onClose}
+    >
+      <View
+        style={[
+          styles.page,
+          {
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <Row style={styles.bar}>
+          <Text variant="heading" level={2} numberOfLines={1} style={styles.title}>
+            {name}
+          </Text>
+          <IconButton icon="x" label="Close" onPress={onClose} />
+        </Row>
+        <ScrollView
+          ref={down}
+          tabIndex={0}
+          onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+          onContentSizeChange={(_, height) =>
+            down.current?.scrollTo({ y: (height - frame.height) / 2, animated: false })
+          }
+          contentContainerStyle={styles.centred}
+        >
+          <ScrollView
+            ref={across}
+            horizontal
+            tabIndex={0}
+            onContentSizeChange={(wide) =>
+              across.current?.scrollTo({ x: (wide - frame.width) / 2, animated: false })
+            }
+            contentContainerStyle={[styles.centred, styles.middle]}
+          >
+            <Picture
+              path={paths[index]}
+              width={width}
+              alt={`${name}, picture ${index + 1} of ${paths.length}`}
+              style={styles.picture}
+            />
+          </ScrollView>
+        </ScrollView>
+        <Row gap="md" style={[styles.bar, styles.controls]}>
+          {paths.length > 1 && (
+            <IconButton icon="chevron-left" label="Previous picture" onPress={() => turn(-1)} />
+          )}
+          <IconButton
+            filled
+            icon="zoom-out"
+            label="Zoom out"
+            disabled={zoom === 1}
+            onPress={() => setZoom(zoom - 1)}
+          />
+          <Text variant="figure" aria-live="polite">
+            {zoom}×
+          </Text>
+          <IconButton
+            filled
+            icon="zoom-in"
+            label="Zoom in"
+            disabled={zoom === MAX_ZOOM}
+            onPress={() => setZoom(zoom + 1)}
+          />
+          {paths.length > 1 && (
+            <IconButton icon="chevron-right" label="Next picture" onPress={() => turn(1)} />
+          )}
+        </Row>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  bar: { padding: space.sm },
+  title: { flex: 1, paddingLeft: space.sm },
+  controls: { justifyContent: 'center' },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  middle: { alignItems: 'center' },
+  picture: { borderRadius: 0 },
+}));

@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+import { useWindowDimensions, View } from 'react-native';
+import crochet from '../../../assets/images/tile-crochet.webp';
+import knitting from '../../../assets/images/tile-knitting.webp';
+import patterns from '../../../assets/images/tile-patterns.webp';
+import spinning from '../../../assets/images/tile-spinning.webp';
+import weaving from '../../../assets/images/tile-weaving.webp';
+import yarn from '../../../assets/images/tile-yarn.webp';
+import { Press } from '../../components/Press';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/routes';
+import { COLUMN, radius, space, themedStyles } from '../../theme';
+
+const TILES = [
+  { name: 'Yarn', picture: yarn, params: { type: 'yarn' } },
+  { name: 'Patterns', picture: patterns, params: { type: 'pattern' } },
+  { name: 'Knitting', picture: knitting, params: { craft: 'knitting' } },
+  { name: 'Crochet', picture: crochet, params: { craft: 'crochet' } },
+  { name: 'Weaving', picture: weaving, params: { craft: 'weaving' } },
+  { name: 'Spinning', picture: spinning, params: { craft: 'spinning' } },
+];
+
+/** The width that a tile's name needs at the usual text size. */
+const NAME_WIDTH = 88;
+
+export function CraftTiles() {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, COLUMN) - 2 * space.lg + space.md;
+  const columns = [6, 3].find((count) => room / count - space.md >= NAME_WIDTH * fontScale) ?? 2;
+  const arch = { borderTopLeftRadius: room / columns / 2, borderTopRightRadius: room / columns / 2 };
+
+  return (
+    <View style={styles.tiles}>
+      {TILES.map(({ name, picture, params }) => (
+        <Press
+          key={name}
+          onPress={() => navigation.navigate('ProductList', params)}
+          style={[styles.tile, { width: `${100 / columns}%` }]}
+        >
+          <View style={[styles.frame, arch]}>
+            <Image source={picture} accessibilityLabel="" style={[styles.picture, arch]} />
+          </View>
+          <Text variant="label" center>
+            {name}
+          </Text>
+        </Press>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg, marginHorizontal: -space.md / 2 },
+  tile: { gap: space.sm, paddingHorizontal: space.md / 2 },
+  frame: { padding: 3, borderRadius: radius.input, borderWidth: 1, borderColor: colors.gold },
+  picture: {
+    width: '100%',
+    aspectRatio: 3 / 4,
+    borderRadius: radius.input - 3,
+    backgroundColor: colors.recessed,
+  },
+}));

@@ -1,0 +1,21 @@
+import type { Variant } from '@yarn-shop/core/api/catalog';
+import type { ColorFamily } from '@yarn-shop/core/catalog/terms';
+
+/** The same by day and night: a swatch is never tinted. */
+export const FAMILY_COLORS: Record<ColorFamily, string> = {
+  red: '#A83B32',
+  orange: '#CE7236',
+  yellow: '#DDB347',
+  green: '#5E7D4F',
+  blue: '#3D5F8F',
+  purple: '#76588C',
+  pink: '#DB9AA5',
+  brown: '#7A5840',
+  grey: '#94928F',
+  black: '#262426',
+  white: '#F7F3EA',
+  multi: '#4E9A96',
+};
+
+export const swatchColor = ({ colorHex, colorFamily }: Variant) =>
+  colorHex ?? (colorFamily ? FAMILY_COLORS[colorFamily] : undefined);
