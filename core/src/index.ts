@@ -1,1 +1,1 @@
-export {};
+export { rowNumbers, textForSize } from './pattern/line';

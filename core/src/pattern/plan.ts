@@ -57,6 +57,8 @@ export interface Piece {
   count: number;
   first: number;
   last: number;
+  /** Lines left over from the section above, which come up before the first piece only. */
+  opening: number[];
   /** Lines that follow the piece's last row. */
   closing: number[];
 }

@@ -21,7 +21,8 @@ function rowLabel({ block, offset }: Row): (string | null)[] {
   const pass = cycle.passesBefore + Math.floor(offset / cycle.length) + 1;
   const passes = cycle.passesBefore + Math.ceil(block.length / cycle.length);
   const progress = isOpen(block) ? `repeat ${pass}` : `repeat ${pass} of ${passes}`;
-  return [own, own && source ? `as ${source}` : source, passes > 1 ? progress : null];
+  if (own === null) return [source, passes > 1 ? progress : null];
+  return [own, source && `as ${source}`, block.length > cycle.length && cycle.length > 1 ? progress : null];
 }
 
 function labelAt(reading: Reading, at: Position): string[] {
@@ -50,7 +51,8 @@ function endedBefore(reading: Reading, at: Position): Step['ended'] {
   if (!earlier) return null;
   const block = blockAt(reading, earlier.block);
   if (block.piece?.last === earlier.block) return 'piece';
-  return block.cycle && !isOpen(block) && block.length > 1 ? 'repeat' : null;
+  const isRepeat = block.cycle && (block.number === null || block.cycle.length > 1);
+  return isRepeat && !isOpen(block) && block.length > 1 ? 'repeat' : null;
 }
 
 function lineAt(reading: Reading, at: Position): ReadLine | null {
@@ -72,7 +74,9 @@ function linesBefore(reading: Reading, at: Position): number[] {
   const earlier = precedingBlock(reading, at);
   const finished = earlier && blockAt(reading, earlier.block).piece;
   const closing = earlier && finished?.last === earlier.block ? finished.closing : [];
-  return [...closing, ...blockAt(reading, at.block).before];
+  const { piece, before } = blockAt(reading, at.block);
+  const opening = piece?.first === at.block && at.piece === 0 ? piece.opening : [];
+  return [...closing, ...opening, ...before];
 }
 
 function holdOf(block: Block): Step['hold'] {
@@ -89,8 +93,8 @@ export function stepAt(reading: Reading, place: Place): Step {
   return {
     label: labelAt(reading, at),
     line: lineAt(reading, at),
-    repeatLine: (block.cycle && reading.lines[block.line]) ?? null,
-    side: sideAt(row) ?? sideAt(writtenRow(row)),
+    repeatLine: writtenRow(row).block.line === block.line ? null : (reading.lines[block.line] ?? null),
+    side: sideAt(row) ?? (block.cycle && block.cycle.length % 2 === 0 ? sideAt(writtenRow(row)) : null),
     stitchCount: countAt(row),
     before: lines(linesBefore(reading, at)),
     alongside: lines(block.alongside),

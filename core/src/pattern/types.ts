@@ -14,6 +14,12 @@ export interface Segment {
 /** `row` lays out rows, `repeat` works earlier rows again, `unclear` holds until "Move on". */
 export type LineKind = 'heading' | 'row' | 'repeat' | 'unclear' | 'note';
 
+export interface Misfit {
+  group: string;
+  /** 0 for a group that is cut short by the start or end of its line. */
+  found: number;
+}
+
 export interface ReadLine {
   id: string;
   index: number;
@@ -25,6 +31,8 @@ export interface ReadLine {
   kind: LineKind;
   /** For other sizes only: dimmed in the reader and left out of the walk. */
   skipped: boolean;
+  /** Size groups whose number of values does not fit the size list. They stay as written. */
+  misfits: Misfit[];
 }
 
 export interface Section {

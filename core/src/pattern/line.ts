@@ -1,0 +1,39 @@
+import { plainLine } from './markup';
+import { joinSegments, resolveSizes, type Resolved } from './sizes/resolve';
+import { readScope, type Scope } from './sizes/scope';
+import { readLabel } from './steps/label';
+
+export interface SizedLine extends Resolved {
+  scope: Scope | null;
+}
+
+/** One line for one size. `passage` holds the sizes that a heading above has restricted it to. */
+export function sizeLine(
+  text: string,
+  sizes: readonly string[],
+  size: number,
+  passage: readonly number[] | null = null,
+): SizedLine {
+  const scope = readScope(text, sizes);
+  const choice = { count: sizes.length, index: size, only: scope?.sizes ?? passage };
+  const isRow = () => readLabel(plainLine(text).text) !== null;
+  return { ...resolveSizes(text, choice, /[)\]][\s.]{0,3}$/.test(text) && isRow(), scope?.end), scope };
+}
+
+/** The place of a size in the list, whatever its case or surrounding spaces. -1 if it is not there. */
+export function sizeIndex(sizes: readonly string[], size: string | null): number {
+  if (size === null) return -1;
+  const loosely = (name: string) => name.trim().toLowerCase();
+  return sizes.includes(size) ? sizes.indexOf(size) : sizes.map(loosely).indexOf(loosely(size));
+}
+
+/** A line with only one size's numbers. A group that is ambiguous, or does not fit `sizes`, stays as written. */
+export function textForSize(line: string, sizes: readonly string[], size: string): string {
+  return joinSegments(sizeLine(line, sizes, sizeIndex(sizes, size)).segments);
+}
+
+/** The rows, rounds or picks that a line's label names: [3, 4, 5] for "Rnds 3-5: Knit." */
+export function rowNumbers(line: string): number[] {
+  const ranges = readLabel(plainLine(line).text)?.ranges ?? [];
+  return ranges.flatMap(({ from, to }) => Array.from({ length: to - from + 1 }, (_, step) => from + step));
+}

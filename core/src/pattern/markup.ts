@@ -1,0 +1,34 @@
+export const SPACES = /[\s\u200b]+/g;
+const BULLET = /^(?:[-+] (?![([{|,]|-\s)|[•◦▪‣●·] ?|> )/;
+const HEADING_MARK = /^(#{1,6}) /;
+// Asterisks also mark repeats ("*k2, p2; rep from *", "** to **"), so only a pair that hugs words is emphasis.
+const BOLD = /(^|[\s(])(\*\*|__)([^\s*_](?:[^*_]{0,200}[^\s*_])?)\2(?![\w*])/g;
+const ITALIC_LABEL = /^([*_])([A-Za-z][^*_]{0,60}?)(?::\1|\1:)/;
+const MENTIONS_DOUBLE_STAR = /\b(?:from|to|between|at) \*\*(?![A-Za-z0-9])/i;
+const MENTIONS_STAR =
+  /\b(?:from|to|between|at) \*(?![A-Za-z0-9*])|\*[\s,;]*(?:rep|x ?\d|\d+ times|twice|to end|across|around)/i;
+const LEADING_BOLD = /^(\*\*|__)([^*_]{1,60}?)(?::\1|\1:)/;
+
+function withoutBullet(text: string): string {
+  if (!text.startsWith('* ')) return text.replace(BULLET, '');
+  const rest = text.slice(2);
+  const opensRepeat = MENTIONS_STAR.test(rest) && !/^[^*]{0,60}:|^\*\*|\*[A-Za-z]/.test(rest);
+  return opensRepeat ? text : rest;
+}
+
+/** A line without bullets, emphasis or odd spaces. A heading keeps its "#" marks. */
+export function withoutMarkup(line: string): string {
+  const text = withoutBullet(line.replace(SPACES, ' ').trim());
+  if (!/[*_]/.test(text)) return text;
+  const labelled = text.replace(LEADING_BOLD, '$2:').replace(ITALIC_LABEL, '$2:');
+  return MENTIONS_DOUBLE_STAR.test(labelled) ? labelled : labelled.replace(BOLD, '$1$3');
+}
+
+/** A line as it is shown, and its level if Markdown marks it as a heading. */
+export function plainLine(line: string): { text: string; markedLevel: number | null } {
+  const text = withoutMarkup(line);
+  const mark = HEADING_MARK.exec(text);
+  return mark
+    ? { text: text.slice(mark[0].length), markedLevel: mark[0].length - 1 }
+    : { text, markedLevel: null };
+}

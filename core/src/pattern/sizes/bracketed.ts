@@ -1,0 +1,137 @@
+import { ROW_WORD } from '../words';
+import { lastOf, type Atom, type Joint, type Run } from './runs';
+import {
+  amountOf,
+  firstOf,
+  isGraded,
+  isPlaceholder,
+  isRising,
+  isTightComma,
+  isWellFormed,
+  splitValues,
+  textAfter,
+  textBefore,
+  unitOf,
+  type Group,
+  type Value,
+} from './values';
+
+/** Groups with brackets in them: "83 (91, 101)", "45 (49) 53 (59)", "6 (7, 8) [9, 11]". */
+
+type Binds = (joint: Joint) => boolean;
+
+/** A comma, dash or slash may part two sizes or lie within one value. Each way is tried. */
+const BINDINGS: Binds[] = [
+  () => false,
+  isTightComma,
+  ({ mark }) => mark === '-' || mark === 'to',
+  ({ mark }) => mark === '/',
+];
+
+const ROW_RANGE_START = new RegExp(`\\b(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
+const ROW_LABEL_START = new RegExp(`^\\W{0,6}(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
+export const TIMES = /^\s?(?:more\s)?times?\b/i;
+const LINE_END = /^[\s.]*$/;
+const TWO_UNITS =
+  /^\s?(?:in(?:ch(?:es)?)?\.?|["”]|cm|yds?|yards|m|g|oz)\s?[([/]\s?(?:cm|in|m\b|met|y|g\b|oz|["”])/i;
+
+const family = (mark: Joint['mark']) => (mark === ';' || mark === ':' ? ',' : mark);
+const jointsOf = (values: Value[]) => values.slice(1).flatMap((value) => firstOf(value).joint ?? []);
+
+/** Whether a number that a dash, slash or comma ties to an earlier one is still a value by itself. */
+function standsAlone(text: string, earlier: Atom, joint: Joint, inner: Joint[], after: string): boolean {
+  if (joint.mark === ':' || joint.mark === ';') return true;
+  const before = textBefore(text, earlier.start);
+  if (joint.mark === ',') return joint.spaced || /[a-z]$/i.test(before);
+  if (joint.mark === '|') return false;
+  if (joint.mark !== '/' && ROW_RANGE_START.test(before)) return !TIMES.test(after);
+  if (/[a-z]$/i.test(before) || earlier.unit !== '' || earlier.kind !== 'number') return true;
+  return joint.spaced && joint.mark !== 'to' && !inner.some(({ mark }) => mark === joint.mark);
+}
+
+/** The ways to read the numbers before the first bracket: the last alone, or a list like the bracket's own. */
+function heads(text: string, run: Run, binds: Binds, inner: Joint[], after: string): Value[][] {
+  const tightList = inner.some(isTightComma);
+  const isFraction = (joint: Joint) =>
+    joint.mark === '/' &&
+    !inner.some(({ mark }) => mark === '/') &&
+    /(?:^|\D)[1-7]\/[2348]$/.test(textBefore(text, run.end));
+  const values = splitValues(
+    run.atoms,
+    (joint) => binds(joint) || isFraction(joint) || (!tightList && isTightComma(joint)),
+  );
+  let first = values.length - 1;
+  const mark = inner[0]?.mark;
+  while (first > 0 && firstOf(values[first] as Value).joint?.mark === mark) first -= 1;
+  const list = values.slice(first);
+  const last = lastOf(values);
+  const joint = firstOf(last).joint;
+  const earlier = values[values.length - 2];
+  const alone = !earlier || !joint || standsAlone(text, lastOf(earlier), joint, inner, after);
+  const isList =
+    list.length > 1 &&
+    isGraded(list, 1.6, 2) &&
+    !ROW_RANGE_START.test(textBefore(text, firstOf(firstOf(list)).start));
+  return [...(alone && !(isList && list.length > 2) ? [[last]] : []), ...(isList ? [list] : [])];
+}
+
+/** Units are on every value or on none. In a longer, steadily rising list, one at either end serves all. */
+function unitsAgree(values: Value[], endsBare: boolean): boolean {
+  const real = values.filter((value) => !isPlaceholder(value));
+  const units = real.map(unitOf);
+  if (units.every((unit) => unit === units[0])) return true;
+  const bareBut = (index: number) => units.every((unit, other) => (other === index) === (unit !== ''));
+  if (endsBare && bareBut(units.length - 1)) return true;
+  return (
+    real.length > 2 && (bareBut(0) || bareBut(units.length - 1)) && isRising(real) && isGraded(real, 1.6, 2)
+  );
+}
+
+/** "54 (62)" is also how a stitch count, a conversion or a needle size is written. */
+function isPairOfSizes(text: string, { start, end, values }: Group, inRow: boolean): boolean {
+  const before = textBefore(text, start);
+  const after = textAfter(text, end);
+  const [a, b] = values as [Value, Value];
+  if (/\b(?:US|UK|size|no\.|#)\s?$/i.test(before) || ROW_LABEL_START.test(before) || TWO_UNITS.test(after))
+    return false;
+  if (unitOf(a) === 'sts' || /^\s?(?:needles?|hooks?)/i.test(after)) return false;
+  if (firstOf(a).kind !== firstOf(b).kind && amountOf(a) === amountOf(b)) return false;
+  if (!LINE_END.test(after) || unitOf(a) !== '') return true;
+  const multiplied = /(?:\bx|[×*])\s?$/i.test(before);
+  return !multiplied && !isPlaceholder(a) && (!inRow || (after.includes('.') && isGraded(values, 1.9, 0)));
+}
+
+function isCredible(text: string, group: Group, inRow: boolean, endsBare: boolean): boolean {
+  const { values, end } = group;
+  if (!values.every(isWellFormed) || !unitsAgree(values, endsBare)) return false;
+  if (values.some((value) => /^0\d/.test(text.slice(firstOf(value).start, firstOf(value).end)))) return false;
+  // In "k2 (24, 30)" the bracket is a closing count, and the 2 is no part of it.
+  if (LINE_END.test(textAfter(text, end)) && !isGraded(values.slice(0, 2), 2.5, 6)) return false;
+  return values.length > 2 || isPairOfSizes(text, group, inRow);
+}
+
+function readWith(text: string, runs: Run[], binds: Binds, inRow: boolean): Group[] {
+  const head = firstOf(runs).bracketed ? null : firstOf(runs);
+  const parts = runs.slice(head ? 1 : 0).map(({ atoms }) => splitValues(atoms, binds));
+  const inner = parts.flatMap(jointsOf);
+  const rest = parts.flat();
+  if (inner.some(({ mark }) => mark === 'to' || family(mark) !== family(firstOf(inner).mark))) return [];
+  if (binds !== BINDINGS[0] && rest.every((value) => value.length === 1)) return [];
+  const { end, bracketed } = lastOf(runs);
+  return (head ? heads(text, head, binds, inner, textAfter(text, end)) : [[]])
+    .map((lead) => ({
+      start: lead[0] ? firstOf(lead[0]).start : firstOf(runs).start,
+      end,
+      values: [...lead, ...rest],
+    }))
+    .filter((group) => isCredible(text, group, inRow, !bracketed));
+}
+
+/** Every credible way to read adjacent runs as one group, the likeliest first. */
+export function bracketedReadings(text: string, runs: Run[], inRow: boolean): Group[] {
+  const readings = BINDINGS.flatMap((binds) => readWith(text, runs, binds, inRow));
+  if (readings.length < 2) return readings;
+  // "900 (1,100, 1,300)" is three values whatever the number of sizes, because five would not be graded.
+  const graded = readings.filter(({ values }) => isGraded(values, 2.5, 4));
+  return graded.length > 0 ? graded : readings.slice(0, 1);
+}

@@ -1,0 +1,90 @@
+import { DASH, matchAt } from '../words';
+import { bareGroups } from './bare';
+import { bracketedReadings, TIMES } from './bracketed';
+import { findRuns, lastOf, type Run } from './runs';
+import { firstOf, textAfter, textBefore, type Group } from './values';
+
+const TRAILING_DASH = new RegExp(`\\s?(${DASH})(?=\\s[a-z])`, 'iy');
+const AFTER_OPEN_GROUP = /[\d¼½¾"”][,\s]{0,3}[([{]\s{0,3}$/;
+
+function adjoins(text: string, left: Run, right: Run): boolean {
+  if (right.start - left.end > 4 || (!left.bracketed && !right.bracketed)) return false;
+  const gap = text.slice(left.end, right.start).trim();
+  if (gap === ',') return right.bracketed;
+  if (gap !== '') return false;
+  // After a list in brackets, a dash is punctuation. Only between single values does it stand for a size.
+  return right.bracketed || firstOf(right.atoms).kind !== 'placeholder' || left.atoms.length === 1;
+}
+
+/** Runs that touch, and so may be one group. */
+function chainsOf(text: string): Run[][] {
+  const chains: Run[][] = [];
+  for (const run of findRuns(text)) {
+    const chain = chains[chains.length - 1];
+    if (chain && adjoins(text, lastOf(chain), run)) chain.push(run);
+    else chains.push([run]);
+  }
+  return chains;
+}
+
+/** "- (3) 6 (-) - times" ends in a placeholder that nothing marks as one. */
+function withTrailingDash(text: string, chain: Run[]): Run[] | null {
+  const last = lastOf(chain);
+  const match = last.bracketed && last.atoms.length === 1 ? matchAt(TRAILING_DASH, text, last.end) : null;
+  if (!match) return null;
+  const end = last.end + match[0].length;
+  const atom = {
+    start: end - 1,
+    valueEnd: end,
+    end,
+    kind: 'placeholder',
+    amount: 0,
+    unit: '',
+    joint: null,
+  } as const;
+  return [...chain, { start: end - 1, end, atoms: [atom], bracketed: false }];
+}
+
+/** Half of a group that was wrapped onto another line can have as many values as there are sizes. */
+function isFragment(text: string, run: Run, firstOpener: number): boolean {
+  const closesNothing =
+    /^\s?[)\]}]/.test(textAfter(text, run.end)) && (firstOpener < 0 || firstOpener > run.end);
+  return closesNothing || AFTER_OPEN_GROUP.test(textBefore(text, run.start));
+}
+
+function groupsInChain(text: string, chain: Run[], fits: (group: Group) => boolean, inRow: boolean): Group[] {
+  const read = (runs: Run[] | null) => (runs ? bracketedReadings(text, runs, inRow) : []);
+  const whole = [...read(chain), ...read(withTrailingDash(text, chain))];
+  const fitting = whole.find(fits);
+  if (fitting) return [fitting];
+
+  // "Rows 1-10 (12, 14) 3 times" and "Rows 1-10 (12, 14) 3 (4, 5) times" run a group into a count.
+  const count = chain.map(({ bracketed }) => bracketed).lastIndexOf(false);
+  if (count > 1 && TIMES.test(textAfter(text, lastOf(chain).end))) {
+    const rows = read(chain.slice(0, count)).find(fits);
+    const times = count < chain.length - 1 ? read(chain.slice(count)).slice(0, 1) : [];
+    if (rows) return [rows, ...times];
+  }
+  return whole.slice(0, 1).filter(({ values }) => values.length > 2);
+}
+
+/**
+ * The size groups of a line, in order. Some may not fit: `counts` are the numbers of values that would,
+ * and they only choose between readings that are credible anyway.
+ */
+export function findGroups(text: string, counts: readonly number[], inRow: boolean): Group[] {
+  const fits = ({ values }: Group) => counts.includes(values.length);
+  const firstOpener = text.search(/[([{]/);
+  return chainsOf(text).flatMap((chain) => {
+    if (chain.length > 1) return groupsInChain(text, chain, fits, inRow);
+    const run = firstOf(chain);
+    if (run.atoms.length < 2) return [];
+    if (run.bracketed || !isFragment(text, run, firstOpener)) return bareGroups(text, run.atoms);
+    // A fragment has no usable values, so it fits no size list.
+    return isList(run) ? [{ start: run.start, end: run.end, values: [] }] : [];
+  });
+}
+
+function isList({ atoms }: Run): boolean {
+  return atoms.every(({ kind, unit }) => kind === 'number' && unit === '') && atoms[1]?.joint?.mark === ',';
+}

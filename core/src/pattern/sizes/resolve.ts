@@ -1,0 +1,72 @@
+import type { Misfit, Segment } from '../types';
+import { findGroups } from './groups';
+import { lastOf } from './runs';
+import { amountOf, firstOf, isPlaceholder, unitOf, type Group, type Value } from './values';
+
+export interface Resolved {
+  segments: Segment[];
+  misfits: Misfit[];
+  /** Some group still shows several sizes, so the line's numbers cannot be counted on. */
+  undecided: boolean;
+  /** The size has a 0 or a dash where the line says how much or how often. */
+  zero: 'all' | 'times' | null;
+}
+
+export interface SizeChoice {
+  /** How many sizes the pattern has. */
+  count: number;
+  /** The chosen size among them, or -1. */
+  index: number;
+  /** The sizes that the passage is for, if not all. Its groups may list these alone. */
+  only: readonly number[] | null;
+}
+
+/** The value as written, with the unit that the group gives only once. */
+function valueText(text: string, { values }: Group, value: Value): string {
+  const written = text.slice(firstOf(value).start, lastOf(value).end);
+  if (unitOf(value) !== '') return written;
+  const carrier = [lastOf(lastOf(values)), lastOf(firstOf(values))].find(({ unit }) => unit !== '');
+  return carrier ? written + text.slice(carrier.valueEnd, carrier.end) : written;
+}
+
+function valueFor({ values }: Group, { count, index, only }: SizeChoice): Value | undefined {
+  if (values.length === count) return values[index];
+  return values.length === only?.length ? values[only.indexOf(index)] : undefined;
+}
+
+/** Replaces each size group from `from` on with the chosen size's value. Whatever is in doubt stays. */
+export function resolveSizes(text: string, choice: SizeChoice, inRow: boolean, from = 0): Resolved {
+  const counts = choice.only ? [choice.count, choice.only.length] : [choice.count];
+  const groups = choice.count > 1 ? findGroups(text, counts, inRow).filter(({ start }) => start >= from) : [];
+  const resolved: Resolved = { segments: [], misfits: [], undecided: false, zero: null };
+  let done = 0;
+  let zeros = 0;
+  for (const group of groups) {
+    const value = valueFor(group, choice);
+    if (!value) {
+      resolved.undecided = true;
+      const found = group.values.length;
+      if (!counts.includes(found))
+        resolved.misfits.push({ group: text.slice(group.start, group.end), found });
+      continue;
+    }
+    if (group.start > done) resolved.segments.push({ text: text.slice(done, group.start), sized: false });
+    const shown = valueText(text, group, value);
+    const unit = /\s[a-z]+$/i.exec(shown)?.[0] ?? '';
+    resolved.segments.push({ text: shown.slice(0, shown.length - unit.length), sized: true });
+    if (unit) resolved.segments.push({ text: unit, sized: false });
+    done = group.end;
+    if (
+      isPlaceholder(value) ||
+      (value.length === 1 && /^0(?![.\d]|\s?[¼½¾])/.test(shown) && amountOf(value) === 0)
+    ) {
+      zeros += 1;
+      if (/^\s(?:more )?times?\b/i.test(text.slice(done, done + 12))) resolved.zero = 'times';
+    }
+  }
+  if (done < text.length) resolved.segments.push({ text: text.slice(done), sized: false });
+  if (zeros > 0 && zeros === groups.length) resolved.zero = 'all';
+  return resolved;
+}
+
+export const joinSegments = (segments: readonly Segment[]) => segments.map(({ text }) => text).join('');

@@ -1,0 +1,115 @@
+import { CARDINAL, DASH, matchAt, MULTIPLE, numberOf, ORDINAL } from '../words';
+
+/** One number, number word or placeholder dash, with the unit written after it. */
+export interface Atom {
+  start: number;
+  /** Where the unit begins, or `end` if there is none. */
+  valueEnd: number;
+  end: number;
+  kind: 'number' | 'word' | 'placeholder';
+  amount: number;
+  unit: string;
+  /** What joins it to the atom before it in its run. */
+  joint: Joint | null;
+}
+
+export interface Joint {
+  mark: ',' | ';' | ':' | '|' | '/' | '-' | 'to' | ' ';
+  spaced: boolean;
+}
+
+/** Atoms with only separators between them. A bracketed run fills its brackets, and its span includes them. */
+export interface Run {
+  start: number;
+  end: number;
+  atoms: Atom[];
+  bracketed: boolean;
+}
+
+const GLYPH = '[¼½¾⅓⅔⅛⅜⅝⅞]';
+const FRACTION = `\\s?${GLYPH}|[\\s-](?:1[/⁄][2348]|2[/⁄]3|3[/⁄][48]|[57][/⁄]8)(?![\\d/])`;
+const NUMBER = `\\d+(?:st|nd|rd|th)\\b|\\d+(?:\\.\\d+|${FRACTION})?|\\.\\d+|${GLYPH}`;
+const WORD = `${CARDINAL}|${ORDINAL}|${MULTIPLE}|(?:next|alt|alternate|other)\\b`;
+const PLACEHOLDER = `--(?=\\s{0,3}[,;:|()[\\]{}])|${DASH}|n/a\\b|none\\b`;
+const UNIT = `["”″“]|''|’’|%|(?:inch(?:es)?|ins?|cms?|mm|m|g|oz|yds?|yards?|met(?:re|er)s?|sts?|stitches)\\b`;
+
+const ATOM = new RegExp(`(?:(${NUMBER})|(${WORD})|(${PLACEHOLDER}))(\\s?(?:${UNIT}))?`, 'iy');
+const RUN_START = new RegExp(
+  `\\d|\\.\\d|${GLYPH}|\\b(?:${WORD}|n/a\\b|none\\b)|-?${DASH}(?=\\s{0,3}(?:[,:;|/()[\\]{}]|${DASH}))`,
+  'gi',
+);
+const JOINT = new RegExp(`\\s{0,3}([,;:|/]|${DASH}|to\\b)\\s{0,3}`, 'iy');
+const JOINT_IN_BRACKETS = /,?\s(?:and|or|&)\s|\.?,\s{0,3}|\s{1,3}/iy;
+const CLOSER = /\.?\s{0,3}([)\]}])/y;
+const PAIRS: Record<string, string> = { '(': ')', '[': ']', '{': '}' };
+
+function unitName(written: string): string {
+  const unit = written.trim().toLowerCase();
+  if (/^(?:["”″“'’]|in)/.test(unit)) return 'in';
+  if (unit.startsWith('st')) return 'sts';
+  if (unit.startsWith('y')) return 'yd';
+  return unit.startsWith('met') ? 'm' : unit.replace(/s$/, '');
+}
+
+function readAtom(text: string, start: number, joint: Joint | null): Atom | null {
+  const match = matchAt(ATOM, text, start);
+  if (!match) return null;
+  const [all, number, word, , unit = ''] = match;
+  const end = start + all.length;
+  const kind = number ? 'number' : word ? 'word' : 'placeholder';
+  const amount = kind === 'placeholder' ? 0 : numberOf(all.slice(0, all.length - unit.length));
+  return { start, valueEnd: end - unit.length, end, kind, amount, unit: unit && unitName(unit), joint };
+}
+
+function readNext(text: string, from: number, inBrackets: boolean): Atom | null {
+  const match = matchAt(JOINT, text, from);
+  if (match) {
+    const [all, written = ''] = match;
+    const mark = (/[,;:|/]|to/i.test(written) ? written.toLowerCase() : '-') as Joint['mark'];
+    const atom = readAtom(text, from + all.length, { mark, spaced: all !== written || written === '—' });
+    if (atom) return atom;
+  }
+  const loose = inBrackets && matchAt(JOINT_IN_BRACKETS, text, from);
+  if (!loose) return null;
+  return readAtom(text, from + loose[0].length, { mark: loose[0].trim() ? ',' : ' ', spaced: true });
+}
+
+function readAtoms(text: string, first: Atom, inBrackets: boolean): Atom[] {
+  const atoms = [first];
+  for (let atom = readNext(text, first.end, inBrackets); atom; atom = readNext(text, atom.end, inBrackets)) {
+    atoms.push(atom);
+  }
+  return atoms;
+}
+
+export const lastOf = <T>(items: readonly T[]) => items[items.length - 1] as T;
+
+function readRun(text: string, first: Atom): Run {
+  const lead = text.slice(Math.max(0, first.start - 4), first.start);
+  const opener = lead.trimEnd().slice(-1);
+  if (PAIRS[opener]) {
+    const atoms = readAtoms(text, first, true);
+    const closer = matchAt(CLOSER, text, lastOf(atoms).end);
+    if (closer && closer[1] === PAIRS[opener]) {
+      const start = first.start - lead.length + lead.lastIndexOf(opener);
+      return { start, end: closer.index + closer[0].length, atoms, bracketed: true };
+    }
+  }
+  const atoms = readAtoms(text, first, false);
+  return { start: first.start, end: lastOf(atoms).end, atoms, bracketed: false };
+}
+
+/** Every run of numbers in a line, in one pass. */
+export function findRuns(text: string): Run[] {
+  const runs: Run[] = [];
+  let from = 0;
+  for (let found = matchAt(RUN_START, text, from); found; found = matchAt(RUN_START, text, from)) {
+    // The full stop of "end.24 sts" is no decimal point.
+    const isStop = found[0].startsWith('.') && /[\w)\]]/.test(text.charAt(found.index - 1));
+    const first = readAtom(text, found.index + (isStop ? 1 : 0), null);
+    const run = first && readRun(text, first);
+    if (run) runs.push(run);
+    from = run?.end ?? found.index + 1;
+  }
+  return runs;
+}

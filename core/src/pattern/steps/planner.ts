@@ -1,0 +1,222 @@
+import { isOpen, newBlock, type Block, type Piece, type Plan } from '../plan';
+import type { LineKind, Side } from '../types';
+import { readAction, readActionAfterRow, readStitchCount, type Action } from './action';
+import { isPartOfPiece, singular, type Heading } from './heading';
+import type { Label } from './label';
+import { inWorkedOrder, type RowLine } from './order';
+import { cycleInLabelledRow, namedCycle, repeatBlock, Sources } from './repeats';
+import { Track } from './track';
+
+const MAX_ALONGSIDE = 8;
+/** After these, the next row may be on either side. */
+const BREAKS_ALTERNATION =
+  /\b(?:facing|(?:re)?join|break|cut|fasten|slide|do not turn|without turning|cast on)\b/i;
+
+/** Takes a pattern's lines for one size in order, and lays out its rows. */
+export class Planner {
+  private readonly worked = new Track();
+  private readonly definitions = new Track();
+  private readonly sources = new Sources();
+  private track = this.worked;
+  private section: { title: string; line: number; firstBlock: number } | null = null;
+  private piece: (Piece & { level: number; line: number }) | null = null;
+  private rows: RowLine[] = [];
+  private rowStarts = new Set<number>();
+  private pending: number[] = [];
+  private alongside: readonly number[] = [];
+  private side: Side | null = null;
+
+  constructor(private readonly textOf: (line: number) => string) {}
+
+  get started(): boolean {
+    return this.worked.blocks.length > 0 || (this.rows.length > 0 && this.track === this.worked);
+  }
+
+  heading(line: number, { title, level, count }: Heading, definesStitches: boolean): void {
+    this.endSection();
+    const { piece } = this;
+    if (piece && (count > 1 || level < piece.level || (level === piece.level && !isPartOfPiece(title))))
+      this.endPiece();
+    this.track = definesStitches ? this.definitions : this.worked;
+    this.track.beginSection();
+    this.section = { title, line, firstBlock: this.worked.blocks.length };
+    if (definesStitches) return;
+    if (count > 1) this.beginPiece(title, count, level, line);
+    this.pending.push(line);
+  }
+
+  /** Leaves the stitch definitions, or a section about the pattern, where work begins with no heading. */
+  resumeWork(): void {
+    this.endSection();
+    this.track = this.worked;
+    this.track.beginSection();
+    this.section = null;
+  }
+
+  /** A line that says only "Make 2." applies to the heading above it, if no rows lie between. */
+  make(line: number, count: number, level: number): boolean {
+    const { section } = this;
+    if (!section || this.piece || this.rows.length > 0 || section.firstBlock < this.worked.blocks.length)
+      return false;
+    const own = this.pending.splice(Math.max(0, this.pending.lastIndexOf(section.line)));
+    this.beginPiece(section.title, count, level, section.line);
+    this.pending = [...own, line];
+    return true;
+  }
+
+  note(line: number): void {
+    if (this.track === this.worked) this.pending.push(line);
+  }
+
+  /** Stays on show to the end of the section, and beside the instruction that it follows. */
+  atTheSameTime(line: number): void {
+    this.flushRows();
+    this.alongside = [...this.alongside.slice(1 - MAX_ALONGSIDE), line];
+    const { blocks } = this.worked;
+    const last = blocks[blocks.length - 1];
+    const follows = last && blocks.length > (this.section?.firstBlock ?? 0) && this.pending.length === 0;
+    if (follows && last.alongside.length < MAX_ALONGSIDE) last.alongside = [...last.alongside, line];
+    else this.pending.push(line);
+  }
+
+  row(line: number, label: Label, undecided: boolean): LineKind {
+    const first = label.ranges[0]?.from;
+    const action = label.ranges.length < 2 ? readActionAfterRow(label.body) : null;
+    const whole = /^rep(?:eat)?\b.*\buntil\b/i.test(label.body) ? readAction(label.body) : null;
+    if (whole?.kind === 'repeat') return this.action(line, whole, undecided) ?? 'repeat';
+
+    if (label.length === 1 && (first !== undefined || label.fills)) {
+      const secondFiller = label.fills && this.rowStarts.size > 0 && this.rows.some((row) => row.label.fills);
+      if (secondFiller || (first !== undefined && this.rowStarts.has(first))) this.flushRows();
+      label.ranges.forEach(({ from }) => this.rowStarts.add(from));
+      this.rows.push({ index: line, label, before: this.takePending() });
+    } else {
+      this.flushRows();
+      const { unit, name, length, side, body } = label;
+      const cycle = cycleInLabelledRow(body, this.track);
+      const stitchCount = readStitchCount(body);
+      if (length > 0) this.add(line, { unit, name, length, side, cycle, stitchCount, number: first ?? null });
+    }
+    if (action) this.action(line, action, undecided);
+    return 'row';
+  }
+
+  /** Null if this size has no rows to work here. */
+  action(line: number, action: Action, undecided: boolean): LineKind | null {
+    const range = action.kind === 'repeat' && action.rows.by === 'number' ? action.rows.ranges : [];
+    this.flushRows(range[range.length - 1]?.to);
+    if (this.track === this.definitions) return 'note';
+    const text = this.textOf(line);
+    const fields = this.blockFor(line, text, action);
+    // With several sizes still on show, no number in the line can be trusted.
+    const inDoubt = undecided && fields.length !== Infinity;
+    if (fields.length === 0 && !inDoubt) return null;
+    const block = this.add(
+      line,
+      inDoubt ? { length: Infinity, unclear: true } : { ...fields, stitchCount: readStitchCount(text) },
+    );
+    if (block.unclear) return 'unclear';
+    return action.kind === 'repeat' ? 'repeat' : 'row';
+  }
+
+  finish(lineCount: number): Plan {
+    this.endSection();
+    this.endPiece();
+    const { blocks } = this.worked;
+    const blocksByLine = new Map<number, number[]>();
+    blocks.forEach(({ line }, index) => {
+      const parts = blocksByLine.get(line);
+      if (parts) parts.push(index);
+      else blocksByLine.set(line, [index]);
+    });
+    this.worked.add(newBlock(lineCount, { length: Infinity, before: this.pending }));
+    return { blocks, blocksByLine };
+  }
+
+  private blockFor(line: number, text: string, action: Action): Partial<Block> {
+    if (action.kind === 'unclear') return { length: Infinity, unclear: true };
+    if (action.kind === 'repeat') {
+      return repeatBlock(line, text, action, this.track, this.sources, this.section?.title ?? null);
+    }
+    return {
+      unit: action.unit,
+      length: action.length,
+      cycle: namedCycle(text, this.sources, this.definitions),
+    };
+  }
+
+  private takePending(): number[] {
+    const lines = this.pending;
+    this.pending = [];
+    return lines;
+  }
+
+  private flushRows(lastRow?: number): void {
+    const stretches = inWorkedOrder(this.rows, lastRow);
+    const lastStretches = new Map(stretches.map((stretch) => [stretch.line, stretch]));
+    for (const stretch of stretches) {
+      const { line, from, length } = stretch;
+      const { unit, name, side, body } = line.label;
+      const stitchCount = lastStretches.get(line) === stretch ? readStitchCount(body) : null;
+      const cycle = cycleInLabelledRow(body, this.track);
+      const fields = {
+        unit,
+        name: from === null ? name : null,
+        number: from,
+        length,
+        side,
+        cycle,
+        stitchCount,
+      };
+      this.add(line.index, fields, line.before);
+      line.before = [];
+    }
+    this.rows = [];
+    this.rowStarts = new Set();
+  }
+
+  private add(line: number, fields: Partial<Block>, lines = this.takePending()): Block {
+    const { section, piece, alongside } = this;
+    // The label names the section and the piece, and "at the same time" lines have a place of their own.
+    const before = lines.filter(
+      (other) => other !== section?.line && other !== piece?.line && !alongside.includes(other),
+    );
+    const title = section && section.line !== piece?.line ? section.title : null;
+    const block = newBlock(line, { ...fields, before, alongside, piece, section: title });
+    const text = this.textOf(line);
+    if (before.some((other) => BREAKS_ALTERNATION.test(this.textOf(other)))) this.side = null;
+    if (block.unit === 'Row') block.side ??= this.side;
+    const alternates = block.unit === 'Row' && !isOpen(block) && !BREAKS_ALTERNATION.test(text);
+    const flipped = block.side === 'RS' ? 'WS' : 'RS';
+    this.side = alternates && block.side ? (block.length % 2 === 0 ? block.side : flipped) : null;
+    this.track.add(block, text.slice(0, Math.max(0, text.indexOf(':'))));
+    return block;
+  }
+
+  private endSection(): void {
+    this.flushRows();
+    this.sources.remember(this.section?.title ?? null, this.track);
+    // A line that has had no rows to stand beside is meant for those under the next heading.
+    const waiting = new Set(this.alongside.length > 0 ? this.pending.slice(-MAX_ALONGSIDE) : []);
+    this.alongside = this.alongside.filter((line) => waiting.has(line));
+    this.side = null;
+  }
+
+  private beginPiece(title: string, count: number, level: number, line: number): void {
+    const first = this.worked.blocks.length;
+    const opening = this.takePending();
+    this.piece = { title: singular(title), count, first, last: first, opening, closing: [], level, line };
+  }
+
+  private endPiece(): void {
+    const { piece } = this;
+    if (!piece) return;
+    this.piece = null;
+    piece.last = this.worked.blocks.length - 1;
+    if (piece.last >= piece.first) piece.closing = this.takePending();
+    else {
+      for (const line of this.pending) piece.opening.push(line);
+      this.pending = piece.opening;
+    }
+  }
+}

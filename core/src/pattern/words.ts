@@ -1,0 +1,33 @@
+/** Vocabulary shared by the parsers. Each pattern is a regular expression's source, without captures. */
+
+const CARDINALS =
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty'.split(
+    ' ',
+  );
+const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(
+  ' ',
+);
+const MULTIPLES = ['once', 'twice', 'thrice'];
+
+const VALUES = new Map([
+  ...CARDINALS.map((word, index) => [word, index] as const),
+  ...ORDINALS.map((word, index) => [word, index + 1] as const),
+  ...MULTIPLES.map((word, index) => [word, index + 1] as const),
+]);
+
+export const CARDINAL = `(?:${CARDINALS.join('|')})\\b`;
+export const ORDINAL = `(?:${ORDINALS.join('|')})\\b`;
+export const MULTIPLE = `(?:${MULTIPLES.join('|')})\\b`;
+export const DASH = '[-‐‑‒–—−]';
+export const ROW_WORD = '(?:rows?|rounds?|rnds?|rds?|picks?)';
+
+/** The value of "12", "12th", "twelve" or "twice". NaN for anything else. */
+export function numberOf(word: string): number {
+  return VALUES.get(word.toLowerCase()) ?? parseFloat(word);
+}
+
+/** Matches a sticky expression at `index`. */
+export function matchAt(expression: RegExp, text: string, index: number): RegExpExecArray | null {
+  expression.lastIndex = index;
+  return expression.exec(text);
+}
