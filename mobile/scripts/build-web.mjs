@@ -1,13 +1,34 @@
-import { cpSync, rmSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { createHash } from 'node:crypto';
+import { copyFileSync, cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join, resolve, sep } from 'node:path';
 import { appDir, expoExport } from './expo-export.mjs';
 
 const outDir = resolve(process.argv[2] ?? join(appDir, '..', 'dist', 'web'));
 // Expo writes only inside the app's own folder.
 const exported = join(appDir, 'dist', 'web');
 
+function writeServiceWorker() {
+  const files = readdirSync(outDir, { recursive: true })
+    .filter((file) => /\.(js|ttf|webp|png|ico)$|^index\.html$/.test(file))
+    .map((file) => `/app/${file.replaceAll(sep, '/')}`)
+    .sort();
+  const version = createHash('sha256')
+    .update(files.join())
+    .update(readFileSync(join(outDir, 'index.html')))
+    .digest('hex')
+    .slice(0, 12);
+  const worker = readFileSync(join(appDir, 'scripts', 'service-worker.js'), 'utf8');
+  writeFileSync(
+    join(outDir, 'sw.js'),
+    `const FILES = ${JSON.stringify(files)};\nconst VERSION = '${version}';\n${worker}`,
+  );
+}
+
 expoExport(['--platform', 'web', '--output-dir', exported, ...process.argv.slice(3)], {
   WEB_BASE_PATH: '/app',
 });
 rmSync(outDir, { recursive: true, force: true });
 cpSync(exported, outDir, { recursive: true });
+// The viewer's frame inherits the app's content security policy, which the server builds from this.
+copyFileSync(join(appDir, 'assets', 'generated', 'pdf-viewer.csp'), join(outDir, 'pdf-viewer.csp'));
+writeServiceWorker();

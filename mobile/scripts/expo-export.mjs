@@ -1,3 +1,4 @@
+import './build-pdf-viewer.mjs';
 import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';

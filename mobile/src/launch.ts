@@ -5,10 +5,12 @@ import { resumedState } from './navigation/linking';
 import { loadMakerScreens } from './navigation/screens';
 import { prepareFirstScreen } from './platform/startup';
 import { connectQueries } from './services/queryClient';
+import { startShelfUpkeep } from './shelf/upkeep';
 import { startCartSync } from './stores/cart';
 import { watchNetwork } from './stores/network';
 import { restorePreferences } from './stores/preferences';
 import { restoreSession, useSession } from './stores/session';
+import { startProjectSync } from './sync/start';
 
 export type Launched = { resumed?: InitialState };
 
@@ -21,6 +23,7 @@ export async function launch(): Promise<Launched> {
   await Promise.all([restoreSession(), restorePreferences()]);
   if (useSession.getState().user) void loadMakerScreens();
   startCartSync();
-  await Promise.all([prepared /*SYNC*/]);
+  startShelfUpkeep();
+  await Promise.all([prepared, startProjectSync()]);
   return { resumed: resumedState(getLinkingURL()) };
 }

@@ -11,13 +11,17 @@ type Props = {
   /** Left out where the text beside the picture already says what it shows. */
   alt?: string;
   style?: StyleProp<ImageStyle>;
+  /** A copy on the device, shown in place of the backend's. */
+  localAddress?: string;
+  onError?: () => void;
 };
 
-export function Picture({ path, width, alt = '', style }: Props) {
-  const uri = path ? imageAddress(path, width) : undefined;
+export function Picture({ path, width, alt = '', style, localAddress, onError }: Props) {
+  const uri = localAddress ?? (path ? imageAddress(path, width) : undefined);
   return (
     <Image
       source={uri}
+      onError={onError}
       recyclingKey={uri}
       cachePolicy="memory-disk"
       accessibilityLabel={alt}

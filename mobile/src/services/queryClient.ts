@@ -32,7 +32,11 @@ export const queryClient = new QueryClient({
 function serialize(client: PersistedClient): string {
   let room = CACHE_CHARACTERS;
   const queries = [...client.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort(
+      (a, b) =>
+        Number(!a.meta?.keepFirst) - Number(!b.meta?.keepFirst) ||
+        b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    )
     .map((query) => ({
       ...query,
       state: { ...query.state, status: 'success', error: null, data: firstPage(query.state.data) },

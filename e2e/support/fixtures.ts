@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { test as base, expect } from '@playwright/test';
+import { loadSampleShop } from '../../backend/sample/load';
+import { libraryEntries } from '../../backend/src/db/schema/catalog';
+import { apiClient, startShop } from '../../backend/src/testing/shop';
+import { PHONE } from './chromium';
+
+export { expect };
+
+/** Chromium itself logs every refused or unanswered API call, which tests cause on purpose. */
+const FAILED_CALL =
+  /^Failed to load resource: (net::ERR_(INTERNET_DISCONNECTED|FAILED|CONNECTION_\w+)|the server responded with a status of (40[1239]|429|503))/;
+
+function watch(context, origin, faults, allowed) {
+  const report = (text) => allowed.some((pattern) => pattern.test(text)) || faults.push(text);
+  context.on(
+    'console',
+    (message) => message.type() === 'error' && report(`${message.text()} ${message.location().url}`),
+  );
+  context.on('weberror', (event) => faults.push(String(event.error().stack)));
+  context.on('request', (request) => {
+    const url = new URL(request.url());
+    if (/^(http|ws)/.test(url.protocol) && url.origin !== origin)
+      faults.push(`Request to another host: ${url}`);
+  });
+}
+
+export const test = base.extend({
+  /** The real backend with the sample shop, shared by a worker's tests. */
+  shop: [
+    async ({}, provide) => {
+      const shop = await startShop({ seed: loadSampleShop });
+      await provide(shop);
+      await shop.close();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  baseURL: ({ shop }, provide) => provide(shop.url),
+
+  /** Console errors that this test expects. Push a regular expression to add one. */
+  allowedErrors: ({}, provide) => provide([FAILED_CALL]),
+
+  /** Any console error, uncaught error or request to another host fails the test. */
+  faults: [
+    async ({ context, shop, allowedErrors }, provide) => {
+      const faults = [];
+      watch(context, shop.url, faults, allowedErrors);
+      await provide(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** Opens a page on a second device, with storage of its own. */
+  newDevice: async ({ browser, shop, faults, allowedErrors }, provide) => {
+    const contexts = [];
+    await provide(async (options = {}) => {
+      const context = await browser.newContext({ ...PHONE, baseURL: shop.url, ...options });
+      contexts.push(context);
+      watch(context, shop.url, faults, allowedErrors);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+
+  /** Makes an account that owns these patterns: `{ email, password, user, api }`. */
+  newMaker: ({ shop }, provide) =>
+    provide(async (patternIds = ['fernhill-sweater']) => {
+      const account = { email: `${randomUUID().slice(0, 8)}@example.com`, password: 'purl-two-together' };
+      const { token, user } = (
+        await shop.guest.post('/auth/signup', { ...account, displayName: 'Test Maker' })
+      ).body;
+      for (const patternId of patternIds)
+        await shop.db.insert(libraryEntries).values({ userId: user.id, patternId });
+      return { ...account, user, api: apiClient(shop.url, token) };
+    }),
+});

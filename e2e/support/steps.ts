@@ -1,0 +1,60 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+/** Screens under the current one stay in the page, hidden. */
+export const byId = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+export const byText = (page, text) => page.getByText(text).filter({ visible: true });
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+
+/** Fills and sends the sign-in form that is on screen. */
+export async function submitSignIn(page, { email, password }) {
+  await byId(page, 'email').fill(email);
+  await byId(page, 'password').fill(password);
+  await byId(page, 'sign-in-submit').click();
+  await expect(byId(page, 'sign-in-submit')).toBeHidden();
+}
+
+/** Signs in and ends on the library. */
+export async function signIn(page, maker) {
+  await page.goto('/app/sign-in');
+  await submitSignIn(page, maker);
+}
+
+export async function openSection(page, name) {
+  await button(page, 'Open menu').click();
+  await page.getByRole('navigation').getByRole('button', { name, exact: true }).click();
+}
+
+/** Starts a project from the library, ends in its workspace, and returns its id. */
+export async function startProject(page, { patternId = 'fernhill-sweater', size = 'M', name = '' } = {}) {
+  await page.goto(`/app/library/${patternId}`);
+  await byId(page, 'start-project').click();
+  if (name) await page.getByLabel('Project name').fill(name);
+  const sizes = byId(page, 'size-option');
+  await (size ? sizes.filter({ has: page.getByText(size, { exact: true }) }) : sizes.first()).click();
+  await byId(page, 'start-project-confirm').click();
+  await expect(byId(page, 'tab-counter')).toBeVisible();
+  await page.waitForURL(/\/projects\/[\w-]+/);
+  return new URL(page.url()).pathname.split('/').at(-1);
+}
+
+/** Waits until the app itself is stored, so that a page can be loaded with no connection. */
+export async function untilInstalled(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+}
+
+/** axe finds no violation on what is on screen, by day or by night. */
+export async function expectAccessible(page) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    // Lets press and sheet animations end, as half-faded text would be judged for contrast.
+    await page.waitForTimeout(400);
+    const { violations } = await new AxeBuilder({ page }).options({ iframes: false }).analyze();
+    expect(
+      violations.map(
+        ({ id, nodes }) =>
+          `${colorScheme} ${id}: ${nodes.map((node) => node.html.slice(0, 200)).join(' | ')}`,
+      ),
+    ).toEqual([]);
+  }
+}

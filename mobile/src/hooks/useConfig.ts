@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ShopConfig } from '@yarn-shop/core/api/config';
+import { http } from '../services/http';
+import { keptOnDevice } from '../services/queryClient';
+
+export const useConfig = () =>
+  useQuery({
+    ...keptOnDevice,
+    // However much of the shop is browsed, Help's phone number stays in the bounded cache.
+    meta: { persist: true, keepFirst: true },
+    queryKey: ['config'],
+    queryFn: async () => (await http.get<ShopConfig>('/config')).data,
+  });

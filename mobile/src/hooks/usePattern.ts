@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import { ApiError } from '../services/http';
+import { forgetCorrection, patternQuery } from '../shelf/texts';
+import { useSession, useUserId } from '../stores/session';
+import { showError } from '../stores/toast';
+
+/** An owned pattern, from the device first. With no pattern, no error and no lock, it is loading. */
+export function usePattern(patternId: string) {
+  const { data, error, refetch } = useQuery(patternQuery(useUserId() ?? '', patternId));
+  const notOwned = error instanceof ApiError && error.code === 'not_owned';
+  return {
+    pattern: data?.pattern,
+    locked: data?.locked ?? notOwned,
+    linesBefore: data?.linesBefore,
+    error: data ? undefined : (error ?? undefined),
+    retry: () => void refetch(),
+  };
+}
+
+export function dismissCorrection(patternId: string): void {
+  forgetCorrection(useSession.getState().user?.id ?? '', patternId).catch(showError);
+}

@@ -1,0 +1,44 @@
+import type { OwnedPattern } from '@yarn-shop/core/api/library';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { useUserId } from '../stores/session';
+import { pictureName } from './names';
+import { shelfOf, useShelfFiles } from './shelf';
+
+/** Keeps a pattern's cover and its yarns' pictures, which an image cache might drop. */
+export async function savePictures(
+  userId: string,
+  { coverUrl, sizeMaterials, yarnProducts }: OwnedPattern,
+): Promise<void> {
+  const shelf = await shelfOf(userId);
+  const used = new Set(sizeMaterials.flatMap(({ yarns }) => yarns.map(({ variantId }) => variantId)));
+  const yarnPictures = yarnProducts.flatMap(({ variants }) =>
+    variants.filter(({ id }) => used.has(id)).map(({ imageUrl }) => imageUrl),
+  );
+  for (const path of [coverUrl, ...yarnPictures]) {
+    if (!path || shelf.names().includes(pictureName(path))) continue;
+    // A picture that fails is tried again when the pattern is next opened.
+    await shelf.change(shelf.download(pictureName(path), `${path}?w=480`)).catch(() => {});
+  }
+}
+
+const useAddresses = create<Record<string, string | undefined>>(() => ({}));
+
+/** The local address of a picture that is on the shelf. */
+export function useSavedPicture(path: string | null | undefined): string | undefined {
+  const userId = useUserId();
+  const name = pictureName(path ?? '');
+  const key = `${userId}/${name}`;
+  const saved = useShelfFiles().includes(name);
+  const address = useAddresses((addresses) => addresses[key]);
+  useEffect(() => {
+    if (!userId || !saved || address) return;
+    shelfOf(userId)
+      .then((shelf) => shelf.address(name))
+      .then(
+        (found) => useAddresses.setState({ [key]: found }),
+        () => {},
+      );
+  }, [userId, name, key, saved, address]);
+  return saved ? address : undefined;
+}
