@@ -1,10 +1,11 @@
+import type { LibrarySort } from '@yarn-shop/core/catalog/librarySearch';
 import { create } from 'zustand';
 import { readJson, writeJson } from '../storage/json';
 import { deviceKey } from '../storage/keys';
 
 type Preferences = {
   libraryView: 'covers' | 'list';
-  librarySort: 'recent' | 'title' | 'designer';
+  librarySort: LibrarySort;
   /** The workspace that is open, so that the next launch returns to it. */
   openProject: { userId: string; projectId: string } | null;
 };

@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import type { LibraryItem } from '@yarn-shop/core/api/library';
+import { memo, useCallback, useMemo } from 'react';
+import { useGrid } from '../../hooks/useGrid';
+import { useAppNavigation } from '../../navigation/routes';
+import { textFiles } from '../../shelf/names';
+import { useShelfFiles } from '../../shelf/shelf';
+import { usePreferences } from '../../stores/preferences';
+import { useProjects } from '../../stores/projects';
+import { space } from '../../theme';
+import { LibraryCard } from './LibraryCard';
+
+const PADDING = { paddingHorizontal: space.lg - space.md / 2, paddingBottom: space.xl };
+const UNANCHORED = { disabled: true };
+
+export const LibraryList = memo(function LibraryList({ items }: { items: LibraryItem[] }) {
+  const navigation = useAppNavigation();
+  const covers = usePreferences((preferences) => preferences.libraryView === 'covers');
+  const { columns, cardWidth } = useGrid();
+  const projects = useProjects();
+  const names = useShelfFiles();
+  const inProgress = useMemo(
+    () => new Set(projects.filter(({ status }) => status === 'active').map(({ patternId }) => patternId)),
+    [projects],
+  );
+  const onDevice = useMemo(() => textFiles(names), [names]);
+  const open = useCallback(
+    (patternId: string) => navigation.navigate('PatternDetail', { patternId }),
+    [navigation],
+  );
+
+  const renderItem = useCallback(
+    ({ item }: { item: LibraryItem }) => (
+      <LibraryCard
+        item={item}
+        coverWidth={covers ? cardWidth : undefined}
+        inProgress={inProgress.has(item.patternId)}
+        onDevice={!!onDevice.get(item.patternId)?.version}
+        onOpen={open}
+      />
+    ),
+    [covers, cardWidth, inProgress, onDevice, open],
+  );
+
+  return (
+    <FlashList
+      key={covers ? columns : 1}
+      data={items}
+      numColumns={covers ? columns : 1}
+      renderItem={renderItem}
+      drawDistance={120}
+      maintainVisibleContentPosition={UNANCHORED}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={PADDING}
+    />
+  );
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { SizeChips } from '../../components/SizeChips';
+import { Text } from '../../components/Text';
+import { updateProject, useProject } from '../../stores/projects';
+
+export function ChangeSizeSheet({
+  projectId,
+  sizes,
+  onClose,
+}: {
+  projectId: string;
+  sizes: string[];
+  onClose: () => void;
+}) {
+  const current = useProject(projectId, (project) => project.size) ?? '';
+  const exists = sizes.includes(current);
+  const [size, setSize] = useState(exists ? current : undefined);
+  const save = () => {
+    if (size) updateProject(projectId, { size });
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title={exists ? 'Change size' : 'Choose a size again'}
+      onClose={onClose}
+      footer={
+        <Button
+          label={size ? `Use size ${size}` : 'Choose a size'}
+          testID="change-size-confirm"
+          disabled={!size}
+          onPress={save}
+        />
+      }
+    >
+      <Text tone="muted">
+        {exists ? '' : `This pattern no longer has size ${current}. `}Your count, place and notes stay as they
+        are.
+      </Text>
+      <SizeChips sizes={sizes} value={size} onChange={setSize} />
+    </Sheet>
+  );
+}

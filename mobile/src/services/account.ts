@@ -1,0 +1,22 @@
+import type {
+  AccountDeletionBody,
+  PasswordChangeBody,
+  ProfileBody,
+  ResetConfirmBody,
+  ResetRequestBody,
+  Session,
+  SignInBody,
+  SignUpBody,
+  User,
+} from '@yarn-shop/core/api/auth';
+import { http } from './http';
+
+export const postSignIn = async (body: SignInBody) => (await http.post<Session>('/auth/signin', body)).data;
+export const postSignUp = async (body: SignUpBody) => (await http.post<Session>('/auth/signup', body)).data;
+export const postSignOut = () => http.post('/auth/signout');
+export const postResetRequest = (body: ResetRequestBody) => http.post('/auth/reset', body);
+export const postResetConfirm = async (body: ResetConfirmBody) =>
+  (await http.post<Session>('/auth/reset/confirm', body)).data;
+export const patchProfile = async (body: ProfileBody) => (await http.patch<User>('/me', body)).data;
+export const postPasswordChange = (body: PasswordChangeBody) => http.post('/me/password', body);
+export const postAccountDeletion = (body: AccountDeletionBody) => http.post('/me/delete', body);
