@@ -3,6 +3,7 @@ import { bundleEntry } from '@yarn-shop/core/commerce/bundle';
 import {
   isBundle,
   itemKey,
+  patternIn,
   variantEntry,
   type CartEntry,
   type CartItem,
