@@ -61,6 +61,7 @@ CREATE TABLE "patterns" (
 	"crochet_terms" text,
 	"abbreviations" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"lines" jsonb NOT NULL,
+	"gone_lines" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"pdf_path" text NOT NULL,
 	"pdf_bytes" integer NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
