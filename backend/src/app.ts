@@ -1,24 +1,57 @@
-import express from 'express';
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express, type RequestHandler } from 'express';
+import { createMetrics } from './config/metrics';
 import type { Context } from './context';
-import { notFound } from './errors';
+import { HttpError, notFound } from './errors';
 import { accessChecks } from './middlewares/access';
 import { errorHandler } from './middlewares/errors';
+import { everyRequest } from './middlewares/every-request';
 import { accountRoutes } from './routes/account';
 import { catalogRoutes } from './routes/catalog';
 import { commerceRoutes } from './routes/commerce';
 import { projectRoutes } from './routes/project';
+import type { Route } from './routes/route';
 import { staffRoutes } from './routes/staff';
+import { statusRoutes } from './routes/status';
+import { appFiles } from './web/app-files';
+
+const jsonOnly: RequestHandler = (req, _res, next) => {
+  if (req.body === undefined && Number(req.headers['content-length']) > 0) {
+    throw new HttpError(415, 'not_json', 'Send the body as JSON, with Content-Type: application/json.');
+  }
+  next();
+};
+
+function mount(app: Express, context: Context, routes: Route[]) {
+  const checks = accessChecks(context);
+  // Only private reads can be long. The catalogue keeps its public replies ready to send.
+  const compress = compression({ threshold: '4kb' });
+  const noteCatalogWrite: RequestHandler = (_req, res, next) => {
+    res.once('close', () => context.catalogWrites.count++);
+    next();
+  };
+  for (const { method, path, access, body, bodyLimit = '100kb', before = [], handle } of routes) {
+    const readBody = body ? [express.json({ limit: bodyLimit }), jsonOnly] : [];
+    const encode = method === 'get' && access !== 'public' ? [compress] : [];
+    const note = method !== 'get' && /^\/(admin|orders)\b/.test(path) ? [noteCatalogWrite] : [];
+    app[method](path, ...checks[access], ...note, ...readBody, ...encode, ...before, handle);
+  }
+}
 
 export async function buildApp(context: Context) {
-  const areas = [catalogRoutes, projectRoutes, commerceRoutes, accountRoutes, staffRoutes];
+  const { config } = context;
+  const metrics = createMetrics(config.mode);
+  const areas = [catalogRoutes, projectRoutes, commerceRoutes, accountRoutes, statusRoutes, staffRoutes];
   const routes = (await Promise.all(areas.map((area) => area(context)))).flat();
-  const checks = accessChecks(context);
-  const app = express();
 
-  for (const { method, path, access, body, bodyLimit = '100kb', before = [], handle } of routes) {
-    const readBody = body ? [express.json({ limit: bodyLimit })] : [];
-    app[method](path, ...checks[access], ...readBody, ...before, handle);
+  const app = express().disable('x-powered-by').set('trust proxy', config.trustProxy);
+  app.use(everyRequest(context, metrics));
+  if (config.corsOrigins.length > 0) {
+    app.use(cors({ origin: config.corsOrigins, exposedHeaders: '*', maxAge: 7_200 }));
   }
+  mount(app, context, routes);
+  app.use(appFiles(config.webDir));
   app.use(() => {
     throw notFound('address');
   });

@@ -1,3 +1,5 @@
+import type { FieldProblem } from '@yarn-shop/core/api/common';
+
 /** A refusal that the caller may read. Any other error is logged and answered with a plain 500. */
 export class HttpError extends Error {
   constructor(
@@ -11,3 +13,18 @@ export class HttpError extends Error {
 }
 
 export const notFound = (what: string) => new HttpError(404, 'not_found', `That ${what} was not found.`);
+
+export function invalidFields(problems: FieldProblem[]): HttpError {
+  const summary = problems.map(({ path, message }) => (path ? `${path}: ${message}` : message)).join(' ');
+  return new HttpError(400, 'invalid_request', summary, problems);
+}
+
+export const signedOut = () => new HttpError(401, 'unauthenticated', 'Sign in to continue.');
+
+/** A reason not to start that the operator can put right. It is printed without a stack. */
+export class StartupError extends Error {}
+
+/** An error and the errors that it wraps, outermost first. */
+export function causes(error: unknown): (Error & { code?: unknown })[] {
+  return error instanceof Error ? [error, ...causes(error.cause)] : [];
+}

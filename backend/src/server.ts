@@ -1,16 +1,42 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
 import { buildApp } from './app';
 import type { Context } from './context';
+import { StartupError } from './errors';
+
+const DRAIN_MS = 20_000;
+
+/** Lets calls in progress finish, closing each connection as it falls idle. */
+async function drain(server: Server) {
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+  await new Promise((done) => server.close(done));
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+function localUrl({ address, port }: AddressInfo): string {
+  if (address === '0.0.0.0' || address === '::') return `http://127.0.0.1:${port}`;
+  return `http://${isIPv6(address) ? `[${address}]` : address}:${port}`;
+}
 
 export async function listen(context: Context) {
+  const { port, host } = context.config;
   const { app, routes } = await buildApp(context);
-  const server = app.listen(context.config.port, context.config.host);
-  await once(server, 'listening');
+  // Longer than a proxy's usual 60 s, so that it never reuses a connection that is being closed here.
+  const server = createServer({ keepAliveTimeout: 65_000 }, app).listen(port, host);
+  await once(server, 'listening').catch(({ code }: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop what is using it, or set PORT to another.`
+        : `Cannot listen on ${host}:${port} (${code}). Check HOST and PORT.`,
+    );
+  });
 
   async function close() {
-    await new Promise((done) => server.close(done));
+    await drain(server);
     await context.close();
   }
-  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, routes, close };
+  return { url: localUrl(server.address() as AddressInfo), routes, close };
 }

@@ -1,7 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { Request, RequestHandler } from 'express';
 import type { Context } from '../context';
-import { HttpError, notFound } from '../errors';
+import { HttpError, notFound, signedOut } from '../errors';
 import type { Access } from '../routes/route';
 import { hashToken, sessionOwner } from '../services/sessions';
 
@@ -13,7 +13,7 @@ export function accessChecks({ db, config }: Context): Record<Access, RequestHan
   const user: RequestHandler = async (req, res, next) => {
     const token = bearerToken(req);
     res.locals.userId = token && (await sessionOwner(db, token));
-    if (!res.locals.userId) throw new HttpError(401, 'unauthenticated', 'Sign in to continue.');
+    if (!res.locals.userId) throw signedOut();
     res.set('Cache-Control', 'no-store');
     next();
   };

@@ -1,24 +1,53 @@
 import type { ErrorReply } from '@yarn-shop/core/api/common';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { HttpError } from '../errors';
+import { isDatabaseAway, isUnstorableValue } from '../db/failures';
+import { HttpError, notFound } from '../errors';
+import { TooManyTries } from '../services/rate-limits';
 
-function asRefusal(error: unknown): HttpError | undefined {
+function asRefusal(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
-  const { status } = error as { status?: number };
+  if (isDatabaseAway(error)) {
+    return new HttpError(503, 'unavailable', 'The shop is unavailable for a moment. Try again shortly.');
+  }
+  if (isUnstorableValue(error)) {
+    return new HttpError(
+      400,
+      'invalid_request',
+      'That request holds a character or number that cannot be stored.',
+    );
+  }
+  // Express, its body parser and its file sender mark the caller's faults with a status.
+  const { status = 500, type } = (error ?? {}) as { status?: number; type?: string };
+  if (status === 404) return notFound('file');
   if (status === 413) return new HttpError(413, 'too_large', 'That request is too large.');
-  if (status && status >= 400 && status < 500)
+  if (type === 'entity.parse.failed')
+    return new HttpError(400, 'malformed_request', 'The body is not valid JSON.');
+  if (status >= 400 && status < 500)
     return new HttpError(status, 'malformed_request', 'That request could not be read.');
-  return undefined;
+  return new HttpError(500, 'internal', 'Something went wrong on our side. Try again.');
 }
 
+/** A handler may have described the file that it meant to send. */
+const FILE_HEADERS = ['Content-Type', 'Content-Encoding', 'Content-Disposition', 'ETag'];
+
 export function errorHandler(log: Logger): ErrorRequestHandler {
-  return (error: unknown, _req, res, next) => {
-    if (res.headersSent) return next(error);
+  // Express knows an error handler by its four parameters.
+  return (error: unknown, req, res, _next) => {
     const refusal = asRefusal(error);
-    if (!refusal) log.error({ err: error }, 'A request failed');
-    const { status, code, message, details } =
-      refusal ?? new HttpError(500, 'internal', 'Something went wrong on our side. Try again.');
+    const { status, code, message, details } = refusal;
+    if (status >= 500 && refusal !== error) {
+      log.error(
+        { err: error, requestId: res.get('X-Request-Id'), method: req.method, path: req.path },
+        'A request failed',
+      );
+    }
+    if (res.headersSent) return void res.destroy();
+
+    for (const name of FILE_HEADERS) res.removeHeader(name);
+    if (refusal instanceof TooManyTries) res.set('Retry-After', String(refusal.retryAfterSeconds));
+    if (status === 503) res.set('Retry-After', '5');
+    res.set('Cache-Control', 'no-store');
     res.status(status).json({ error: { code, message, details } } satisfies ErrorReply);
   };
 }

@@ -1,7 +1,7 @@
-import type { FieldProblem } from '@yarn-shop/core/api/common';
 import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
-import { HttpError } from '../errors';
+import { invalidFields } from '../errors';
+import { storable } from './storable';
 
 type Schema = z.ZodType | undefined;
 type Parsed<S extends Schema> = S extends z.ZodType ? z.output<S> : undefined;
@@ -28,6 +28,10 @@ export type RouteSpec<
   status?: number;
   /** The largest JSON body, where the default of 100 kB is too small. */
   bodyLimit?: string;
+  /** Describes request headers that the handler reads. */
+  headers?: z.ZodObject;
+  /** Describes a multipart body, which the handler reads with an upload in `before`. */
+  form?: z.ZodType;
   /** Runs after the access check and before validation: rate limits and uploads. */
   before?: RequestHandler[];
 };
@@ -47,13 +51,11 @@ export type Route = RouteSpec & { handle: RequestHandler };
 
 /** Parses `value`, or refuses the request and names each field at fault. */
 export function validated<S extends z.ZodType>(schema: S, value: unknown): z.output<S> {
-  const result = schema.safeParse(value);
+  const result = schema.safeParse(storable(value));
   if (result.success) return result.data;
-  const problems: FieldProblem[] = result.error.issues
-    .slice(0, 20)
-    .map(({ path, message }) => ({ path: path.join('.'), message }));
-  const summary = problems.map(({ path, message }) => (path ? `${path}: ${message}` : message)).join(' ');
-  throw new HttpError(400, 'invalid_request', summary, problems);
+  throw invalidFields(
+    result.error.issues.slice(0, 20).map(({ path, message }) => ({ path: path.join('.'), message })),
+  );
 }
 
 /** Declares an endpoint once, for Express, for the type checker and for the OpenAPI document. */

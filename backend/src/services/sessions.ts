@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Db } from '../db/open';
 import { sessions } from '../db/schema/accounts';
 
@@ -17,4 +17,14 @@ export async function sessionOwner(db: Db, token: string): Promise<string | unde
     .from(sessions)
     .where(eq(sessions.tokenHash, hashToken(token)));
   return row?.userId;
+}
+
+export async function closeSession(db: Db, token: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}
+
+export async function closeOtherSessions(db: Db, userId: string, keptToken: string): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, hashToken(keptToken))));
 }

@@ -64,26 +64,22 @@ export async function seedCatalog({ db, config }) {
     notions: ['Stitch markers'],
     yarns: [{ role: 'Main colour', variantId: 'hearth-moss', units, yards: units * 190, grams: null }],
   });
-  await db
-    .insert(patterns)
-    .values({
-      productId: 'sweater',
-      sizeTable: [row('S', 4), row('M', 5)],
-      skillLevel: 'easy',
-      abbreviations: { zf: 'zebrafish' },
-      lines: [{ id: 'l1', text: SECRET_LINE }],
-      pdfPath: PDF_NAME,
-      pdfBytes: PDF_BYTES.length,
-    });
+  await db.insert(patterns).values({
+    productId: 'sweater',
+    sizeTable: [row('S', 4), row('M', 5)],
+    skillLevel: 'easy',
+    abbreviations: { zf: 'zebrafish' },
+    lines: [{ id: 'l1', text: SECRET_LINE }],
+    pdfPath: PDF_NAME,
+    pdfBytes: PDF_BYTES.length,
+  });
   await writeFile(join(config.patternsDir, PDF_NAME), PDF_BYTES);
-  await db
-    .insert(bundles)
-    .values({
-      id: 'kit',
-      title: 'Sweater Kit',
-      patternId: 'sweater',
-      notionVariantIds: ['markers-only'],
-      priceCents: 5700,
-      sizePrices: { S: 4800 },
-    });
+  await db.insert(bundles).values({
+    id: 'kit',
+    title: 'Sweater Kit',
+    patternId: 'sweater',
+    notionVariantIds: ['markers-only'],
+    priceCents: 5700,
+    sizePrices: { S: 4800 },
+  });
 }

@@ -1,5 +1,5 @@
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { createdAt } from '../columns';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { createdAt, moment } from '../columns';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
@@ -20,6 +20,21 @@ export const sessions = pgTable(
   { tokenHash: text().primaryKey(), userId: ownerId(), createdAt: createdAt() },
   (table) => [index().on(table.userId)],
 );
+
+/** A user has at most one live reset code. */
+export const resetCodes = pgTable('reset_codes', {
+  userId: ownerId().primaryKey(),
+  codeHash: text().notNull(),
+  tries: integer().notNull().default(0),
+  expiresAt: moment().notNull(),
+});
+
+/** Rate limit windows, kept here so that every server process sees the same counts. */
+export const rateCounts = pgTable('rate_counts', {
+  keyHash: text().primaryKey(),
+  count: integer().notNull(),
+  endsAt: moment().notNull(),
+});
 
 /** Shop-wide values that staff set, one JSON document a key. */
 export const settings = pgTable('settings', { key: text().primaryKey(), value: jsonb().notNull() });

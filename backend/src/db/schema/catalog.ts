@@ -70,6 +70,8 @@ export const patterns = pgTable('patterns', {
   crochetTerms: text().$type<'US' | 'UK'>(),
   abbreviations: jsonb().$type<Record<string, string>>().notNull().default({}),
   lines: jsonb().$type<PatternLine[]>().notNull(),
+  /** Each line that a correction removed, with the nearest earlier line that is still there. */
+  goneLines: jsonb().$type<Record<string, string | null>>().notNull().default({}),
   /** A file name in the private patterns folder. */
   pdfPath: text().notNull(),
   pdfBytes: integer().notNull(),

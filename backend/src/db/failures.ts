@@ -1,0 +1,23 @@
+import { causes } from '../errors';
+
+const NETWORK = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;
+/** Connection exceptions, too many connections, a server stopping or starting, and a missing database. */
+const SERVER_AWAY = /^(08...|53300|57P0[123]|3D000)$/;
+/** node-postgres gives these no code. */
+const DRIVER_GAVE_UP =
+  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout)|is not queryable$/;
+
+const hasCode = (error: unknown, codes: RegExp) => causes(error).some(({ code }) => codes.test(String(code)));
+
+export function isDatabaseAway(error: unknown): boolean {
+  return (
+    hasCode(error, NETWORK) ||
+    hasCode(error, SERVER_AWAY) ||
+    causes(error).some(({ message }) => DRIVER_GAVE_UP.test(message))
+  );
+}
+
+/** Text or a number that passed validation but that PostgreSQL cannot hold. */
+export const isUnstorableValue = (error: unknown) => hasCode(error, /^22(021|P05|003|008)$/);
+
+export const isDuplicate = (error: unknown) => hasCode(error, /^23505$/);

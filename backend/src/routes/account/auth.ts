@@ -1,0 +1,55 @@
+import {
+  resetConfirmBody,
+  resetRequestBody,
+  session,
+  signInBody,
+  signUpBody,
+} from '@yarn-shop/core/api/auth';
+import type { Request, RequestHandler } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
+import type { Context } from '../../context';
+import { bearerToken } from '../../middlewares/access';
+import { signIn, signUp } from '../../services/accounts';
+import { confirmReset, requestReset } from '../../services/password-reset';
+import { closeSession } from '../../services/sessions';
+import { route, type Route } from '../route';
+
+/** One IPv6 customer holds a whole subnet, so the subnet is the caller. */
+const caller = (req: Request) => ipKeyGenerator(req.ip ?? '');
+
+const neverCached: RequestHandler = (_req, res, next) => {
+  res.set('Cache-Control', 'no-store');
+  next();
+};
+
+export function authRoutes(context: Context): Route[] {
+  const { db } = context;
+  const post = { method: 'post', access: 'public' } as const;
+  const givesSession = { ...post, reply: session, before: [neverCached] };
+  return [
+    route(
+      { ...givesSession, path: '/auth/signup', summary: 'Create an account', body: signUpBody, status: 201 },
+      ({ body, req }) => signUp(db, body, caller(req)),
+    ),
+    route({ ...givesSession, path: '/auth/signin', summary: 'Sign in', body: signInBody }, ({ body, req }) =>
+      signIn(db, body, caller(req)),
+    ),
+    route(
+      { ...post, path: '/auth/signout', summary: 'Revoke the token that comes with this call' },
+      ({ req }) => closeSession(db, bearerToken(req) ?? ''),
+    ),
+    route(
+      { ...post, path: '/auth/reset', summary: 'Ask for a reset code by e-mail', body: resetRequestBody },
+      ({ body, req }) => requestReset(context, body.email, caller(req)),
+    ),
+    route(
+      {
+        ...givesSession,
+        path: '/auth/reset/confirm',
+        summary: 'Choose a new password with a reset code',
+        body: resetConfirmBody,
+      },
+      ({ body, req }) => confirmReset(db, body, caller(req)),
+    ),
+  ];
+}

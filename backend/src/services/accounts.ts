@@ -1,0 +1,99 @@
+import type { PasswordChangeBody, Session, SignInBody, SignUpBody, User } from '@yarn-shop/core/api/auth';
+import type { Db } from '../db/open';
+import { HttpError, signedOut } from '../errors';
+import { takeResetCode } from '../repositories/reset-codes';
+import {
+  deleteUser,
+  insertUser,
+  lockUser,
+  updateUser,
+  userByEmail,
+  userById,
+  type UserRow,
+} from '../repositories/users';
+import { anonymiseOrders } from './order-privacy';
+import { hashPassword, passwordMatches } from './passwords';
+import { limit, limitedGuess } from './rate-limits';
+import { closeOtherSessions, openSession } from './sessions';
+
+export function asUser(row: UserRow | undefined): User {
+  if (!row) throw signedOut();
+  return {
+    id: row.id,
+    email: row.email,
+    displayName: row.displayName,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function signUp(
+  db: Db,
+  { email, password, displayName }: SignUpBody,
+  caller: string,
+): Promise<Session> {
+  const taken = new HttpError(
+    409,
+    'email_taken',
+    'That e-mail address already has an account. Sign in instead.',
+  );
+  // Limited, because the refusal tells that an address is known.
+  const isFree = () => userByEmail(db, email).then((known) => !known);
+  if (!(await limitedGuess(db, [limit(30, 15, 'sign-up', caller)], isFree))) throw taken;
+
+  const row = await insertUser(db, {
+    email,
+    displayName: displayName || email.replace(/@.*/, '').slice(0, 60),
+    passwordHash: await hashPassword(password),
+  });
+  if (!row) throw taken;
+  return { token: await openSession(db, row.id), user: asUser(row) };
+}
+
+export async function signIn(db: Db, { email, password }: SignInBody, caller: string): Promise<Session> {
+  const wrong = new HttpError(401, 'wrong_credentials', 'That e-mail address and password do not match.');
+  const row = await userByEmail(db, email);
+  // With the hash in the key, a new password starts the account's counts again.
+  const account = `${email} ${row?.passwordHash}`;
+  const limits = [
+    limit(10, 15, 'sign-in', account, caller),
+    limit(50, 60, 'sign-in to', account),
+    limit(100, 15, 'sign-in from', caller),
+  ];
+  const right = await limitedGuess(db, limits, () => passwordMatches(password, row?.passwordHash));
+  if (!right || !row) throw wrong;
+
+  return db.transaction(async (tx) => {
+    // A reset during the slow check must not be outlived by a session from the old password.
+    if ((await lockUser(tx, row.id))?.passwordHash !== row.passwordHash) throw wrong;
+    return { token: await openSession(tx, row.id), user: asUser(row) };
+  });
+}
+
+/** The refusal is a 403, because the app answers a 401 by signing its user out. */
+async function confirmPassword(db: Db, userId: string, password: string) {
+  const check = async () => passwordMatches(password, (await userById(db, userId))?.passwordHash);
+  if (!(await limitedGuess(db, [limit(10, 15, 'password', userId)], check))) {
+    throw new HttpError(403, 'wrong_password', 'That is not your current password.');
+  }
+}
+
+/** Sets the password and ends every other way in: other sessions and any reset code. */
+export async function setPassword(tx: Db, userId: string, passwordHash: string, keptToken: string) {
+  await takeResetCode(tx, userId);
+  await updateUser(tx, userId, { passwordHash });
+  await closeOtherSessions(tx, userId, keptToken);
+}
+
+export async function changePassword(db: Db, userId: string, change: PasswordChangeBody, token: string) {
+  await confirmPassword(db, userId, change.currentPassword);
+  const passwordHash = await hashPassword(change.password);
+  await db.transaction((tx) => setPassword(tx, userId, passwordHash, token));
+}
+
+export async function deleteAccount(db: Db, userId: string, password: string) {
+  await confirmPassword(db, userId, password);
+  await db.transaction(async (tx) => {
+    await anonymiseOrders(tx, userId);
+    await deleteUser(tx, userId);
+  });
+}

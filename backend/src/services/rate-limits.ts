@@ -1,0 +1,57 @@
+import type { Db } from '../db/open';
+import { HttpError } from '../errors';
+import { raiseCounts, readCounts, type RateCount } from '../repositories/rate-counts';
+import { hashToken } from './sessions';
+
+export type Limit = { keyHash: string; max: number; minutes: number };
+
+/** At most `max` in `minutes` for one key. Keys hold addresses, so only their hashes are stored. */
+export const limit = (max: number, minutes: number, ...key: string[]): Limit => ({
+  keyHash: hashToken(key.join('\n')),
+  max,
+  minutes,
+});
+
+export class TooManyTries extends HttpError {
+  constructor(readonly retryAfterSeconds: number) {
+    const minutes = Math.ceil(retryAfterSeconds / 60);
+    const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
+    super(429, 'rate_limited', `Too many tries. Wait ${wait} and try again.`, { retryAfterSeconds });
+  }
+}
+
+function refuseOver(limits: Limit[], counts: RateCount[], uncounted: number) {
+  const waits = counts
+    .filter(({ keyHash, count }) =>
+      limits.some((one) => one.keyHash === keyHash && count + uncounted > one.max),
+    )
+    .map(({ secondsLeft }) => secondsLeft);
+  if (waits.length > 0) throw new TooManyTries(Math.max(1, ...waits));
+}
+
+async function refuseIfSpent(db: Db, limits: Limit[]) {
+  refuseOver(
+    limits,
+    await readCounts(
+      db,
+      limits.map(({ keyHash }) => keyHash),
+    ),
+    1,
+  );
+}
+
+/** Counts one use, and refuses it if that goes past a limit. */
+export async function countUse(db: Db, limits: Limit[]): Promise<void> {
+  refuseOver(limits, await raiseCounts(db, limits), 0);
+}
+
+/**
+ * Checks a guess, counting it only when `check` finds it wrong. A right guess is held against the limits
+ * again afterwards, so that sending many at once learns no more than sending them in turn.
+ */
+export async function limitedGuess(db: Db, limits: Limit[], check: () => Promise<boolean>): Promise<boolean> {
+  await refuseIfSpent(db, limits);
+  const right = await check();
+  await (right ? refuseIfSpent(db, limits) : countUse(db, limits));
+  return right;
+}

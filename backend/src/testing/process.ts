@@ -1,0 +1,41 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { packageRoot } from '../paths';
+
+/**
+ * Starts the server as a process of its own, with `env` (see `scratchShop`) for its settings.
+ * Rejects with what it printed if it exits before it is ready. `output()` gives all it has printed so far.
+ */
+export async function spawnShop(env, mode: 'demo' | 'production' = 'demo') {
+  const command = mode === 'demo' ? 'demo' : 'serve';
+  // Node itself and not the tsx command, whose child a SIGKILL would miss.
+  const child = spawn(process.execPath, ['--import', 'tsx', join('backend', 'src', 'cli.ts'), command], {
+    cwd: packageRoot,
+    env: { PATH: process.env.PATH, PORT: '0', ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const closed = once(child, 'close').then(([code]) => code);
+  const killWithParent = () => child.kill('SIGKILL');
+  process.once('exit', killWithParent);
+  void closed.then(() => process.off('exit', killWithParent));
+
+  let printed = '';
+  const url = await new Promise<string>((ready, fail) => {
+    const collect = (text) => {
+      printed += text;
+      const address = /ready at (http:\S+)\n/.exec(printed)?.[1];
+      if (address) ready(address);
+    };
+    child.stdout.setEncoding('utf8').on('data', collect);
+    child.stderr.setEncoding('utf8').on('data', collect);
+    void closed.then((code) => fail(new Error(`The server exited with ${code}:\n${printed}`)));
+  });
+
+  /** Resolves to the exit code. */
+  const ending = (signal) => () => {
+    child.kill(signal);
+    return closed;
+  };
+  return { url, output: () => printed, kill: ending('SIGKILL'), stop: ending('SIGTERM') };
+}
