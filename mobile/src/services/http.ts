@@ -1,5 +1,5 @@
 import type { ErrorReply } from '@yarn-shop/core/api/common';
-import { create, type AxiosError } from 'axios';
+import { create, type AxiosError, type AxiosResponse } from 'axios';
 import { API_URL } from '../config';
 import { tokenRefused, useSession } from '../stores/session';
 
@@ -32,14 +32,23 @@ http.interceptors.request.use(
   { synchronous: true },
 );
 
-http.interceptors.response.use(null, ({ response, config }: AxiosError<Partial<ErrorReply> | undefined>) => {
-  if (!response) throw unreachable();
-  const {
-    code = 'unexpected',
-    message = 'The shop had a problem. Try again in a moment.',
-    details,
-  } = response.data?.error ?? {};
-  if (response.status === 401)
-    tokenRefused(String(config?.headers.get('Authorization')).replace('Bearer ', ''));
-  throw new ApiError(response.status, code, message, details);
-});
+/** The API answers in JSON or not at all. Text with a 200 is a hotel's or a café's sign-in page. */
+function fromShop(response: AxiosResponse<unknown>) {
+  if (typeof response.data === 'string' && response.status !== 204) throw unreachable();
+  return response;
+}
+
+http.interceptors.response.use(
+  fromShop,
+  ({ response, config }: AxiosError<Partial<ErrorReply> | undefined>) => {
+    if (!response) throw unreachable();
+    const {
+      code = 'unexpected',
+      message = 'The shop had a problem. Try again in a moment.',
+      details,
+    } = response.data?.error ?? {};
+    if (response.status === 401)
+      tokenRefused(String(config?.headers.get('Authorization')).replace('Bearer ', ''));
+    throw new ApiError(response.status, code, message, details);
+  },
+);

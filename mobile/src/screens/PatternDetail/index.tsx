@@ -1,5 +1,127 @@
-import { Screen } from '../../components/Screen';
+import { useIsFocused } from '@react-navigation/native';
+import type { OwnedPattern } from '@yarn-shop/core/api/library';
+import { termLabel } from '@yarn-shop/core/catalog/terms';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Layout';
+import { ActionBar, Screen, ScrollBody } from '../../components/Screen';
+import { ErrorCard, SkeletonRows, StateCard } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useLibrary } from '../../hooks/useLibrary';
+import { usePattern } from '../../hooks/usePattern';
+import { CONNECT_TO_DOWNLOAD, isUnreachable } from '../../hooks/usePdf';
+import { useAppNavigation, useParams } from '../../navigation/routes';
+import { SavePdfButton } from '../../pdf/SavePdfButton';
+import { SavedPicture } from '../../shelf/SavedPicture';
+import { useProjects } from '../../stores/projects';
+import { PatternFacts } from '../ProductDetail/PatternFacts';
+import { ProjectCard } from '../Projects/ProjectCard';
+import { ProjectMenu } from '../Projects/ProjectMenu';
+import { StartProjectSheet } from './StartProjectSheet';
+
+function ProjectsFrom({ pattern }: { pattern: OwnedPattern }) {
+  const projects = useProjects().filter(({ patternId }) => patternId === pattern.patternId);
+  const [menuFor, setMenuFor] = useState<string>();
+  if (projects.length === 0) return null;
+  return (
+    <Column>
+      <Text variant="heading" level={2}>
+        Your projects
+      </Text>
+      {projects.map((project) => (
+        <ProjectCard key={project.id} project={project} coverUrl={pattern.coverUrl} onMenu={setMenuFor} />
+      ))}
+      {menuFor && <ProjectMenu projectId={menuFor} onClose={() => setMenuFor(undefined)} />}
+    </Column>
+  );
+}
 
 export function PatternDetailScreen() {
-  return <Screen title="PatternDetail">{null}</Screen>;
+  const navigation = useAppNavigation();
+  const focused = useIsFocused();
+  const { patternId, start } = useParams<'PatternDetail'>();
+  const { pattern, locked, error, retry } = usePattern(patternId);
+  const listed = useLibrary().data?.find((item) => item.patternId === patternId);
+  const [starting, setStarting] = useState(start === 'true');
+  const known = pattern ?? listed;
+  const owned = locked ? undefined : pattern;
+
+  const actions = (
+    <ActionBar>
+      <Row>
+        <Button
+          kind="secondary"
+          icon="book-open"
+          label="Read"
+          testID="read-pattern"
+          onPress={() => navigation.navigate('PatternReader', { patternId })}
+          style={{ flex: 2 }}
+        />
+        <Button
+          label="Start project"
+          testID="start-project"
+          onPress={() => setStarting(true)}
+          style={{ flex: 3 }}
+        />
+      </Row>
+    </ActionBar>
+  );
+
+  function body() {
+    if (locked)
+      return (
+        <StateCard
+          icon="lock"
+          title="Not in your library"
+          message="Any projects from it keep their counts and notes."
+          action={{
+            label: 'See it in the shop',
+            onPress: () => navigation.navigate('ProductDetail', { productId: patternId }),
+          }}
+        />
+      );
+    if (error)
+      return (
+        <ErrorCard
+          title={isUnreachable(error) ? CONNECT_TO_DOWNLOAD : undefined}
+          error={error}
+          onRetry={retry}
+        />
+      );
+    if (!owned) return <SkeletonRows />;
+    return (
+      <>
+        <Text tone="muted">{owned.description}</Text>
+        <SavePdfButton pattern={owned} />
+        {focused && <ProjectsFrom pattern={owned} />}
+        <PatternFacts pattern={owned} yarns={owned.yarnProducts} />
+      </>
+    );
+  }
+
+  return (
+    <Screen title="Pattern" footer={owned && actions}>
+      <ScrollBody>
+        {known && (
+          <Row gap="lg">
+            <SavedPicture path={known.coverUrl} width={132} alt={`Cover of ${known.title}`} />
+            <Column grow gap="xs">
+              <Text variant="label" tone="bronze">
+                {known.crafts.map(termLabel).join(' · ')}
+              </Text>
+              <Text variant="title" level={2}>
+                {known.title}
+              </Text>
+              <Text tone="muted">{known.designer}</Text>
+              <Text variant="small" tone="muted">
+                {known.sizes.join(' · ')}
+              </Text>
+            </Column>
+          </Row>
+        )}
+        {body()}
+      </ScrollBody>
+      {starting && owned && <StartProjectSheet pattern={owned} onClose={() => setStarting(false)} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,49 @@
+import type { OwnedPattern } from '../api/library';
+import { readPattern } from '../pattern/reading';
+import { stepAt } from '../pattern/step';
+import { readExtraCounter } from './counter';
+import { materialsFor, yarnName } from './materials';
+import type { Project } from './project';
+
+function placeLines(project: Project, pattern: OwnedPattern) {
+  const reading = readPattern(
+    pattern.mobileText.lines,
+    pattern.sizes,
+    pattern.sizes.includes(project.size) ? project.size : null,
+  );
+  const line = reading.lines.find(({ id }) => id === project.highlightLineId);
+  const label = project.followPattern && line ? stepAt(reading, project.place).label.join(' · ') : '';
+  return [label && `Working: ${label}`, line && `Line ${line.index + 1}: ${line.text}`];
+}
+
+function dyeLotLines(project: Project, pattern: OwnedPattern | undefined) {
+  const yarns = (pattern && materialsFor(pattern, project.size)?.yarns) ?? [];
+  return project.ticks.map(({ id, dyeLot }) => {
+    const yarn = yarns.find(({ tickId }) => tickId === id)?.yarn;
+    return dyeLot && `Dye lot${yarn ? ` of ${yarnName(yarn)}` : ''}: ${dyeLot}`;
+  });
+}
+
+/** A project's counts, place and notes as plain text: enough to carry on with no app at all. */
+export function shareText(project: Project, pattern: OwnedPattern | undefined): string {
+  const { counterValue, counterTarget } = project;
+  const summary = [
+    project.name,
+    pattern ? `${pattern.title}, size ${project.size}` : `Size ${project.size}`,
+    `${project.counterLabel === 'row' ? 'Rows' : 'Rounds'} done: ${counterValue}${counterTarget ? ` of ${counterTarget}` : ''}`,
+    ...project.counters.map((counter) => {
+      const { shown, repeat } = readExtraCounter(counter, counterValue);
+      return `${counter.name}: ${shown}${repeat ? ` (repeat ${repeat})` : ''}`;
+    }),
+    ...(pattern ? placeLines(project, pattern) : []),
+    ...project.reminders.map(
+      ({ text, row, every }) => `Reminder at ${row}${every ? `, then every ${every}` : ''}: ${text}`,
+    ),
+    ...dyeLotLines(project, pattern),
+  ];
+  const notes = project.notes.map(({ body, lineId }) => {
+    const pinned = (pattern?.mobileText.lines ?? []).findIndex(({ id }) => id === lineId) + 1;
+    return `Note${pinned ? ` on line ${pinned}` : ''}:\n${body}`;
+  });
+  return [summary.filter(Boolean).join('\n'), ...notes].join('\n\n');
+}

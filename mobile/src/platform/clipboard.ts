@@ -1,0 +1,7 @@
+import { setStringAsync } from 'expo-clipboard';
+import { showToast } from '../stores/toast';
+
+export async function copyText(text: string): Promise<void> {
+  if (await setStringAsync(text)) showToast('Copied to the clipboard');
+  else showToast('That could not be copied.', { tone: 'error' });
+}

@@ -1,0 +1,60 @@
+import type { OwnedPattern } from '@yarn-shop/core/api/library';
+import { MAX_NAME_LENGTH, nameProblem } from '@yarn-shop/core/project/limits';
+import { materialsFor, unitCount, yarnName } from '@yarn-shop/core/project/materials';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { SizeChips } from '../../components/SizeChips';
+import { Notice } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/routes';
+import { createProject } from '../../stores/projects';
+import { messageOf } from '../../stores/toast';
+import { NameField } from '../Projects/NameField';
+
+export function StartProjectSheet({ pattern, onClose }: { pattern: OwnedPattern; onClose: () => void }) {
+  const navigation = useAppNavigation();
+  const [name, setName] = useState(pattern.title.slice(0, MAX_NAME_LENGTH));
+  const [size, setSize] = useState(pattern.sizes.length === 1 ? pattern.sizes[0] : undefined);
+  const [problem, setProblem] = useState<string>();
+  const yarns = (size && materialsFor(pattern, size)?.yarns) || [];
+  const missing = !size ? 'Choose a size' : nameProblem(name) && 'Check the name';
+
+  function start() {
+    if (!size) return;
+    try {
+      const projectId = createProject({ patternId: pattern.patternId, name, size });
+      onClose();
+      navigation.reset({
+        index: 1,
+        routes: [{ name: 'Projects' }, { name: 'Workspace', params: { projectId } }],
+      });
+    } catch (error) {
+      setProblem(messageOf(error));
+    }
+  }
+
+  return (
+    <Sheet
+      title="Start a project"
+      onClose={onClose}
+      footer={
+        <Button
+          label={missing || 'Start project'}
+          testID="start-project-confirm"
+          disabled={!!missing}
+          onPress={start}
+        />
+      }
+    >
+      <NameField value={name} onChangeText={setName} />
+      <SizeChips sizes={pattern.sizes} value={size} onChange={setSize} />
+      <Text variant="small" tone="muted" aria-live="polite">
+        {yarns.length > 0
+          ? `Takes ${yarns.map(({ need, yarn }) => `${unitCount(need.units, yarn?.product)} of ${yarn ? yarnName(yarn) : need.role}`).join(' and ')}.`
+          : 'The pattern will show only your size’s numbers. You can change size later.'}
+      </Text>
+      {problem && <Notice tone="error" message={problem} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import type { Project } from '@yarn-shop/core/project/project';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/Button';
+import { Press } from '../../components/Press';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/routes';
+import { SavedPicture } from '../../shelf/SavedPicture';
+import { radius, space, TARGET, themedStyles } from '../../theme';
+
+function openedWhen(instant: string): string {
+  const opened = new Date(instant);
+  const midnight = (date: Date) => new Date(date).setHours(0, 0, 0, 0);
+  const days = Math.round((midnight(new Date()) - midnight(opened)) / 86_400_000);
+  if (days <= 0) return 'today';
+  if (days === 1) return 'yesterday';
+  return days < 14 ? `${days} days ago` : opened.toLocaleDateString('en-US', { dateStyle: 'medium' });
+}
+
+type Props = { project: Project; coverUrl: string | null | undefined; onMenu: (projectId: string) => void };
+
+export const ProjectCard = memo(function ProjectCard({ project, coverUrl, onMenu }: Props) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { id, name, size, counterValue, counterLabel, progressPct } = project;
+  return (
+    <View>
+      <Press
+        quiet
+        testID="project-card"
+        onPress={() => navigation.navigate('Workspace', { projectId: id })}
+        style={styles.card}
+      >
+        <SavedPicture path={coverUrl} width={84} />
+        <View style={styles.words}>
+          <Text variant="heading" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="small" tone="muted">
+            Size {size} · {counterValue} {counterLabel}
+            {counterValue === 1 ? '' : 's'}
+          </Text>
+          {project.status === 'finished' && <Badge icon="check" tone="success" label="Finished" />}
+          <View aria-hidden style={styles.bar}>
+            <ProgressBar percent={progressPct} label="Progress" />
+          </View>
+          <Text variant="small" tone="muted">
+            {progressPct}% · Opened {openedWhen(project.lastOpenedAt)}
+          </Text>
+        </View>
+      </Press>
+      <IconButton
+        icon="more-horizontal"
+        label={`Options for ${name}`}
+        onPress={() => onMenu(id)}
+        style={styles.menu}
+      />
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  words: { flex: 1, gap: space.xs },
+  name: { marginRight: TARGET - space.md },
+  bar: { marginTop: 'auto', paddingTop: space.xs },
+  menu: { position: 'absolute', top: 2, right: 2 },
+}));

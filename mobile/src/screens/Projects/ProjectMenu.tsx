@@ -1,0 +1,96 @@
+import { nameProblem } from '@yarn-shop/core/project/limits';
+import type { Project } from '@yarn-shop/core/project/project';
+import { shareText } from '@yarn-shop/core/project/shareText';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { MenuRow } from '../../components/Rows';
+import { ConfirmSheet, Sheet } from '../../components/Sheet';
+import { usePattern } from '../../hooks/usePattern';
+import { useAppNavigation, useScreenName } from '../../navigation/routes';
+import { sharePlainText } from '../../platform/share';
+import { deleteProject, updateProject, useProject } from '../../stores/projects';
+import { showError, showToast } from '../../stores/toast';
+import { ChangeSizeSheet } from './ChangeSizeSheet';
+import { NameField } from './NameField';
+
+type Props = { project: Project; onClose: () => void };
+
+function RenameSheet({ project, onClose }: Props) {
+  const [name, setName] = useState(project.name);
+  const save = () => {
+    if (nameProblem(name)) return;
+    updateProject(project.id, { name });
+    onClose();
+  };
+  return (
+    <Sheet title="Rename" onClose={onClose} footer={<Button label="Save name" onPress={save} />}>
+      <NameField value={name} onChangeText={setName} onSubmitEditing={save} autoFocus />
+    </Sheet>
+  );
+}
+
+function DeleteSheet({ project, onClose }: Props) {
+  const navigation = useAppNavigation();
+  const inWorkspace = useScreenName() === 'Workspace';
+  const remove = () => {
+    if (inWorkspace) navigation.popTo('Projects');
+    deleteProject(project.id);
+  };
+  return (
+    <ConfirmSheet
+      title="Delete this project?"
+      message={`The count, place and notes of “${project.name}” go from all your devices, for good. The pattern stays in your library.`}
+      confirmLabel="Delete project"
+      onConfirm={remove}
+      onClose={onClose}
+    />
+  );
+}
+
+function Menu({ project, onClose }: Props) {
+  const { pattern } = usePattern(project.patternId);
+  const [step, setStep] = useState<'rename' | 'size' | 'delete'>();
+  const finished = project.status === 'finished';
+
+  function toggleFinished() {
+    updateProject(project.id, { status: finished ? 'active' : 'finished' });
+    showToast(finished ? 'Project reopened' : 'Finished. Well made!');
+    onClose();
+  }
+
+  // The sheet stays until sharing ends, as iOS presents its share sheet from this one.
+  const share = () => void sharePlainText(project.name, shareText(project, pattern)).then(onClose, showError);
+
+  if (step === 'rename') return <RenameSheet project={project} onClose={onClose} />;
+  if (step === 'delete') return <DeleteSheet project={project} onClose={onClose} />;
+  if (step === 'size' && pattern)
+    return <ChangeSizeSheet projectId={project.id} sizes={pattern.sizes} onClose={onClose} />;
+  return (
+    <Sheet title={project.name} onClose={onClose}>
+      <Column gap="sm">
+        <MenuRow icon="edit-2" title="Rename" onPress={() => setStep('rename')} />
+        {pattern && (
+          <MenuRow
+            icon="maximize-2"
+            title="Change size"
+            detail={`Now ${project.size}`}
+            onPress={() => setStep('size')}
+          />
+        )}
+        <MenuRow icon="share" title="Share as text" detail="Counts, place and notes" onPress={share} />
+        <MenuRow
+          icon={finished ? 'rotate-ccw' : 'check-circle'}
+          title={finished ? 'Reopen project' : 'Mark as finished'}
+          onPress={toggleFinished}
+        />
+        <MenuRow icon="trash-2" title="Delete" danger onPress={() => setStep('delete')} />
+      </Column>
+    </Sheet>
+  );
+}
+
+export function ProjectMenu({ projectId, onClose }: { projectId: string; onClose: () => void }) {
+  const project = useProject(projectId, (whole) => whole);
+  return project ? <Menu project={project} onClose={onClose} /> : null;
+}
