@@ -101,5 +101,12 @@ export function loadPlace(reading: Reading, place: Place): Position {
   }
   const parts = reading.plan.blocksByLine.get(own);
   const block = parts?.[Math.min(part, parts.length - 1)];
-  return block === undefined ? at(blockFromLine(reading, own), 0) : at(block, offset);
+  if (block !== undefined) return at(block, offset);
+
+  // This size has no rows on that line. If they ended the first sleeve, the second comes next.
+  const next = blockFromLine(reading, own);
+  const made = reading.plan.blocks[next - 1]?.piece;
+  const pieceLeft = made?.last === next - 1 && own < made.endLine && piece + 1 < made.count;
+  if (pieceLeft) return { ...at(made.first, 0), piece: piece + 1 };
+  return made?.last === next - 1 ? { ...at(next, 0), piece: 0 } : at(next, 0);
 }

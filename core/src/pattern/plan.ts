@@ -42,6 +42,8 @@ export interface Cycle {
   length: number;
   /** Passes that the rows already had where they were written out. */
   passesBefore: number;
+  /** Lines that come up again between passes. */
+  between: number[];
 }
 
 /** `length` rows of `blocks`, beginning with the row at position `start`. */
@@ -57,6 +59,8 @@ export interface Piece {
   count: number;
   first: number;
   last: number;
+  /** The first line that is no longer part of it. */
+  endLine: number;
   /** Lines left over from the section above, which come up before the first piece only. */
   opening: number[];
   /** Lines that follow the piece's last row. */

@@ -102,6 +102,7 @@ function planInstruction(
     return 'note';
   }
   const kind = action && planner.action(index, action, sized.undecided);
+  if (kind && SAME_TIME.test(body)) planner.keepOnShow(index);
   if (kind) return kind;
   if (action && !SEVERAL_STEPS.test(body.replace(/\d and \d/g, ''))) return null;
   planner.note(index);

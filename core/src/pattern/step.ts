@@ -68,6 +68,21 @@ function nextAfter(reading: Reading, at: Position): Step['next'] {
   return line && { label: labelAt(reading, next), line };
 }
 
+/** Lines between the rows of a repeat come up on every pass. Those above its first row do not. */
+function linesWithinRepeat(row: Row): number[] {
+  const lines: number[] = [];
+  let { block, offset } = row;
+  while (block.cycle) {
+    const repeated = rowInCycle(block.cycle, offset);
+    if (!repeated) break;
+    const startsPass = offset % block.cycle.length === 0;
+    if (startsPass && offset > 0) lines.push(...block.cycle.between);
+    if (!startsPass && repeated.offset === 0) lines.push(...repeated.block.before);
+    ({ block, offset } = repeated);
+  }
+  return lines;
+}
+
 /** A piece's closing lines ("Bind off") come up after each piece, not only after the last. */
 function linesBefore(reading: Reading, at: Position): number[] {
   if (at.offset > 0 && !isEnd(reading, at.block)) return [];
@@ -96,7 +111,7 @@ export function stepAt(reading: Reading, place: Place): Step {
     repeatLine: writtenRow(row).block.line === block.line ? null : (reading.lines[block.line] ?? null),
     side: sideAt(row) ?? (block.cycle && block.cycle.length % 2 === 0 ? sideAt(writtenRow(row)) : null),
     stitchCount: countAt(row),
-    before: lines(linesBefore(reading, at)),
+    before: lines([...linesBefore(reading, at), ...linesWithinRepeat(row)]),
     alongside: lines(block.alongside),
     hold: isEnd(reading, at.block) ? null : holdOf(block),
     rowsDone: at.offset,

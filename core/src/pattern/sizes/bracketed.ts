@@ -29,8 +29,11 @@ const BINDINGS: Binds[] = [
 ];
 
 const ROW_RANGE_START = new RegExp(`\\b(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
+const WITHIN_ROW_NUMBERS = new RegExp(`\\b${ROW_WORD} (?:[\\d,&– -]|and|to)*$`, 'i');
+const STITCH_BEFORE = /(?:[a-z]|\b(?:ch|chain|sl|k|p|sc|dc|knit|purl|skip|miss) )$/i;
 const ROW_LABEL_START = new RegExp(`^\\W{0,6}(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
 export const TIMES = /^\s?(?:more\s)?times?\b/i;
+const LENGTH_UNIT = /^\s?(?:["”″]|(?:cm|mm|m|in|inch|inches)\b)/i;
 const LINE_END = /^[\s.]*$/;
 const TWO_UNITS =
   /^\s?(?:in(?:ch(?:es)?)?\.?|["”]|cm|yds?|yards|m|g|oz)\s?[([/]\s?(?:cm|in|m\b|met|y|g\b|oz|["”])/i;
@@ -47,6 +50,21 @@ function standsAlone(text: string, earlier: Atom, joint: Joint, inner: Joint[], 
   if (joint.mark !== '/' && ROW_RANGE_START.test(before)) return !TIMES.test(after);
   if (/[a-z]$/i.test(before) || earlier.unit !== '' || earlier.kind !== 'number') return true;
   return joint.spaced && joint.mark !== 'to' && !inner.some(({ mark }) => mark === joint.mark);
+}
+
+/** Whether the numbers before a bracket are its first sizes, as in "33, 37, 41 (45, 49)" but not "ch 2, 2 (3, 4)". */
+function listCertainty(
+  text: string,
+  list: Value[],
+  mark: Joint['mark'] | undefined,
+): 'no' | 'maybe' | 'likely' {
+  if (list.length < 2) return 'no';
+  if (mark === '|') return 'likely';
+  const before = textBefore(text, firstOf(firstOf(list)).start);
+  if (WITHIN_ROW_NUMBERS.test(before) || !isGraded(list, 1.6, mark === ',' ? 2 : 6)) return 'no';
+  if (list.length > 2) return 'likely';
+  if (amountOf(firstOf(list)) >= 10) return 'likely';
+  return mark === ',' && STITCH_BEFORE.test(before) ? 'no' : 'maybe';
 }
 
 /** The ways to read the numbers before the first bracket: the last alone, or a list like the bracket's own. */
@@ -68,11 +86,8 @@ function heads(text: string, run: Run, binds: Binds, inner: Joint[], after: stri
   const joint = firstOf(last).joint;
   const earlier = values[values.length - 2];
   const alone = !earlier || !joint || standsAlone(text, lastOf(earlier), joint, inner, after);
-  const isList =
-    list.length > 1 &&
-    isGraded(list, 1.6, 2) &&
-    !ROW_RANGE_START.test(textBefore(text, firstOf(firstOf(list)).start));
-  return [...(alone && !(isList && list.length > 2) ? [[last]] : []), ...(isList ? [list] : [])];
+  const certainty = listCertainty(text, list, mark);
+  return [...(alone && certainty !== 'likely' ? [[last]] : []), ...(certainty === 'no' ? [] : [list])];
 }
 
 /** Units are on every value or on none. In a longer, steadily rising list, one at either end serves all. */
@@ -95,6 +110,10 @@ function isPairOfSizes(text: string, { start, end, values }: Group, inRow: boole
   if (/\b(?:US|UK|size|no\.|#)\s?$/i.test(before) || ROW_LABEL_START.test(before) || TWO_UNITS.test(after))
     return false;
   if (unitOf(a) === 'sts' || /^\s?(?:needles?|hooks?)/i.test(after)) return false;
+  // "20 (22-24)" and "80 (88,96) sts" are three sizes, not a range or a decimal for the second of two.
+  const tie = b[1]?.joint?.mark;
+  const thousands = tie === ',' && amountOf(b) >= 1000;
+  if (tie && a.length === 1 && !thousands && (tie === '-' || !LENGTH_UNIT.test(after))) return false;
   if (firstOf(a).kind !== firstOf(b).kind && amountOf(a) === amountOf(b)) return false;
   if (!LINE_END.test(after) || unitOf(a) !== '') return true;
   const multiplied = /(?:\bx|[×*])\s?$/i.test(before);
@@ -103,10 +122,13 @@ function isPairOfSizes(text: string, { start, end, values }: Group, inRow: boole
 
 function isCredible(text: string, group: Group, inRow: boolean, endsBare: boolean): boolean {
   const { values, end } = group;
+  const kinds = values.map((value) => firstOf(value).kind);
+  if (kinds.includes('times') && kinds.includes('number')) return false;
   if (!values.every(isWellFormed) || !unitsAgree(values, endsBare)) return false;
   if (values.some((value) => /^0\d/.test(text.slice(firstOf(value).start, firstOf(value).end)))) return false;
   // In "k2 (24, 30)" the bracket is a closing count, and the 2 is no part of it.
-  if (LINE_END.test(textAfter(text, end)) && !isGraded(values.slice(0, 2), 2.5, 6)) return false;
+  const counts = LINE_END.test(textAfter(text, end)) && (inRow || values.length === 2);
+  if (counts && !isGraded(values.slice(0, 2), 2.5, 6)) return false;
   return values.length > 2 || isPairOfSizes(text, group, inRow);
 }
 

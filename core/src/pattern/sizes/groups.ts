@@ -2,7 +2,7 @@ import { DASH, matchAt } from '../words';
 import { bareGroups } from './bare';
 import { bracketedReadings, TIMES } from './bracketed';
 import { findRuns, lastOf, type Run } from './runs';
-import { firstOf, textAfter, textBefore, type Group } from './values';
+import { firstOf, isGraded, textAfter, textBefore, type Group } from './values';
 
 const TRAILING_DASH = new RegExp(`\\s?(${DASH})(?=\\s[a-z])`, 'iy');
 const AFTER_OPEN_GROUP = /[\d¼½¾"”][,\s]{0,3}[([{]\s{0,3}$/;
@@ -52,6 +52,17 @@ function isFragment(text: string, run: Run, firstOpener: number): boolean {
   return closesNothing || AFTER_OPEN_GROUP.test(textBefore(text, run.start));
 }
 
+/** In "2 (3, 4) 100 g balls", "3 (4, 5) 1-inch buttons" and "10 (12) once", what follows is no last size. */
+function withoutStranger(text: string, chain: Run[]): Run[] {
+  const last = lastOf(chain);
+  const previous = chain[chain.length - 2];
+  if (last.bracketed || !previous || chain.length < 3) return chain;
+  const [a, b] = [lastOf(previous.atoms), firstOf(last.atoms)];
+  const describes = /^(?:-[a-z]|x\d)/i.test(textAfter(text, last.end));
+  const strange = describes || (b.kind === 'word' && a.kind === 'number') || !isGraded([[a], [b]], 4, 6);
+  return strange ? chain.slice(0, -1) : chain;
+}
+
 function groupsInChain(text: string, chain: Run[], fits: (group: Group) => boolean, inRow: boolean): Group[] {
   const read = (runs: Run[] | null) => (runs ? bracketedReadings(text, runs, inRow) : []);
   const whole = [...read(chain), ...read(withTrailingDash(text, chain))];
@@ -76,7 +87,7 @@ export function findGroups(text: string, counts: readonly number[], inRow: boole
   const fits = ({ values }: Group) => counts.includes(values.length);
   const firstOpener = text.search(/[([{]/);
   return chainsOf(text).flatMap((chain) => {
-    if (chain.length > 1) return groupsInChain(text, chain, fits, inRow);
+    if (chain.length > 1) return groupsInChain(text, withoutStranger(text, chain), fits, inRow);
     const run = firstOf(chain);
     if (run.atoms.length < 2) return [];
     if (run.bracketed || !isFragment(text, run, firstOpener)) return bareGroups(text, run.atoms);

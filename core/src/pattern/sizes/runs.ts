@@ -6,7 +6,8 @@ export interface Atom {
   /** Where the unit begins, or `end` if there is none. */
   valueEnd: number;
   end: number;
-  kind: 'number' | 'word' | 'placeholder';
+  /** `times` is the "3 times" of "once (twice, 3 times)". */
+  kind: 'number' | 'word' | 'times' | 'placeholder';
   amount: number;
   unit: string;
   /** What joins it to the atom before it in its run. */
@@ -31,7 +32,7 @@ const FRACTION = `\\s?${GLYPH}|[\\s-](?:1[/⁄][2348]|2[/⁄]3|3[/⁄][48]|[57][
 const NUMBER = `\\d+(?:st|nd|rd|th)\\b|\\d+(?:\\.\\d+|${FRACTION})?|\\.\\d+|${GLYPH}`;
 const WORD = `${CARDINAL}|${ORDINAL}|${MULTIPLE}|(?:next|alt|alternate|other)\\b`;
 const PLACEHOLDER = `--(?=\\s{0,3}[,;:|()[\\]{}])|${DASH}|n/a\\b|none\\b`;
-const UNIT = `["”″“]|''|’’|%|(?:inch(?:es)?|ins?|cms?|mm|m|g|oz|yds?|yards?|met(?:re|er)s?|sts?|stitches)\\b`;
+const UNIT = `["”″“]|''|’’|%|ins?\\.(?=\\s?[,;:()[\\]])|(?:inch(?:es)?|ins?|cms?|mm|m|g|oz|yds?|yards?|met(?:re|er)s?|sts?|stitches)\\b`;
 
 const ATOM = new RegExp(`(?:(${NUMBER})|(${WORD})|(${PLACEHOLDER}))(\\s?(?:${UNIT}))?`, 'iy');
 const RUN_START = new RegExp(
@@ -40,7 +41,8 @@ const RUN_START = new RegExp(
 );
 const JOINT = new RegExp(`\\s{0,3}([,;:|/]|${DASH}|to\\b)\\s{0,3}`, 'iy');
 const JOINT_IN_BRACKETS = /,?\s(?:and|or|&)\s|\.?,\s{0,3}|\s{1,3}/iy;
-const CLOSER = /\.?\s{0,3}([)\]}])/y;
+const CLOSER = /[.,]?\s{0,3}([)\]}])/y;
+const TIMES_AS_WORD = /\d{1,3} times\b/iy;
 const PAIRS: Record<string, string> = { '(': ')', '[': ']', '{': '}' };
 
 function unitName(written: string): string {
@@ -51,7 +53,12 @@ function unitName(written: string): string {
   return unit.startsWith('met') ? 'm' : unit.replace(/s$/, '');
 }
 
-function readAtom(text: string, start: number, joint: Joint | null): Atom | null {
+function readAtom(text: string, start: number, joint: Joint | null, inBrackets = false): Atom | null {
+  const times = inBrackets && matchAt(TIMES_AS_WORD, text, start)?.[0];
+  if (times) {
+    const end = start + times.length;
+    return { start, valueEnd: end, end, kind: 'times', amount: parseFloat(times), unit: '', joint };
+  }
   const match = matchAt(ATOM, text, start);
   if (!match) return null;
   const [all, number, word, , unit = ''] = match;
@@ -66,7 +73,12 @@ function readNext(text: string, from: number, inBrackets: boolean): Atom | null 
   if (match) {
     const [all, written = ''] = match;
     const mark = (/[,;:|/]|to/i.test(written) ? written.toLowerCase() : '-') as Joint['mark'];
-    const atom = readAtom(text, from + all.length, { mark, spaced: all !== written || written === '—' });
+    const atom = readAtom(
+      text,
+      from + all.length,
+      { mark, spaced: all !== written || written === '—' },
+      inBrackets,
+    );
     if (atom) return atom;
   }
   const loose = inBrackets && matchAt(JOINT_IN_BRACKETS, text, from);

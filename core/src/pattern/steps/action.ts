@@ -60,6 +60,7 @@ const AT_START_OF_ROWS = expression(
 );
 const ELSEWHERE =
   /\b(?:work|knit|make|crochet|complete)\b[^.]{0,40}\b(?:as for|same as|the same|same way|to match|as (?:the )?(?:first|back|front|left|right)\b)|\brevers(?:e|ing) (?:all |the )?shaping|\b(?:work|knit) (?:the |from |through )?(?:\S{1,20} ){0,2}chart\b|^(?:work|continue|cont) (?:even|straight|as (?:set|established)|in (?:\S{1,20} ){0,2}(?:pattern|patt|stitch|st|rib|stockinette|garter)\b)/i;
+const OVER_NEXT_ROWS = expression(`\\b(?:next|following|for) ${COUNT} ${ROW_WORD}\\b`);
 const INTRODUCES = /\bas follows\b|\bbelow\b|:$/i;
 const SENTENCE_END = /[.!] (?=[A-Z])/;
 
@@ -174,7 +175,8 @@ function actionIn(written: string): Action | null {
   }
   if (edge || (SHAPING.test(sentence) && SHAPING_VERB.test(sentence) && /\d|until|twice/.test(sentence)))
     return UNCLEAR;
-  if (!ORDER.test(sentence)) return null;
+  if (!ORDER.test(sentence))
+    return OVER_NEXT_ROWS.test(sentence) && !INTRODUCES.test(sentence) ? UNCLEAR : null;
   const endsOnRow = (written.match(ENDING) ?? []).some((ending) => BY_NUMBER.test(ending));
   const action = repeatIn(sentence, endsOnRow) ?? workIn(sentence);
   if (action) return action;
@@ -203,7 +205,7 @@ export function readActionAfterRow(body: string): Action | null {
 
 const COUNTED = 'sts?|stitches|sc|hdc|dc|htr|tr|dtr|loops|ends';
 const CLOSING_COUNT = expression(
-  `(?:[([{<] ?|[.;] |[^\\d ] ?(?:${DASH}|=) ?|\\d (?:${DASH}|=) |\\byou (?:should )?(?:now )?have )(\\d{1,5}) ?(${COUNTED})(?: (?:rem|remain|remaining|left|total|in total|in all|on (?:the )?needles?))?[.)\\]}> ]{0,3}$`,
+  `(?:[([{<] ?|[.;] |[^\\d ] ?(?:${DASH}|=) ?|[a-z]\\d{1,3} ?(?:${DASH}|=) ?|\\byou (?:should )?(?:now )?have )(\\d{1,5}) ?(${COUNTED})(?: (?:rem|remain|remaining|left|total|in total|in all|on (?:the )?needles?))?[.)\\]}> ]{0,3}$`,
 );
 const BARE_COUNT = /[^\d ] ?[([{](\d{1,5})[)\]}]\.?$/;
 

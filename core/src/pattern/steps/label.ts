@@ -26,7 +26,7 @@ const UNIT = `(?:${ROW_WORD}|r)`;
 const NUMBER = `(?:\\d{1,4}(?!\\d|\\.\\d)(?:st|nd|rd|th)?|${CARDINAL}|${ORDINAL})`;
 const ASIDE = '(?: ?[([][^()[\\]]{1,60}[)\\]])';
 const THROUGH = `(?: ?${DASH} ?| (?:to|through|thru) )`;
-const AND = '(?:,? ?(?:and|&|\\+) ?|, ?)';
+const AND = '(?:,? ?(?:and|&|\\+) ?|, ?|/)';
 const MORE = `(?:${THROUGH}|${AND})(?:${UNIT}\\.? ?)?${NUMBER}`;
 /** Row numbers after a row word, as in labels and in references to them. */
 export const NUMBERS = `${NUMBER}(?:${MORE}(?! ?(?:more|times?|x)\\b)){0,60}`;
@@ -35,9 +35,9 @@ const ALTERNATE = '(?:odd|even|alt|alternate|other|[RW]S|(?:right|wrong)[ -]side
 const EVERY_OTHER = `(?:all|every|each)(?: (?:foll|following|subsequent|remaining))? ${ALTERNATE}`;
 const FILL = `,? \\(?(?:and|&) ${EVERY_OTHER}`;
 const FILL_END = `(?: (?:through|thru|to) (?:${UNIT} ?)?\\d{1,4})?\\)?`;
-const END = `(${ASIDE}{0,3})( ?[:.)=]| ?${DASH}|,| |$)`;
+const END = `(${ASIDE}{0,3})( ?[:.)=]| ${DASH}|${DASH}(?!\\d)|,| |$)`;
 
-const PREFIX = "((?:[a-z][a-z'’/-]{0,20}\\.?,? ){0,4}?)";
+const PREFIX = "((?:[a-z][a-z'’/-]{0,20}\\.?,? (?:[-–—] )?){0,4}?)";
 const UNIT_FIRST = new RegExp(
   `^${PREFIX}(${UNIT})\\.? ?(?:#|no\\.? ?)?(${LABEL_NUMBERS})(?:[a-d](?=:))?(${ASIDE}?${FILL} ${ROW_WORD}${FILL_END}| ?\\+| (?:onwards?|and on|odd|even)(?=:))?${END}`,
   'i',
@@ -65,7 +65,8 @@ export function unitOf(word: string): Unit {
 const RANGE_PART = new RegExp(`(${THROUGH})?(?:${UNIT}\\.? ?)?(${NUMBER})`, 'gi');
 
 /** "1, 5-7 and 9" as ranges. Empty if one runs backwards. */
-export function rangesOf(numbers: string): Range[] {
+export function rangesOf(written: string): Range[] {
+  const numbers = /^\d+(?:-\d+){2,}$/.test(written) ? written.replace(/-/g, ',') : written;
   const ranges: Range[] = [];
   RANGE_PART.lastIndex = 0;
   for (let part = RANGE_PART.exec(numbers); part; part = RANGE_PART.exec(numbers)) {

@@ -12,6 +12,9 @@ const MAX_ALONGSIDE = 8;
 const BREAKS_ALTERNATION =
   /\b(?:facing|(?:re)?join|break|cut|fasten|slide|do not turn|without turning|cast on)\b/i;
 
+const CHANGES_COLOR =
+  /^(?:change|switch) (?:back )?to (?![^.]*(?:needle|hook|dpn|circular|\bmm\b))[^.,]{1,20}\.?$/i;
+
 /** Takes a pattern's lines for one size in order, and lays out its rows. */
 export class Planner {
   private readonly worked = new Track();
@@ -21,7 +24,8 @@ export class Planner {
   private section: { title: string; line: number; firstBlock: number } | null = null;
   private piece: (Piece & { level: number; line: number }) | null = null;
   private rows: RowLine[] = [];
-  private rowStarts = new Set<number>();
+  private readonly rowStarts = new Set<number>();
+  private fillers = 0;
   private pending: number[] = [];
   private alongside: readonly number[] = [];
   private side: Side | null = null;
@@ -36,7 +40,7 @@ export class Planner {
     this.endSection();
     const { piece } = this;
     if (piece && (count > 1 || level < piece.level || (level === piece.level && !isPartOfPiece(title))))
-      this.endPiece();
+      this.endPiece(line);
     this.track = definesStitches ? this.definitions : this.worked;
     this.track.beginSection();
     this.section = { title, line, firstBlock: this.worked.blocks.length };
@@ -68,10 +72,15 @@ export class Planner {
     if (this.track === this.worked) this.pending.push(line);
   }
 
-  /** Stays on show to the end of the section, and beside the instruction that it follows. */
-  atTheSameTime(line: number): void {
+  /** Shows a line beside the rows that follow, to the end of the section. */
+  keepOnShow(line: number): void {
     this.flushRows();
     this.alongside = [...this.alongside.slice(1 - MAX_ALONGSIDE), line];
+  }
+
+  /** Such a line also bears on the instruction that it follows. */
+  atTheSameTime(line: number): void {
+    this.keepOnShow(line);
     const { blocks } = this.worked;
     const last = blocks[blocks.length - 1];
     const follows = last && blocks.length > (this.section?.firstBlock ?? 0) && this.pending.length === 0;
@@ -86,8 +95,11 @@ export class Planner {
     if (whole?.kind === 'repeat') return this.action(line, whole, undecided) ?? 'repeat';
 
     if (label.length === 1 && (first !== undefined || label.fills)) {
-      const secondFiller = label.fills && this.rowStarts.size > 0 && this.rows.some((row) => row.label.fills);
-      if (secondFiller || (first !== undefined && this.rowStarts.has(first))) this.flushRows();
+      // Numbered rows can share their gaps with one "all WS rows" line, but not with two.
+      const crowded =
+        this.fillers + Number(label.fills) > 1 && (first !== undefined || this.rowStarts.size > 0);
+      if (crowded || (first !== undefined && this.rowStarts.has(first))) this.flushRows();
+      this.fillers += Number(label.fills);
       label.ranges.forEach(({ from }) => this.rowStarts.add(from));
       this.rows.push({ index: line, label, before: this.takePending() });
     } else {
@@ -121,7 +133,7 @@ export class Planner {
 
   finish(lineCount: number): Plan {
     this.endSection();
-    this.endPiece();
+    this.endPiece(lineCount);
     const { blocks } = this.worked;
     const blocksByLine = new Map<number, number[]>();
     blocks.forEach(({ line }, index) => {
@@ -152,6 +164,7 @@ export class Planner {
   }
 
   private flushRows(lastRow?: number): void {
+    if (this.rows.length === 0) return;
     const stretches = inWorkedOrder(this.rows, lastRow);
     const lastStretches = new Map(stretches.map((stretch) => [stretch.line, stretch]));
     for (const stretch of stretches) {
@@ -172,7 +185,8 @@ export class Planner {
       line.before = [];
     }
     this.rows = [];
-    this.rowStarts = new Set();
+    this.rowStarts.clear();
+    this.fillers = 0;
   }
 
   private add(line: number, fields: Partial<Block>, lines = this.takePending()): Block {
@@ -183,6 +197,9 @@ export class Planner {
     );
     const title = section && section.line !== piece?.line ? section.title : null;
     const block = newBlock(line, { ...fields, before, alongside, piece, section: title });
+    // A stripe that ends "Change to MC. Repeat the last 6 rows" needs that change before every pass.
+    if (block.cycle?.passesBefore)
+      block.cycle.between = before.filter((other) => CHANGES_COLOR.test(this.textOf(other)));
     const text = this.textOf(line);
     if (before.some((other) => BREAKS_ALTERNATION.test(this.textOf(other)))) this.side = null;
     if (block.unit === 'Row') block.side ??= this.side;
@@ -205,13 +222,24 @@ export class Planner {
   private beginPiece(title: string, count: number, level: number, line: number): void {
     const first = this.worked.blocks.length;
     const opening = this.takePending();
-    this.piece = { title: singular(title), count, first, last: first, opening, closing: [], level, line };
+    this.piece = {
+      title: singular(title),
+      count,
+      first,
+      last: first,
+      endLine: line,
+      opening,
+      closing: [],
+      level,
+      line,
+    };
   }
 
-  private endPiece(): void {
+  private endPiece(endLine: number): void {
     const { piece } = this;
     if (!piece) return;
     this.piece = null;
+    piece.endLine = endLine;
     piece.last = this.worked.blocks.length - 1;
     if (piece.last >= piece.first) piece.closing = this.takePending();
     else {

@@ -15,6 +15,7 @@ const cycleOf = (spans: Span[], passesBefore: number): Cycle => ({
   spans,
   length: spans.reduce((sum, { length }) => sum + length, 0),
   passesBefore,
+  between: [],
 });
 
 /** Sections whose rows can be called by name: "Work Rows 1-8 of Lace Panel", "Work in Seed Stitch". */

@@ -28,7 +28,7 @@ const ENDS_IN_TIGHT_LIST = new RegExp(`${VALUE_END}(${SEPARATOR})\\d[\\d.]*\\1$|
 const OPENS_GROUP = new RegExp(
   `^[([{] ?(?:${DASH}|next\\b|${VALUE_END}(?![\\d.]* ?(?!st\\b|nd\\b|rd\\b|th\\b|cm\\b|in\\b)[a-z]))`,
 );
-const GOES_ON_WITH_LIST = new RegExp(`^(?:[,/|] ?|${DASH})\\d`);
+const GOES_ON_WITH_LIST = new RegExp(`^(?:[,/|–] ?\\d|${DASH}\\d|[1-7]/[2348]\\b|[¼½¾])`);
 const LIST_ITEM = /^(?:\d{1,3}[.)]|[-+*•◦▪‣●·]|#{1,6}) /;
 
 const depthOf = (text: string) => text.replace(/[^([{]/g, '').length - text.replace(/[^)\]}]/g, '').length;
@@ -56,6 +56,7 @@ function continues(line: string, lines: string[], index: number): boolean {
   if (/^\d/.test(next) && ENDS_MID_LIST.test(tail)) return true;
   if (/^\d[\d.]* ?(?:[([]|sts\b|times\b|cm\b|$)/.test(next) && inGroup) return true;
   if (GOES_ON_WITH_LIST.test(next) && ENDS_IN_VALUE.test(tail)) return true;
+  if (/^[a-z]/.test(next) && inGroup && /\d\S{0,2} ?[([][^()[\]]*[,:;/-][^()[\]]*.$/.test(tail)) return true;
   if (/^(?:sts|stitches|times|more times|rows|rounds|rnds|cm|inches)\b/.test(next) && /[\d)\]}]$/.test(tail))
     return true;
   if (/^\d[\d.]* ?[([] ?\d/.test(next) && /[a-z,]$/.test(tail) && /^\S+ \S+/.test(line)) return true;
