@@ -29,7 +29,7 @@ export const test = base.extend({
   /** The real backend with the sample shop, shared by a worker's tests. */
   shop: [
     async ({}, provide) => {
-      const shop = await startShop({ seed: loadSampleShop });
+      const shop = await startShop({ seed: loadSampleShop, env: { WEB_DIR: process.env.WEB_DIR } });
       await provide(shop);
       await shop.close();
     },
