@@ -1,9 +1,4 @@
-import {
-  getPathFromState,
-  getStateFromPath,
-  type LinkingOptions,
-  type NavigatorScreenParams,
-} from '@react-navigation/native';
+import { type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native';
 import { createURL, parse } from 'expo-linking';
 import { Platform } from 'react-native';
 import { usePreferences } from '../stores/preferences';
@@ -13,25 +8,20 @@ import { ROUTES, type Screens } from './routes';
 
 export type Root = { Main: NavigatorScreenParams<Screens> };
 
-const BASE = Platform.OS === 'web' ? '/app' : '';
+const BASE = Platform.OS === 'web' ? 'app' : '';
 
 const paths = Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path]));
 
 export const linking: LinkingOptions<Root> = {
   prefixes: [createURL('/')],
-  config: { screens: { Main: { screens: paths } } },
-  getStateFromPath(address, options) {
-    const path = address.startsWith(BASE) ? address.slice(BASE.length) : address;
-    return getStateFromPath(path, options);
-  },
-  getPathFromState: (state, options) => BASE + getPathFromState(state, options),
+  config: { path: BASE || undefined, screens: { Main: { screens: paths } } },
 };
 
 function namesScreen(url: string): boolean {
   const { scheme, hostname, path } = parse(url);
   // In `yarnshop://library` the first segment is the host; in web and Expo Go addresses it is not.
   const first = scheme && /^(http|exp)s?$/.test(scheme) ? '' : hostname;
-  return ![BASE, `${BASE}/`].includes(`/${first ?? ''}${path ?? ''}`);
+  return `${first ?? ''}${path ?? ''}`.replace(/\/$/, '') !== BASE;
 }
 
 /** The stack to launch into when no link names a screen: the project that the app was closed in. */

@@ -66,6 +66,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
 
 /** Refetches on reconnect and focus, and drops an account's answers when it signs out. */
 export function connectQueries(): void {
+  onlineManager.setOnline(useOnline.getState());
   onlineManager.setEventListener((setOnline) => useOnline.subscribe(setOnline));
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   useSession.subscribe(({ user }, before) => {
