@@ -17,7 +17,13 @@ export function sizeLine(
   const scope = readScope(text, sizes);
   const choice = { count: sizes.length, index: size, only: scope?.sizes ?? passage };
   const isRow = () => readLabel(plainLine(text).text) !== null;
-  return { ...resolveSizes(text, choice, /[)\]][\s.]{0,3}$/.test(text) && isRow(), scope?.end), scope };
+  const resolved = resolveSizes(
+    text,
+    choice,
+    /[^a-z][)\]][\s.]{0,3}$/.test(text.slice(-5)) && isRow(),
+    scope?.end,
+  );
+  return Object.assign(resolved, { scope });
 }
 
 /** The place of a size in the list, whatever its case or surrounding spaces. -1 if it is not there. */

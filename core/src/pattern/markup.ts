@@ -1,4 +1,5 @@
-export const SPACES = /[\s\u200b]+/g;
+/** Any spacing but one plain space. */
+export const SPACES = /[\s\u200b]{2,}|[^\S ]|\u200b/g;
 const BULLET = /^(?:[-+] (?![([{|,]|-\s)|[•◦▪‣●·] ?|> )/;
 const HEADING_MARK = /^(#{1,6}) /;
 // Asterisks also mark repeats ("*k2, p2; rep from *", "** to **"), so only a pair that hugs words is emphasis.
@@ -19,7 +20,7 @@ function withoutBullet(text: string): string {
 /** A line without bullets, emphasis or odd spaces. A heading keeps its "#" marks. */
 export function withoutMarkup(line: string): string {
   const text = withoutBullet(line.replace(SPACES, ' ').trim());
-  if (!/[*_]/.test(text)) return text;
+  if (!/^[*_]|\*\*|__/.test(text)) return text;
   const labelled = text.replace(LEADING_BOLD, '$2:').replace(ITALIC_LABEL, '$2:');
   return MENTIONS_DOUBLE_STAR.test(labelled) ? labelled : labelled.replace(BOLD, '$1$3');
 }

@@ -26,6 +26,16 @@ export function numberOf(word: string): number {
   return VALUES.get(word.toLowerCase()) ?? parseFloat(word);
 }
 
+const CARDINAL_WORD = new RegExp(`\\b${CARDINAL}`, 'gi');
+const ORDINAL_WORD = new RegExp(`\\b${ORDINAL}(?=,| ?${DASH}| (?:and|to|&|${ROW_WORD})\\b)`, 'gi');
+
+/** "Rows one and two" as "Rows 1 and 2", and "third row" as "3th row", so that the parsers need only digits. */
+export function withDigits(text: string): string {
+  return text
+    .replace(CARDINAL_WORD, (word) => String(numberOf(word)))
+    .replace(ORDINAL_WORD, (word) => `${numberOf(word)}th`);
+}
+
 /** Matches a sticky expression at `index`. */
 export function matchAt(expression: RegExp, text: string, index: number): RegExpExecArray | null {
   expression.lastIndex = index;

@@ -1,4 +1,4 @@
-import { ROW_WORD } from '../words';
+import { matchAt, ROW_WORD } from '../words';
 import { lastOf, type Atom, type Joint, type Run } from './runs';
 import {
   amountOf,
@@ -34,12 +34,12 @@ const STITCH_BEFORE = /(?:[a-z]|\b(?:ch|chain|sl|k|p|sc|dc|knit|purl|skip|miss) 
 const ROW_LABEL_START = new RegExp(`^\\W{0,6}(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
 export const TIMES = /^\s?(?:more\s)?times?\b/i;
 const LENGTH_UNIT = /^\s?(?:["”″]|(?:cm|mm|m|in|inch|inches)\b)/i;
+const LEADING_ZERO = /0\d/y;
 const LINE_END = /^[\s.]*$/;
 const TWO_UNITS =
   /^\s?(?:in(?:ch(?:es)?)?\.?|["”]|cm|yds?|yards|m|g|oz)\s?[([/]\s?(?:cm|in|m\b|met|y|g\b|oz|["”])/i;
 
 const family = (mark: Joint['mark']) => (mark === ';' || mark === ':' ? ',' : mark);
-const jointsOf = (values: Value[]) => values.slice(1).flatMap((value) => firstOf(value).joint ?? []);
 
 /** Whether a number that a dash, slash or comma ties to an earlier one is still a value by itself. */
 function standsAlone(text: string, earlier: Atom, joint: Joint, inner: Joint[], after: string): boolean {
@@ -69,6 +69,7 @@ function listCertainty(
 
 /** The ways to read the numbers before the first bracket: the last alone, or a list like the bracket's own. */
 function heads(text: string, run: Run, binds: Binds, inner: Joint[], after: string): Value[][] {
+  if (run.atoms.length === 1) return [[run.atoms]];
   const tightList = inner.some(isTightComma);
   const isFraction = (joint: Joint) =>
     joint.mark === '/' &&
@@ -125,7 +126,7 @@ function isCredible(text: string, group: Group, inRow: boolean, endsBare: boolea
   const kinds = values.map((value) => firstOf(value).kind);
   if (kinds.includes('times') && kinds.includes('number')) return false;
   if (!values.every(isWellFormed) || !unitsAgree(values, endsBare)) return false;
-  if (values.some((value) => /^0\d/.test(text.slice(firstOf(value).start, firstOf(value).end)))) return false;
+  if (values.some((value) => matchAt(LEADING_ZERO, text, firstOf(value).start))) return false;
   // In "k2 (24, 30)" the bracket is a closing count, and the 2 is no part of it.
   const counts = LINE_END.test(textAfter(text, end)) && (inRow || values.length === 2);
   if (counts && !isGraded(values.slice(0, 2), 2.5, 6)) return false;
@@ -134,11 +135,19 @@ function isCredible(text: string, group: Group, inRow: boolean, endsBare: boolea
 
 function readWith(text: string, runs: Run[], binds: Binds, inRow: boolean): Group[] {
   const head = firstOf(runs).bracketed ? null : firstOf(runs);
-  const parts = runs.slice(head ? 1 : 0).map(({ atoms }) => splitValues(atoms, binds));
-  const inner = parts.flatMap(jointsOf);
-  const rest = parts.flat();
+  const body = head ? runs.slice(1) : runs;
+  const applies = body.some(({ atoms }) => atoms.some(({ joint }) => joint && binds(joint)));
+  if (!applies && binds !== BINDINGS[0]) return [];
+  const rest: Value[] = [];
+  const inner: Joint[] = [];
+  for (const { atoms } of body) {
+    for (const value of splitValues(atoms, binds)) {
+      const { joint } = firstOf(value);
+      rest.push(value);
+      if (joint) inner.push(joint);
+    }
+  }
   if (inner.some(({ mark }) => mark === 'to' || family(mark) !== family(firstOf(inner).mark))) return [];
-  if (binds !== BINDINGS[0] && rest.every((value) => value.length === 1)) return [];
   const { end, bracketed } = lastOf(runs);
   return (head ? heads(text, head, binds, inner, textAfter(text, end)) : [[]])
     .map((lead) => ({
@@ -151,7 +160,8 @@ function readWith(text: string, runs: Run[], binds: Binds, inRow: boolean): Grou
 
 /** Every credible way to read adjacent runs as one group, the likeliest first. */
 export function bracketedReadings(text: string, runs: Run[], inRow: boolean): Group[] {
-  const readings = BINDINGS.flatMap((binds) => readWith(text, runs, binds, inRow));
+  const readings: Group[] = [];
+  for (const binds of BINDINGS) readings.push(...readWith(text, runs, binds, inRow));
   if (readings.length < 2) return readings;
   // "900 (1,100, 1,300)" is three values whatever the number of sizes, because five would not be graded.
   const graded = readings.filter(({ values }) => isGraded(values, 2.5, 4));

@@ -5,6 +5,9 @@ import { findRuns, lastOf, type Run } from './runs';
 import { firstOf, isGraded, textAfter, textBefore, type Group } from './values';
 
 const TRAILING_DASH = new RegExp(`\\s?(${DASH})(?=\\s[a-z])`, 'iy');
+const SEPARATED_NUMBER = `(?:[,;:/]|${DASH})\\s{0,3}[\\d.¼½¾⅓⅔⅛⅜⅝⅞]`;
+/** Most lines have no bracket and no list of three, and need no closer look. */
+const MAY_HOLD_GROUP = new RegExp(`[([{|](?![RW]S\\))|${SEPARATED_NUMBER}.{0,24}${SEPARATED_NUMBER}`);
 const AFTER_OPEN_GROUP = /[\d¼½¾"”][,\s]{0,3}[([{]\s{0,3}$/;
 
 function adjoins(text: string, left: Run, right: Run): boolean {
@@ -63,6 +66,15 @@ function withoutStranger(text: string, chain: Run[]): Run[] {
   return strange ? chain.slice(0, -1) : chain;
 }
 
+function groupsInRun(text: string, run: Run, firstOpener: number): Group[] {
+  const { atoms, start, end } = run;
+  if (atoms.length < 2) return [];
+  if (run.bracketed || !isFragment(text, run, firstOpener)) return bareGroups(text, atoms);
+  // A fragment is given no values, so it fits no size list.
+  const isList = atoms.every(({ kind, unit }) => kind === 'number' && !unit) && atoms[1]?.joint?.mark === ',';
+  return isList ? [{ start, end, values: [] }] : [];
+}
+
 function groupsInChain(text: string, chain: Run[], fits: (group: Group) => boolean, inRow: boolean): Group[] {
   const read = (runs: Run[] | null) => (runs ? bracketedReadings(text, runs, inRow) : []);
   const whole = [...read(chain), ...read(withTrailingDash(text, chain))];
@@ -84,18 +96,16 @@ function groupsInChain(text: string, chain: Run[], fits: (group: Group) => boole
  * and they only choose between readings that are credible anyway.
  */
 export function findGroups(text: string, counts: readonly number[], inRow: boolean): Group[] {
+  if (!MAY_HOLD_GROUP.test(text)) return [];
   const fits = ({ values }: Group) => counts.includes(values.length);
   const firstOpener = text.search(/[([{]/);
-  return chainsOf(text).flatMap((chain) => {
-    if (chain.length > 1) return groupsInChain(text, withoutStranger(text, chain), fits, inRow);
-    const run = firstOf(chain);
-    if (run.atoms.length < 2) return [];
-    if (run.bracketed || !isFragment(text, run, firstOpener)) return bareGroups(text, run.atoms);
-    // A fragment has no usable values, so it fits no size list.
-    return isList(run) ? [{ start: run.start, end: run.end, values: [] }] : [];
-  });
-}
-
-function isList({ atoms }: Run): boolean {
-  return atoms.every(({ kind, unit }) => kind === 'number' && unit === '') && atoms[1]?.joint?.mark === ',';
+  const groups: Group[] = [];
+  for (const chain of chainsOf(text)) {
+    const found =
+      chain.length > 1
+        ? groupsInChain(text, withoutStranger(text, chain), fits, inRow)
+        : groupsInRun(text, firstOf(chain), firstOpener);
+    for (const group of found) groups.push(group);
+  }
+  return groups;
 }

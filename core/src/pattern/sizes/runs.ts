@@ -72,7 +72,7 @@ function readNext(text: string, from: number, inBrackets: boolean): Atom | null 
   const match = matchAt(JOINT, text, from);
   if (match) {
     const [all, written = ''] = match;
-    const mark = (/[,;:|/]|to/i.test(written) ? written.toLowerCase() : '-') as Joint['mark'];
+    const mark = (',;:|/'.includes(written) ? written : written.length > 1 ? 'to' : '-') as Joint['mark'];
     const atom = readAtom(
       text,
       from + all.length,

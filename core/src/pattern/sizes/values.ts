@@ -44,7 +44,7 @@ export function isWellFormed(value: Value): boolean {
   );
 }
 
-export const unitOf = (value: Value) => value.map(({ unit }) => unit).join('');
+export const unitOf = (value: Value) => firstOf(value).unit + (value[1]?.unit ?? '');
 
 export const isPlaceholder = (value: Value) => firstOf(value).kind === 'placeholder';
 

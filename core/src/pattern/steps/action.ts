@@ -1,5 +1,5 @@
 import type { Unit } from '../plan';
-import { CARDINAL, DASH, MULTIPLE, numberOf, ROW_WORD } from '../words';
+import { DASH, MULTIPLE, numberOf, ROW_WORD, withDigits } from '../words';
 import { NUMBERS, rangesOf, unitOf, type Range } from './label';
 
 /** Rows that a line refers to: by number, by position ("the last 2 rows") or by name ("the increase round"). */
@@ -18,16 +18,19 @@ export type Action =
   | { kind: 'unclear' };
 
 const UNCLEAR: Action = { kind: 'unclear' };
-const COUNT = `(?:\\d{1,9}(?!\\d)|${CARDINAL})`;
+const COUNT = '\\d{1,9}(?!\\d)';
+const NTH = '\\d{1,4}(?:st|nd|rd|th)';
 const expression = (source: string, flags = 'i') => new RegExp(source, flags);
 
 const VERB =
   '(?:rep|repeat|work|knit|purl|crochet|weave(?! in (?:the |all |any )?(?:loose |yarn )?(?:ends|tails))|continue|cont|do|complete|rib|k|p|sc|hdc|dc|tr|spin|treadle|follow)';
 /** A verb that gives an order: at the start of a clause, unlike the one in "you will work". */
 const ORDER = expression(`(?:^|[,:;] |\\b(?:then|now|and|next) )${VERB}\\b`);
+const ORDER_BEFORE = expression(`\\b(?:${VERB}|repeating|working)\\.? (?:[a-z]+ ){0,3}$`);
+const MENTIONS_ROWS = expression(`\\b${ROW_WORD}\\b`);
 const REPEAT_ORDER = expression('(?:^|[,:;] |\\b(?:then|now|and) )(?:rep|repeat)\\b');
 const BY_NUMBER = expression(`\\b(${ROW_WORD}|r(?= ?\\d))\\.? ?(${NUMBERS})`);
-const BY_ORDINAL = expression(`\\b(?=\\d+(?:st|nd|rd|th))(${NUMBERS}) (${ROW_WORD})\\b`);
+const BY_ORDINAL = expression(`\\b(${NTH}(?:(?:,| and| &| to) ${NTH}|${DASH}${NTH}){0,20}) (${ROW_WORD})\\b`);
 const BY_POSITION = expression(
   `\\b(?:last|previous|these|those|this|that|above)(?: (${COUNT}))? (${ROW_WORD})\\b`,
 );
@@ -91,12 +94,12 @@ export function readReference(text: string): { rows: Reference; lead: string; re
   const named = BY_NAME.exec(text);
   if (
     named &&
-    !/^(?:the|one|another|next|every|each|first|second)$/i.test(named[1] ?? '') &&
+    !/^(?:the|another|next|every|each|first|second)$/i.test(named[1] ?? '') &&
     (!numbered || /^ ?(?:more )?times/.test(text.slice(numbered.index + numbered[0].length)))
   ) {
     return found(named, { by: 'name', unit: unitOf(named[2] ?? ''), name: named[1] ?? '' });
   }
-  const ordinal = BY_ORDINAL.exec(text);
+  const ordinal = /\d(?:st|nd|rd|th)/i.test(text) && BY_ORDINAL.exec(text);
   if (ordinal && (!numbered || ordinal.index < numbered.index)) {
     return found(ordinal, {
       by: 'number',
@@ -132,9 +135,7 @@ function repeatIn(sentence: string, endsOnRow: boolean): Action | null {
   const reference = readReference(sentence);
   if (!reference) return null;
   const { rows, lead, rest } = reference;
-  const ordered =
-    rows.by === 'name' ||
-    expression(`\\b(?:${VERB}|repeating|working)\\.? (?:[a-z]+ ){0,3}$`).test(lead.slice(-60));
+  const ordered = rows.by === 'name' || ORDER_BEFORE.test(lead.slice(-60));
   if (!ordered || /\b(?:to|of|in|into|on|across|along|from|after|before) (?:the )?$/i.test(lead.slice(-12)))
     return null;
   const hasCount = matchesOf(TIMES, rest.replace(RESTATEMENT, '')).length > 0;
@@ -188,7 +189,10 @@ function actionIn(written: string): Action | null {
 
 /** The rows that a line asks for, or null if it asks for none. Several requests in one line are unclear. */
 export function readAction(text: string): Action | null {
-  const sentences = text.replace(/^\d{1,3}[.)] /, '').split(SENTENCE_END);
+  const sentences = text
+    .replace(/^\d{1,3}[.)] /, '')
+    .split(SENTENCE_END)
+    .map(withDigits);
   const [action = null, another] = sentences.flatMap((sentence) => actionIn(sentence) ?? []);
   if (another) return UNCLEAR;
   return action ?? (/^make (?:a |the )?(?:second|another|other)\b/i.test(text) ? UNCLEAR : null);
@@ -199,7 +203,7 @@ export function readActionAfterRow(body: string): Action | null {
   const later = body
     .split(SENTENCE_END)
     .slice(1)
-    .filter((sentence) => expression(`\\b${ROW_WORD}\\b`).test(sentence));
+    .filter((sentence) => MENTIONS_ROWS.test(sentence));
   return later.length > 0 ? readAction(later.join('. ')) : null;
 }
 

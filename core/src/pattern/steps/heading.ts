@@ -41,7 +41,7 @@ function looksLikeHeading(title: string): boolean {
 
 /** A Markdown heading, or a short line that is not a sentence. Capitals rank above other plain headings. */
 export function readHeading(text: string, markedLevel: number | null): Heading | null {
-  if (markedLevel === null && text.length > 100) return null;
+  if (markedLevel === null && (text.length > 100 || (text.endsWith('.') && !/make/i.test(text)))) return null;
   const make = readMake(text);
   const title = (make?.rest ?? text).replace(/:$/, '').replace(/ ?[([][^()[\]]{0,80}[)\]]$/, '');
   if (markedLevel === null && !looksLikeHeading(title)) return null;

@@ -1,6 +1,6 @@
 import type { Unit } from '../plan';
 import type { Side } from '../types';
-import { CARDINAL, DASH, numberOf, ORDINAL, ROW_WORD } from '../words';
+import { DASH, numberOf, ROW_WORD, withDigits } from '../words';
 
 export interface Range {
   from: number;
@@ -23,14 +23,14 @@ export interface Label {
 
 const MAX_ALTERNATE_ROWS = 100;
 const UNIT = `(?:${ROW_WORD}|r)`;
-const NUMBER = `(?:\\d{1,4}(?!\\d|\\.\\d)(?:st|nd|rd|th)?|${CARDINAL}|${ORDINAL})`;
+const NUMBER = '\\d{1,4}(?!\\.?\\d)(?:st|nd|rd|th)?';
 const ASIDE = '(?: ?[([][^()[\\]]{1,60}[)\\]])';
 const THROUGH = `(?: ?${DASH} ?| (?:to|through|thru) )`;
 const AND = '(?:,? ?(?:and|&|\\+) ?|, ?|/)';
 const MORE = `(?:${THROUGH}|${AND})(?:${UNIT}\\.? ?)?${NUMBER}`;
 /** Row numbers after a row word, as in labels and in references to them. */
-export const NUMBERS = `${NUMBER}(?:${MORE}(?! ?(?:more|times?|x)\\b)){0,60}`;
-const LABEL_NUMBERS = `${NUMBER}(?:(?: ?\\((?:RS|WS)\\))?${MORE}){0,60}`;
+export const NUMBERS = `${NUMBER}(?:${MORE}(?! ?(?:more|times?|x)\\b))*`;
+const LABEL_NUMBERS = `${NUMBER}(?:(?: ?\\((?:RS|WS)\\))?${MORE})*`;
 const ALTERNATE = '(?:odd|even|alt|alternate|other|[RW]S|(?:right|wrong)[ -]side)(?:[ -]numbered)?';
 const EVERY_OTHER = `(?:all|every|each)(?: (?:foll|following|subsequent|remaining))? ${ALTERNATE}`;
 const FILL = `,? \\(?(?:and|&) ${EVERY_OTHER}`;
@@ -66,6 +66,7 @@ const RANGE_PART = new RegExp(`(${THROUGH})?(?:${UNIT}\\.? ?)?(${NUMBER})`, 'gi'
 
 /** "1, 5-7 and 9" as ranges. Empty if one runs backwards. */
 export function rangesOf(written: string): Range[] {
+  if (/^\d+$/.test(written)) return [{ from: Number(written), to: Number(written) }];
   const numbers = /^\d+(?:-\d+){2,}$/.test(written) ? written.replace(/-/g, ',') : written;
   const ranges: Range[] = [];
   RANGE_PART.lastIndex = 0;
@@ -113,8 +114,7 @@ function unitFirst(text: string): Label | null {
   const [all, prefix = '', word = '', numbers = '', extent = '', asides = '', end = ''] = match;
   const body = text.slice(all.length).trim();
   if (prefix && (NOT_A_NAME.test(prefix) || !end.includes(':'))) return null;
-  if (!end.includes(':') && (PROSE.test(body) || (end.trim() === '' && /^[a-z]/i.test(numbers) && !asides)))
-    return null;
+  if (!end.includes(':') && PROSE.test(body)) return null;
   let ranges = rangesOf(numbers);
   // In "Rnd 3 - 6 sc in ring" and "Row 1, 2 dc in next st" the second number is part of the instruction.
   if (end === ' ' && !asides && !/s$/i.test(word) && /^\d+(?: [-–—]|,)/.test(numbers)) {
@@ -129,11 +129,11 @@ function unitFirst(text: string): Label | null {
 }
 
 function numberFirst(text: string): Label | null {
-  const match = NUMBER_FIRST.exec(text);
+  const match = /^\d/.test(text) && NUMBER_FIRST.exec(text);
   if (!match) return null;
   const [all, numbers = '', fillBefore, word = '', fillAfter, asides = '', end = ''] = match;
   const ranges = rangesOf(numbers);
-  const isOrdinal = new RegExp(`\\d(?:st|nd|rd|th)|${ORDINAL}`, 'i').test(numbers);
+  const isOrdinal = /\d(?:st|nd|rd|th)/i.test(numbers);
   const isCount = /s$/i.test(word) && /^\w+$/.test(numbers);
   if (!isOrdinal && (isCount || !(end.includes(':') || asides))) return null;
   if (!end.includes(':') && PROSE.test(text.slice(all.length).trim())) return null;
@@ -142,7 +142,7 @@ function numberFirst(text: string): Label | null {
     : null;
 }
 
-const NEXT_ROWS = new RegExp(`^(?:next|following|last|final) (\\d{1,4}|${CARDINAL})`, 'i');
+const NEXT_ROWS = /^(?:next|following|last|final) (\d{1,4})/i;
 const FILLER_NAME = new RegExp(`^(?:${EVERY_OTHER} ${ROW_WORD}|${ALTERNATE} (?:rows|rounds|rnds))$`, 'i');
 
 function unnumbered(text: string): Label | null {
@@ -163,10 +163,15 @@ function unnumbered(text: string): Label | null {
 }
 
 const MENTIONS_ROW = new RegExp(`${ROW_WORD}|\\br\\.? ?#?\\d`, 'i');
+const OPENS_WITH_ROW = new RegExp(`^(?:next )?${UNIT}(?![a-z])|^\\d`, 'i');
+const MAX_LABEL_LENGTH = 400;
 
 /** The label of a line with no markup, if it has one. */
 export function readLabel(line: string): Label | null {
-  if (!MENTIONS_ROW.test(line.slice(0, 400))) return null;
-  const text = line.replace(LEAD_IN, '');
+  const written = line.replace(LEAD_IN, '');
+  const end = written.slice(0, MAX_LABEL_LENGTH).search(/:|\((?:RS|WS)| [-–—] /i);
+  if (end < 0 ? !OPENS_WITH_ROW.test(written) : !MENTIONS_ROW.test(written.slice(0, end + 20))) return null;
+  const text =
+    end < 0 || /^\w+ \d+\b/.test(written) ? written : withDigits(written.slice(0, end)) + written.slice(end);
   return unitFirst(text) ?? numberFirst(text) ?? unnumbered(text);
 }

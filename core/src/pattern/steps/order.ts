@@ -19,9 +19,10 @@ export interface Stretch {
  * A line for "all WS rows" takes each single gap, and follows the last row unless `lastRow` forbids it.
  */
 export function inWorkedOrder(lines: RowLine[], lastRow = Infinity): Stretch[] {
-  const stretches = lines.flatMap((line) =>
-    line.label.ranges.map(({ from, to }) => ({ line, from, length: to - from + 1 })),
-  );
+  const stretches: (Stretch & { from: number })[] = [];
+  for (const line of lines) {
+    for (const { from, to } of line.label.ranges) stretches.push({ line, from, length: to - from + 1 });
+  }
   const filler = lines.find(({ label }) => label.fills);
   if (stretches.length === 0) return lines.map((line) => ({ line, from: null, length: 1 }));
   if (filler || stretches.length > lines.length) stretches.sort((a, b) => a.from - b.from);

@@ -196,7 +196,7 @@ export class Planner {
       (other) => other !== section?.line && other !== piece?.line && !alongside.includes(other),
     );
     const title = section && section.line !== piece?.line ? section.title : null;
-    const block = newBlock(line, { ...fields, before, alongside, piece, section: title });
+    const block = Object.assign(newBlock(line, fields), { before, alongside, piece, section: title });
     // A stripe that ends "Change to MC. Repeat the last 6 rows" needs that change before every pass.
     if (block.cycle?.passesBefore)
       block.cycle.between = before.filter((other) => CHANGES_COLOR.test(this.textOf(other)));

@@ -1,4 +1,5 @@
 import { newBlock, type Block, type Cycle, type Span } from '../plan';
+import { withDigits } from '../words';
 import { readReference, type Action, type Reference } from './action';
 import { Track } from './track';
 
@@ -105,7 +106,7 @@ const ONLY_COUNTS =
 /** What "Rows 9-40: Repeat Rows 1-8" or "Rnd 6: As Rnd 4" works again, if it says nothing more. */
 export function cycleInLabelledRow(body: string, track: Track): Cycle | null {
   const reference =
-    /^(?:work|knit|as|same|rep)/i.test(body) && body.length < 120 ? readReference(body) : null;
+    /^(?:work|knit|as|same|rep)/i.test(body) && body.length < 120 ? readReference(withDigits(body)) : null;
   if (!reference || !ONLY_REFERS.test(reference.lead) || !ONLY_COUNTS.test(reference.rest)) return null;
   const spans = track.find(reference.rows);
   return spans && cycleOf(spans, track.endsWith(spans) ? 1 : 0);
