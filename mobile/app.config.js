@@ -1,7 +1,18 @@
 const PAGE_DAY = '#FAF7F2';
 const PAGE_NIGHT = '#1C1815';
 
-const { EXPO_PUBLIC_SHOP_NAME, APP_ID = 'com.example.yarnshop', APP_SCHEME = 'yarnshop' } = process.env;
+const {
+  EXPO_PUBLIC_API_URL,
+  EXPO_PUBLIC_SHOP_NAME,
+  WEB_BASE_PATH,
+  NODE_ENV,
+  APP_ID = 'com.example.yarnshop',
+  APP_SCHEME = 'yarnshop',
+} = process.env;
+
+if (NODE_ENV === 'production' && !WEB_BASE_PATH && /^http:/i.test(EXPO_PUBLIC_API_URL ?? '')) {
+  throw new Error('A release build refuses plain HTTP. Set EXPO_PUBLIC_API_URL to an https:// address.');
+}
 
 module.exports = {
   name: EXPO_PUBLIC_SHOP_NAME || 'Heddle & Hank',
@@ -10,12 +21,24 @@ module.exports = {
   scheme: APP_SCHEME,
   icon: './assets/images/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: NODE_ENV !== 'production',
+      },
+    },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: PAGE_DAY },
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -33,5 +56,5 @@ module.exports = {
       },
     ],
   ],
-  experiments: { baseUrl: process.env.WEB_BASE_PATH },
+  experiments: { baseUrl: WEB_BASE_PATH },
 };
