@@ -1,5 +1,156 @@
-import { Screen } from '../../components/Screen';
+import { useFocusEffect } from '@react-navigation/native';
+import type { WorkspaceTab } from '@yarn-shop/core/project/project';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useState, type ComponentType } from 'react';
+import { IconButton } from '../../components/Button';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { SkeletonRows, StateCard } from '../../components/States';
+import { usePattern } from '../../hooks/usePattern';
+import { useAppNavigation, useParams } from '../../navigation/routes';
+import { keepAwake } from '../../platform/keepAwake';
+import { PatternMissing } from '../../reader/PatternMissing';
+import { SheetHost, useSheets } from '../../reader/sheets';
+import { useGuide } from '../../reader/useGuide';
+import {
+  markOpened,
+  SYNC_LABELS,
+  syncProjects,
+  useProject,
+  useProjectsLoaded,
+  useSyncStatus,
+} from '../../stores/projects';
+import { ChangeSizeSheet } from '../Projects/ChangeSizeSheet';
+import { ProjectMenu } from '../Projects/ProjectMenu';
+import { useField, useWorkspace, WorkspaceContext } from './context';
+import { CounterTab } from './Counter';
+import { ResetButton } from './Counter/ResetSheet';
+import { MaterialsTab } from './Materials';
+import { createMoves } from './moves';
+import { NotesTab } from './Notes';
+import { Notices } from './Notices';
+import { ReadTab } from './Read';
+import { TabBar } from './TabBar';
+import { useShape } from './useShape';
+
+function Materials() {
+  const { projectId, pattern } = useWorkspace();
+  const patternId = useField('patternId');
+  return pattern ? (
+    <MaterialsTab projectId={projectId} pattern={pattern} />
+  ) : (
+    <PatternMissing patternId={patternId} />
+  );
+}
+
+const TABS: Record<WorkspaceTab, ComponentType> = {
+  materials: Materials,
+  counter: CounterTab,
+  read: ReadTab,
+  notes: NotesTab,
+};
+
+/** Asks for a size when the project's own has left the pattern. Until then every size shows. */
+function useSizeQuestion() {
+  const { projectId, pattern } = useWorkspace();
+  const { show, close } = useSheets();
+  const size = useField('size');
+  const sizes = pattern && !pattern.sizes.includes(size) ? pattern.sizes : undefined;
+  useEffect(() => {
+    if (sizes) show(<ChangeSizeSheet projectId={projectId} sizes={sizes} onClose={close} />);
+  }, [sizes, projectId, show, close]);
+}
+
+function Frame() {
+  const { projectId } = useWorkspace();
+  const { show, close } = useSheets();
+  const tab = useField('lastTab');
+  const subtitle = `Size ${useField('size')} · ${SYNC_LABELS[useSyncStatus(projectId)]}`;
+  const flat = useShape() === 'sideways';
+  useSizeQuestion();
+
+  // Held as they are, so that a change of sync status redraws the header alone.
+  const parts = useMemo(() => {
+    const Tab = TABS[tab];
+    return {
+      actions: (
+        <>
+          {tab === 'counter' && <ResetButton />}
+          <IconButton
+            icon="more-horizontal"
+            label="Project options"
+            onPress={() => show(<ProjectMenu projectId={projectId} onClose={close} />)}
+          />
+        </>
+      ),
+      children: (
+        <>
+          <Notices />
+          <Tab />
+        </>
+      ),
+      footer: <TabBar flat={flat} />,
+    };
+  }, [tab, flat, projectId, show, close]);
+
+  // Working offline is ordinary here, and the subtitle already says where the work is saved.
+  return <Screen title={useField('name')} subtitle={subtitle} offline={false} {...parts} />;
+}
+
+function OpenProject({ projectId, patternId }: { projectId: string; patternId: string }) {
+  const { pattern, locked, linesBefore, error } = usePattern(patternId);
+  const guide = useGuide(pattern, useProject(projectId, ({ size }) => size) ?? null);
+  const [moves] = useState(() => createMoves(projectId));
+  useLayoutEffect(() => moves.follow(guide), [moves, guide]);
+  useFocusEffect(
+    useCallback(() => {
+      markOpened(projectId);
+      return keepAwake();
+    }, [projectId]),
+  );
+  const workspace = useMemo(
+    () => ({ projectId, pattern, locked, linesBefore, error, guide, moves }),
+    [projectId, pattern, locked, linesBefore, error, guide, moves],
+  );
+  return (
+    <WorkspaceContext value={workspace}>
+      <SheetHost>
+        <Frame />
+      </SheetHost>
+    </WorkspaceContext>
+  );
+}
+
+/** A link may name a project that another device made, so the server is asked before it is given up. */
+function AbsentProject() {
+  const navigation = useAppNavigation();
+  const loaded = useProjectsLoaded();
+  const [asked, setAsked] = useState(false);
+  useEffect(() => {
+    if (loaded) void syncProjects().then(() => setAsked(true));
+  }, [loaded]);
+  return (
+    <Screen title="Project" actions={null}>
+      <ScrollBody>
+        {asked ? (
+          <StateCard
+            icon="folder"
+            title="This project is not here"
+            message="It was deleted, or it has not reached this device yet."
+            action={{ label: 'See your projects', onPress: () => navigation.popTo('Projects') }}
+          />
+        ) : (
+          <SkeletonRows />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
 
 export function WorkspaceScreen() {
-  return <Screen title="Workspace">{null}</Screen>;
+  const { projectId } = useParams<'Workspace'>();
+  const patternId = useProject(projectId, (project) => project.patternId);
+  return patternId ? (
+    <OpenProject key={projectId} projectId={projectId} patternId={patternId} />
+  ) : (
+    <AbsentProject />
+  );
 }

@@ -1,0 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { listenToKeys, type KeyActions } from '../platform/keys';
+
+/** Keyboard shortcuts for as long as the screen is in front. Pass the same object on each render. */
+export function useKeys(actions: KeyActions): void {
+  useFocusEffect(useCallback(() => listenToKeys(actions), [actions]));
+}

@@ -1,0 +1,89 @@
+import { Column, Divider } from '../../../components/Layout';
+import { CheckRow, MenuRow } from '../../../components/Rows';
+import { Segmented } from '../../../components/Segmented';
+import { Sheet } from '../../../components/Sheet';
+import { useSheets } from '../../../reader/sheets';
+import { updateProject } from '../../../stores/projects';
+import { useField, useUnit, useWorkspace } from '../context';
+import { capital, rows } from '../wording';
+import { ExtraCounterSheet } from './ExtraCounterSheet';
+import { HistorySheet } from './HistorySheet';
+import { SetCountSheet, StepSizeSheet, TargetSheet } from './NumberSheets';
+import { RemindersSheet } from './RemindersSheet';
+
+export function OptionsSheet() {
+  const { projectId } = useWorkspace();
+  const { show, close } = useSheets();
+  const unit = useUnit();
+  const locked = useField('locked');
+  const target = useField('counterTarget');
+  const reminders = useField('reminders').length;
+  const labels = [
+    { value: 'row', label: `${capital(useUnit('row'))}s` },
+    { value: 'round', label: 'Rounds' },
+  ] as const;
+  return (
+    <Sheet title="Counter" onClose={close}>
+      <Segmented
+        label="What you count"
+        options={labels}
+        value={useField('counterLabel')}
+        onChange={(counterLabel) => updateProject(projectId, { counterLabel })}
+      />
+      <Column gap="xs">
+        <CheckRow
+          title="Follow the pattern"
+          detail="Each tap moves the instruction and the highlighter."
+          checked={useField('followPattern')}
+          onChange={(followPattern) => updateProject(projectId, { followPattern })}
+        />
+        <CheckRow
+          title="Show all sizes"
+          detail="Every size’s numbers, as the designer wrote them."
+          checked={useField('showAllSizes')}
+          onChange={(showAllSizes) => updateProject(projectId, { showAllSizes })}
+        />
+      </Column>
+      <Divider />
+      <Column gap="xs">
+        <MenuRow
+          icon="hash"
+          title="Set the count"
+          detail={locked ? 'Unlock the counter first' : 'After ripping back, or to catch up'}
+          disabled={locked}
+          onPress={() => show(<SetCountSheet />)}
+        />
+        <MenuRow
+          icon="flag"
+          title="Target"
+          detail={target === null ? 'None' : rows(target, unit)}
+          onPress={() => show(<TargetSheet />)}
+        />
+        <MenuRow
+          icon="chevrons-up"
+          title="Step size"
+          detail={`${rows(useField('stepSize'), unit)} a tap`}
+          onPress={() => show(<StepSizeSheet />)}
+        />
+        <MenuRow
+          icon="layers"
+          title="Add an extra counter"
+          detail="For a cable, a stripe or decreases"
+          onPress={() => show(<ExtraCounterSheet />)}
+        />
+        <MenuRow
+          icon="bell"
+          title="Reminders"
+          detail={reminders > 0 ? `${reminders} set` : `At a ${unit}, or every few ${unit}s`}
+          onPress={() => show(<RemindersSheet />)}
+        />
+        <MenuRow
+          icon="clock"
+          title="History"
+          detail="When each tap came"
+          onPress={() => show(<HistorySheet />)}
+        />
+      </Column>
+    </Sheet>
+  );
+}

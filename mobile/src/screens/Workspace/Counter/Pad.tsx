@@ -1,0 +1,186 @@
+import { useEffect, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { IconButton } from '../../../components/Button';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import { shownText } from '../../../reader/runs';
+import { useSheets } from '../../../reader/sheets';
+import { updateProject } from '../../../stores/projects';
+import { fonts, radius, space, themedStyles } from '../../../theme';
+import { useField, useSpot, useUnit, useWorkspace } from '../context';
+import { plural, rows, timeSince } from '../wording';
+import { OptionsSheet } from './OptionsSheet';
+
+/** Inter's tabular figures are this wide, in ems. */
+const DIGIT_WIDTH = 0.66;
+/** A pad lower than this has room for the number and its caption only. */
+const ROOMY = 280;
+
+function LastTap() {
+  const lastTapAt = useField('lastTapAt');
+  const locked = useField('locked');
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 5_000);
+    return () => clearInterval(timer);
+  }, []);
+  const hint = lastTapAt ? `Last tap ${timeSince(lastTapAt, now)}` : 'Tap anywhere here to count';
+  return (
+    <Text variant="small" tone="muted" center testID="last-tap" maxFontSizeMultiplier={1.5}>
+      {locked ? `Locked${lastTapAt ? ` · ${hint}` : ''}` : hint}
+    </Text>
+  );
+}
+
+function Target({ target }: { target: number }) {
+  const percent = useField('progressPct');
+  const left = target - useField('counterValue');
+  return (
+    <View style={useStyles().target}>
+      <ProgressBar percent={percent} label="Progress to the target" />
+      <Text variant="small" tone={left > 0 ? 'muted' : 'success'} center maxFontSizeMultiplier={1.3}>
+        {left > 0 ? `${left} to go of ${target} · ${percent}%` : `Target of ${target} reached`}
+      </Text>
+    </View>
+  );
+}
+
+function Next() {
+  const styles = useStyles();
+  const next = useSpot()?.step.next;
+  const allSizes = useField('showAllSizes');
+  const following = useField('followPattern');
+  return (
+    <View style={styles.next}>
+      {following && next && (
+        <Text
+          variant="small"
+          tone="muted"
+          center
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          testID="next-step"
+        >
+          <Text variant="label" tone="bronze">
+            {'Next  '}
+          </Text>
+          {shownText(next.line, allSizes)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Corners() {
+  const styles = useStyles();
+  const { projectId } = useWorkspace();
+  const { show } = useSheets();
+  const locked = useField('locked');
+  return (
+    <>
+      <IconButton
+        icon={locked ? 'lock' : 'unlock'}
+        tone={locked ? 'onBronze' : 'muted'}
+        label={locked ? 'Unlock the counter' : 'Lock the counter'}
+        onPress={() => updateProject(projectId, { locked: !locked })}
+        style={[styles.lock, locked && styles.locked]}
+      />
+      <IconButton
+        icon="sliders"
+        tone="muted"
+        label="Counter options"
+        onPress={() => show(<OptionsSheet />)}
+        style={styles.options}
+      />
+    </>
+  );
+}
+
+function Count({ width, height }: { width: number; height: number }) {
+  const styles = useStyles();
+  const count = useField('counterValue');
+  const stepSize = useField('stepSize');
+  const tone = useField('locked') ? 'muted' : 'ink';
+  const digits = Math.max(2, String(count).length);
+  const fontSize = Math.floor(Math.min(height * 0.38, (width - 4 * space.xl) / (digits * DIGIT_WIDTH)));
+  return (
+    <>
+      <Text
+        testID="counter-value"
+        tone={tone}
+        allowFontScaling={false}
+        style={[styles.number, { fontSize, lineHeight: Math.ceil(fontSize * 1.1) }]}
+      >
+        {count}
+      </Text>
+      <Text variant="label" tone="bronze" center maxFontSizeMultiplier={1.5} style={styles.caption}>
+        {plural(count, useUnit())} done{stepSize > 1 && ` · ${stepSize} a tap`}
+      </Text>
+    </>
+  );
+}
+
+/** The whole rectangle counts, though it is drawn as an arch. */
+export function Pad() {
+  const styles = useStyles();
+  const { moves } = useWorkspace();
+  const [size, setSize] = useState({ width: 390, height: 434 });
+  const target = useField('counterTarget');
+  const label = `Add ${rows(useField('stepSize'), useUnit())}`;
+  const locked = useField('locked');
+  const curve = Math.min(size.width / 2, size.height * 0.42);
+  const roomy = size.height >= ROOMY;
+  return (
+    <>
+      <Pressable
+        role="button"
+        testID="counter-add"
+        aria-label={locked ? `${label}, locked` : label}
+        onPress={moves.add}
+        onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+        style={styles.area}
+      >
+        {({ pressed }) => (
+          <View
+            style={[
+              styles.arch,
+              { borderTopLeftRadius: curve, borderTopRightRadius: curve },
+              pressed && !locked && styles.pressed,
+            ]}
+          >
+            <View style={[styles.middle, roomy && styles.lowered]}>
+              <Count {...size} />
+              <LastTap />
+              {target !== null && <Target target={target} />}
+            </View>
+            {roomy && <Next />}
+          </View>
+        )}
+      </Pressable>
+      <Corners />
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  area: { flex: 1, paddingHorizontal: space.md },
+  arch: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.recessed,
+    userSelect: 'none',
+  },
+  pressed: { backgroundColor: colors.highlight, borderColor: colors.gold },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  lowered: { paddingTop: space.xxl },
+  number: { fontFamily: fonts.sans, fontVariant: ['tabular-nums'] },
+  caption: { fontSize: 13, letterSpacing: 2 },
+  target: { width: 200, gap: space.xs, paddingTop: space.sm },
+  next: { minHeight: 56, justifyContent: 'center', paddingHorizontal: space.lg, paddingBottom: space.sm },
+  lock: { position: 'absolute', top: 0, left: space.sm, borderRadius: radius.pill },
+  locked: { backgroundColor: colors.bronze },
+  options: { position: 'absolute', top: 0, right: space.sm },
+}));

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { Button, IconButton } from '../../../components/Button';
+import { CheckRow } from '../../../components/Rows';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useSheets } from '../../../reader/sheets';
+import { useField, useUnit, useWorkspace } from '../context';
+import { rows } from '../wording';
+
+function ResetSheet() {
+  const { moves } = useWorkspace();
+  const { close } = useSheets();
+  const [withPlace, setWithPlace] = useState(false);
+  const counted = rows(useField('counterValue'), useUnit());
+  const reset = () => {
+    close();
+    moves.reset(withPlace);
+  };
+  const buttons = (
+    <>
+      <Button kind="danger" label="Reset to 0" testID="confirm" onPress={reset} />
+      <Button kind="text" label="Cancel" onPress={close} />
+    </>
+  );
+  return (
+    <Sheet title="Reset the count?" onClose={close} footer={buttons}>
+      <Text tone="muted">You have counted {counted}. Undo brings that back.</Text>
+      <CheckRow
+        title="Go back to the start of the pattern too"
+        detail="Leave this off to count afresh from where you are."
+        checked={withPlace}
+        onChange={setWithPlace}
+      />
+    </Sheet>
+  );
+}
+
+/** It sits in the header, as far from the pad as the screen allows. */
+export function ResetButton() {
+  const { show } = useSheets();
+  return (
+    <IconButton
+      icon="rotate-ccw"
+      label="Reset the count"
+      testID="counter-reset"
+      disabled={useField('locked')}
+      onPress={() => show(<ResetSheet />)}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useKept } from '../../../stores/kept';
+import { useWorkspace } from '../context';
+
+export type Draft = {
+  /** Left out for a new note. */
+  id?: string;
+  body: string;
+  lineId: string | null;
+  /** The note's text when editing began, by which a change on another device is noticed. */
+  openedWith?: string;
+};
+
+/** A project's unsaved notes. Every keystroke is written, so neither a kill nor a closed sheet loses one. */
+export function useDrafts() {
+  const [stored, store] = useKept<Record<string, Draft>>(`drafts:${useWorkspace().projectId}`);
+  const drafts = stored ?? {};
+  return {
+    loaded: stored !== undefined,
+    drafts,
+    keep: (key: string, draft: Draft) => store({ ...drafts, [key]: draft }),
+    drop(key: string) {
+      const rest = Object.entries(drafts).filter(([other]) => other !== key);
+      store(rest.length > 0 ? Object.fromEntries(rest) : null);
+    },
+  };
+}

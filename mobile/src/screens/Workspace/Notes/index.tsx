@@ -1,0 +1,148 @@
+import { findLine } from '@yarn-shop/core/project/follow';
+import type { Note } from '@yarn-shop/core/project/project';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Button, IconButton } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { Card, Row } from '../../../components/Layout';
+import { Press } from '../../../components/Press';
+import { ActionBar, ScrollBody } from '../../../components/Screen';
+import { StateCard } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { useSheets } from '../../../reader/sheets';
+import { updateProject } from '../../../stores/projects';
+import { showToast } from '../../../stores/toast';
+import { radius, space, TARGET, themedStyles } from '../../../theme';
+import { useField, useWorkspace } from '../context';
+import { removeWithUndo } from '../removeWithUndo';
+import { dayAndTime } from '../wording';
+import { useDrafts } from './drafts';
+import { editNote, newNote, NoteEditor } from './NoteEditor';
+
+const PREVIEW_LENGTH = 400;
+const opening = (body: string) => body.slice(0, 30);
+
+function PinnedLine({ lineId }: { lineId: string | null }) {
+  const styles = useStyles();
+  const { projectId, guide } = useWorkspace();
+  const line = guide && findLine(guide, lineId);
+  if (!line) return null;
+  const read = () => updateProject(projectId, { lastTab: 'read', showPdf: false, readAnchorLineId: line.id });
+  return (
+    <Press quiet aria-label={`Read line ${line.index + 1}: ${line.text}`} onPress={read} style={styles.pin}>
+      <Icon name="bookmark" size={15} tone="bronze" />
+      <Text variant="small" tone="muted" numberOfLines={2} style={styles.fill}>
+        {line.text}
+      </Text>
+      <Icon name="chevron-right" size={16} tone="muted" />
+    </Press>
+  );
+}
+
+function NoteCard({ note }: { note: Note }) {
+  const styles = useStyles();
+  const { projectId } = useWorkspace();
+  const { show } = useSheets();
+  const [whole, setWhole] = useState(false);
+  const cut = !whole && note.body.length > PREVIEW_LENGTH;
+  return (
+    <Card testID="note" gap="sm" style={styles.card}>
+      {note.keptFromConflict && <Badge tone="warning" icon="copy" label="Also edited on another device" />}
+      <PinnedLine lineId={note.lineId} />
+      <Text selectable numberOfLines={cut ? 6 : undefined}>
+        {note.body}
+      </Text>
+      <Row gap="xs" style={styles.foot}>
+        <Text variant="small" tone="muted" style={styles.fill}>
+          {dayAndTime(note.updatedAt)}
+        </Text>
+        {cut && <Button kind="text" label="Show all" onPress={() => setWhole(true)} />}
+        <IconButton
+          icon="edit-2"
+          tone="bronze"
+          testID="note-edit"
+          label={`Edit note: ${opening(note.body)}`}
+          onPress={() => show(editNote(note))}
+        />
+        <IconButton
+          icon="trash-2"
+          tone="muted"
+          testID="note-delete"
+          label={`Delete note: ${opening(note.body)}`}
+          onPress={() => removeWithUndo(projectId, 'notes', note, 'Note')}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function DraftCards() {
+  const styles = useStyles();
+  const { show } = useSheets();
+  const { drafts, keep, drop } = useDrafts();
+  return Object.entries(drafts).map(([key, draft]) => {
+    const discard = () => {
+      drop(key);
+      showToast('Draft discarded.', { action: { label: 'Undo', onPress: () => keep(key, draft) } });
+    };
+    return (
+      <Card key={key} testID="note-draft" gap="sm" style={[styles.card, styles.draft]}>
+        <Badge icon="edit-3" label={draft.id ? 'Unsaved changes' : 'Draft'} />
+        <Text numberOfLines={3}>{draft.body}</Text>
+        <Row wrap style={styles.foot}>
+          <Button kind="text" label="Discard" onPress={discard} />
+          <Button
+            kind="text"
+            label="Continue"
+            onPress={() => show(<NoteEditor draftKey={key} start={draft} />)}
+          />
+        </Row>
+      </Card>
+    );
+  });
+}
+
+export function NotesTab() {
+  const styles = useStyles();
+  const { show } = useSheets();
+  const notes = useField('notes');
+  const drafting = Object.keys(useDrafts().drafts).length > 0;
+  return (
+    <View style={styles.fill}>
+      <ScrollBody>
+        <DraftCards />
+        {notes.map((note) => (
+          <NoteCard key={note.id} note={note} />
+        ))}
+        {notes.length === 0 && !drafting && (
+          <StateCard
+            icon="edit-3"
+            title="No notes yet"
+            message="Write down what you changed. Pin a note to a line, and it shows whenever you work that line."
+          />
+        )}
+      </ScrollBody>
+      <ActionBar>
+        <Button icon="plus" label="Add a note" testID="note-add" onPress={() => show(newNote())} />
+      </ActionBar>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  card: { paddingBottom: space.xs },
+  draft: { borderStyle: 'dashed', borderColor: colors.outline },
+  foot: { justifyContent: 'flex-end', marginRight: -space.sm },
+  pin: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.input,
+    backgroundColor: colors.recessed,
+  },
+}));

@@ -1,0 +1,6 @@
+import { PatternMissing } from '../../../reader/PatternMissing';
+import { useField } from '../context';
+
+export function ReadTab() {
+  return <PatternMissing patternId={useField('patternId')} />;
+}

@@ -1,0 +1,70 @@
+import { WORKSPACE_TABS, type WorkspaceTab } from '@yarn-shop/core/project/project';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../../components/Icon';
+import { Press } from '../../components/Press';
+import { Text } from '../../components/Text';
+import { updateProject } from '../../stores/projects';
+import { COLUMN, space, TARGET, themedStyles } from '../../theme';
+import { useField, useWorkspace } from './context';
+import { capital } from './wording';
+
+const ICONS: Record<WorkspaceTab, IconName> = {
+  materials: 'package',
+  counter: 'plus-circle',
+  read: 'book-open',
+  notes: 'edit-3',
+};
+
+/** `flat` sets each label beside its icon, for a phone on its side. */
+export function TabBar({ flat }: { flat: boolean }) {
+  const styles = useStyles();
+  const { projectId } = useWorkspace();
+  const current = useField('lastTab');
+  return (
+    <View style={styles.bar}>
+      <View role="tablist" aria-label="Project" style={styles.tabs}>
+        {WORKSPACE_TABS.map((tab) => {
+          const tone = tab === current ? 'bronze' : 'muted';
+          return (
+            <Press
+              key={tab}
+              role="tab"
+              aria-selected={tab === current}
+              testID={`tab-${tab}`}
+              onPress={() => updateProject(projectId, { lastTab: tab })}
+              style={[styles.tab, flat && styles.flat]}
+            >
+              {tab === current && <View style={styles.mark} />}
+              <Icon name={ICONS[tab]} tone={tone} />
+              <Text
+                variant="label"
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+                style={styles.label}
+              >
+                {capital(tab)}
+              </Text>
+            </Press>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
+  tabs: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', flexDirection: 'row' },
+  tab: { flex: 1, minHeight: 54, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  flat: { minHeight: TARGET, flexDirection: 'row', gap: space.sm },
+  mark: {
+    position: 'absolute',
+    top: -1,
+    left: '30%',
+    right: '30%',
+    height: 2,
+    backgroundColor: colors.bronze,
+  },
+  label: { fontSize: 11, letterSpacing: 0.7 },
+}));

@@ -1,0 +1,43 @@
+import { locate, notesByLine } from '@yarn-shop/core/project/follow';
+import type { Project } from '@yarn-shop/core/project/project';
+import { createContext, useContext, useMemo } from 'react';
+import type { usePattern } from '../../hooks/usePattern';
+import type { ReaderGuide } from '../../reader/useGuide';
+import { useProject } from '../../stores/projects';
+import type { Moves } from './moves';
+
+export type Workspace = Omit<ReturnType<typeof usePattern>, 'retry'> & {
+  projectId: string;
+  guide: ReaderGuide | undefined;
+  moves: Moves;
+};
+
+export const WorkspaceContext = createContext<Workspace | null>(null);
+export const useWorkspace = () => useContext(WorkspaceContext) as Workspace;
+
+/** One field of the open project. The workspace is only drawn while its project exists. */
+export function useField<Field extends keyof Project>(field: Field): Project[Field] {
+  return useProject(useWorkspace().projectId, (project) => project[field]) as Project[Field];
+}
+
+/** Where the maker is, once the pattern's text is at hand. */
+export function useSpot() {
+  const { guide } = useWorkspace();
+  const place = useField('place');
+  const highlightLineId = useField('highlightLineId');
+  return useMemo(() => guide && locate(guide, { place, highlightLineId }), [guide, place, highlightLineId]);
+}
+
+export function usePinnedNotes() {
+  const { guide } = useWorkspace();
+  const notes = useField('notes');
+  return useMemo(() => guide && notesByLine(guide, notes), [guide, notes]);
+}
+
+/** What one tap counts. A weaver's row is a pick. */
+export function useUnit(label?: Project['counterLabel']): string {
+  const weaving = useWorkspace().pattern?.crafts[0] === 'weaving';
+  const chosen = useField('counterLabel');
+  const unit = label ?? chosen;
+  return weaving && unit === 'row' ? 'pick' : unit;
+}
