@@ -10,10 +10,11 @@ type ProductRow = typeof products.$inferInsert;
 type VariantRow = typeof variants.$inferInsert;
 
 /** Whatever patterns and bundles call for is well stocked. Of the rest, some is low or sold out. */
-function stockOf(variantId: string, isCalledFor: boolean): number {
+function stockOf(variantId: string, position: number, isCalledFor: boolean): number {
   const chance = seeded(variantId)();
-  if (isCalledFor) return 200 + Math.floor(chance * 100);
-  if (chance < 0.06) return 0;
+  if (isCalledFor || position === 0) return 200 + Math.floor(chance * 100);
+  // A product's card shows its first four colours, so those are never sold out.
+  if (chance < 0.06 && position >= 4) return 0;
   return chance < 0.16 ? 1 + Math.floor(chance * 25) : 12 + Math.floor(chance * 80);
 }
 
@@ -50,7 +51,7 @@ export function buildCatalog(patterns: SamplePattern[]) {
         colorName: dye?.name,
         colorFamily: dye?.family,
         colorHex: dye?.hex,
-        stock: product.type === 'pattern' ? null : stockOf(id, position === 0 || calledFor.has(id)),
+        stock: product.type === 'pattern' ? null : stockOf(id, position, calledFor.has(id)),
         imageUrl: file(id, subject, ground),
       };
     });

@@ -18,7 +18,7 @@ describe('filters', () => {
     ['colorFamily=red&colorFamily=green', ['hearth', 'boucle']],
     ['colorFamily=Red,%20GREEN', ['hearth', 'boucle']],
     ['colour_family[]=gray', ['meadow']],
-    ['craft=knitting', ['hearth', 'markers', 'meadow', 'needle', 'sweater']],
+    ['craft=knitting', ['hearth', 'sweater', 'markers', 'meadow', 'needle']],
     ['Craft=%20Crochet%20&type=', ['meadow']],
     ['type=Patterns', ['sweater']],
     ['weight=8%20ply', ['meadow']],

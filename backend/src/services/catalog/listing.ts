@@ -25,7 +25,12 @@ const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : a.id 
 const byRank = (a: Omit<Ranked, 'bit'>, b: Omit<Ranked, 'bit'>) => a.rank - b.rank || byId(a, b);
 
 const RANK_OF: Record<Sort, (record: ListingRecord) => number> = {
-  relevance: ({ isHouseBrand }) => (isHouseBrand ? 0 : 1),
+  relevance: ({
+    isHouseBrand,
+    terms: {
+      type: [type],
+    },
+  }) => (type === 'pattern' || (isHouseBrand && type === 'yarn') ? 0 : isHouseBrand ? 1 : 2),
   price_asc: ({ priceCents }) => priceCents,
   price_desc: ({ priceCents }) => -priceCents,
 };

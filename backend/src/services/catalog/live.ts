@@ -9,7 +9,7 @@ const POLL_MS = 250;
  * Another process's write shows after the next poll, and this process's own at once.
  */
 export async function liveCatalog(context: Context): Promise<() => Promise<CatalogSnapshot>> {
-  const { db, catalogWrites = { count: 0 } } = context;
+  const { db, catalogWrites } = context;
   const snapshot = new CatalogSnapshot();
   let cursor: string | undefined;
   let writesSeen = 0;

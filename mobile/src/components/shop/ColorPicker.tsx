@@ -56,7 +56,7 @@ export function ColorPicker({ label, variants, chosenId, onChoose, needed = 1 }:
 
 const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  option: { minWidth: 64, maxWidth: '100%', alignItems: 'center', gap: 2, paddingHorizontal: space.xs },
+  option: { minWidth: 59, maxWidth: '100%', alignItems: 'center', gap: 2, paddingHorizontal: 2 },
   ring: {
     width: TARGET,
     height: TARGET,

@@ -1,9 +1,10 @@
 import { formatSpare, formatYards } from '@yarn-shop/core/catalog/yardage';
 import { formatCents } from '@yarn-shop/core/commerce/money';
+import { yarnName } from '@yarn-shop/core/project/materials';
 import { Card, Divider } from '../../components/Layout';
 import { CheckRow } from '../../components/Rows';
 import { ColorPicker } from '../../components/shop/ColorPicker';
-import { PartRow } from './PartRow';
+import { PartRow } from '../../components/shop/PartRow';
 import type { Plan } from './plan';
 
 type Props = {
@@ -17,7 +18,7 @@ export function YarnCard({
   onColour,
   onExtra,
 }: Props) {
-  const name = [yarn.title, variant.colorName].filter(Boolean).join(', ');
+  const name = yarnName({ product: yarn, variant });
   const usage = spare
     ? `Uses ${spare.unit === 'yd' ? formatYards(spare.needed) : `${spare.needed} g`}\n${formatSpare(spare)}`
     : undefined;

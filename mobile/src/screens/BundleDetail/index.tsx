@@ -4,20 +4,20 @@ import { costOf, savingOf, type CartEntry } from '@yarn-shop/core/commerce/cart'
 import { formatCents } from '@yarn-shop/core/commerce/money';
 import { useState } from 'react';
 import { Badge } from '../../components/Badge';
-import { Chip, ChipGroup } from '../../components/Chip';
-import { Card, Column, Divider } from '../../components/Layout';
+import { Card, Divider } from '../../components/Layout';
 import { CheckRow, Fact } from '../../components/Rows';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { startingPrice } from '../../components/shop/BundleCard';
 import { DetailFallback, DetailHeading } from '../../components/shop/DetailParts';
 import { Gallery } from '../../components/shop/Gallery';
+import { PartRow } from '../../components/shop/PartRow';
+import { SizeChips } from '../../components/SizeChips';
 import { Text } from '../../components/Text';
 import { useBundle, useShowsSaved } from '../../hooks/useCatalog';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useParams } from '../../navigation/routes';
 import { useCart } from '../../stores/cart';
 import { AddBar } from './AddBar';
-import { PartRow } from './PartRow';
 import { planBundle, type Choices, type Plan } from './plan';
 import { YarnCard } from './YarnCard';
 
@@ -64,23 +64,12 @@ function Contents({ bundle: { pattern, description }, plan, choices, choose }: C
   ];
   return (
     <>
-      <Column gap="sm">
-        <Text variant="label" tone="muted">
-          Size
-        </Text>
-        <ChipGroup role="radiogroup" label="Size">
-          {pattern.sizes.map((size) => (
-            <Chip
-              key={size}
-              role="radio"
-              testID="bundle-size"
-              label={size}
-              selected={size === plan.size}
-              onPress={() => choose({ size })}
-            />
-          ))}
-        </ChipGroup>
-      </Column>
+      <SizeChips
+        testID="bundle-size"
+        sizes={pattern.sizes}
+        value={plan.size}
+        onChange={(size) => choose({ size })}
+      />
       {!!description && <Text>{description}</Text>}
       {plan.yarns.map((slot, index) => (
         <YarnCard

@@ -38,7 +38,7 @@ export function BundlesScreen() {
           <Column style={{ paddingVertical: space.lg }}>
             <SectionHeading
               title="Ready to begin"
-              subtitle="The pattern, the yarn for your size and the notions, together"
+              subtitle="Pattern, yarn and notions, measured for your size"
             />
           </Column>
         }

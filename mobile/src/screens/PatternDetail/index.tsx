@@ -14,7 +14,7 @@ import { useAppNavigation, useParams } from '../../navigation/routes';
 import { SavePdfButton } from '../../pdf/SavePdfButton';
 import { SavedPicture } from '../../shelf/SavedPicture';
 import { useProjects } from '../../stores/projects';
-import { PatternFacts } from '../ProductDetail/PatternFacts';
+import { PatternFacts } from '../../components/shop/PatternFacts';
 import { ProjectCard } from '../Projects/ProjectCard';
 import { ProjectMenu } from '../Projects/ProjectMenu';
 import { StartProjectSheet } from './StartProjectSheet';

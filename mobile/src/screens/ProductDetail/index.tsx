@@ -8,6 +8,7 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { ColorPicker } from '../../components/shop/ColorPicker';
 import { DetailFallback, DetailHeading } from '../../components/shop/DetailParts';
 import { Gallery } from '../../components/shop/Gallery';
+import { PatternFacts } from '../../components/shop/PatternFacts';
 import { SkeletonRows } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useProduct, useShowsSaved } from '../../hooks/useCatalog';
@@ -15,7 +16,6 @@ import { useLibrary } from '../../hooks/useLibrary';
 import { useAppNavigation, useParams } from '../../navigation/routes';
 import { BuyBar, OwnedBar } from './BuyBar';
 import { GoodsFacts, putUp, StockLine } from './GoodsFacts';
-import { PatternFacts } from './PatternFacts';
 import { Related } from './Related';
 
 /** A colour's own picture takes the place of the product's first, which shows one colour too. */
@@ -79,6 +79,11 @@ export function ProductDetailScreen() {
           {!!putUp(product) && (
             <Text variant="small" tone="muted">
               {putUp(product)} each
+            </Text>
+          )}
+          {isPattern && !isOwned && (
+            <Text variant="small" tone="muted">
+              Digital: read it in the app or as a PDF
             </Text>
           )}
           {isOwned && <Badge icon="check" tone="success" label="In your library" />}

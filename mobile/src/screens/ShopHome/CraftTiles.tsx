@@ -9,7 +9,7 @@ import yarn from '../../../assets/images/tile-yarn.webp';
 import { Press } from '../../components/Press';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/routes';
-import { COLUMN, radius, space, themedStyles } from '../../theme';
+import { COLUMN, palettes, radius, space, themedStyles } from '../../theme';
 
 const TILES = [
   { name: 'Yarn', picture: yarn, params: { type: 'yarn' } },
@@ -41,10 +41,10 @@ export function CraftTiles() {
         >
           <View style={[styles.frame, arch]}>
             <Image source={picture} accessibilityLabel="" style={[styles.picture, arch]} />
+            <Text variant="label" center style={styles.name}>
+              {name}
+            </Text>
           </View>
-          <Text variant="label" center>
-            {name}
-          </Text>
         </Press>
       ))}
     </View>
@@ -52,9 +52,11 @@ export function CraftTiles() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg, marginHorizontal: -space.md / 2 },
-  tile: { gap: space.sm, paddingHorizontal: space.md / 2 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginHorizontal: -space.md / 2 },
+  tile: { paddingHorizontal: space.md / 2 },
   frame: { padding: 3, borderRadius: radius.input, borderWidth: 1, borderColor: colors.gold },
+  // The pictures are pale by night too, and leave their foot clear for the name.
+  name: { position: 'absolute', left: 0, right: 0, bottom: space.md, color: palettes.day.ink },
   picture: {
     width: '100%',
     aspectRatio: 3 / 4,

@@ -1,10 +1,17 @@
-import { Column, Row } from '../../components/Layout';
-import { Picture } from '../../components/Picture';
-import { Text } from '../../components/Text';
+import type { ReactNode } from 'react';
+import { Column, Row } from '../Layout';
+import { Picture } from '../Picture';
+import { Text } from '../Text';
 
-type Props = { imageUrl: string | null | undefined; label?: string; title: string; detail?: string };
+type Props = {
+  imageUrl: string | null | undefined;
+  label?: string;
+  title: string;
+  detail?: string;
+  children?: ReactNode;
+};
 
-export function PartRow({ imageUrl, label, title, detail }: Props) {
+export function PartRow({ imageUrl, label, title, detail, children }: Props) {
   return (
     <Row gap="md">
       <Picture path={imageUrl} width={label ? 54 : 36} />
@@ -21,6 +28,7 @@ export function PartRow({ imageUrl, label, title, detail }: Props) {
           </Text>
         )}
       </Column>
+      {children}
     </Row>
   );
 }
