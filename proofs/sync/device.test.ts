@@ -50,7 +50,7 @@ describe('the queue', () => {
     expect(line.put).not.toHaveBeenCalled();
     await world.pass(1);
     expect(line.put.mock.calls).toMatchObject([
-      [expect.any(String), { edits: [{ id: 'count' }, { id: 'place' }] }],
+      [expect.any(String), { edits: [{ id: 'lastTab' }, { id: 'count' }, { id: 'place' }] }],
     ]);
     expect(await onServer()).toMatchObject({ counterValue: 3 });
   });
@@ -137,7 +137,7 @@ describe('the queue', () => {
     ]);
   });
 
-  test('a month of launches offline is one small edit and no conflict', async () => {
+  test('a month of launches offline queue no more than one tap does, and are no conflict', async () => {
     const { world, phone, id, sync, tap, onServer, goOffline } = await twoDevices();
     tap(phone);
     await sync();
@@ -147,7 +147,7 @@ describe('the queue', () => {
       await world.pass(10);
       await phone.restart();
     }
-    expect(phone.ledger().get(id).pending).toHaveLength(2);
+    expect(phone.ledger().get(id).pending).toHaveLength(3);
     await sync();
     expect(await onServer()).toMatchObject({ counterValue: 61, conflicts: [] });
   });
@@ -171,6 +171,15 @@ describe('two devices', () => {
       conflicts: [],
     };
     expect([phone.getProject(id), tablet.getProject(id)]).toMatchObject([expected, expected]);
+  });
+
+  test('the tab that a tablet was left on does not come up under a counting thumb', async () => {
+    const { world, phone, tablet, id, tap } = await twoDevices();
+    tablet.updateProject(id, { lastTab: 'read', textSize: 24 });
+    await world.pass(5_000);
+    tap(phone);
+    await world.pass(5_000);
+    expect(phone.getProject(id)).toMatchObject({ lastTab: 'counter', textSize: 24 });
   });
 
   test('the newer count wins though its clock is a day behind, and the other can be taken with its place', async () => {

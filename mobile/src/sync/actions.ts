@@ -5,6 +5,7 @@ import { MAX_ITEMS, MAX_PROJECTS } from '@yarn-shop/core/project/limits';
 import {
   blankProject,
   positionOf,
+  VIEW_FIELDS,
   type CountConflict,
   type Fields,
   type ItemKind,
@@ -64,13 +65,30 @@ export function projectActions(openLedger: () => Ledger | undefined, newId: () =
     if (project) current().edit(id, fieldChanges(project, differing(project, patch)));
   }
 
-  const updateProject = (id: string, patch: Partial<View & Settings>) => setFields(id, tidyPatch(patch));
+  /**
+   * Work on a tab stamps that tab again. Otherwise the reply to a tap could bring the tab that
+   * another device was left on, and change the screen under the maker's thumb.
+   */
+  function workOn(id: string, changes: Change[], events?: CountEvent[]) {
+    const project = getProject(id);
+    if (!project) return;
+    const tab = fieldChanges(project, { lastTab: project.lastTab });
+    current().edit(id, [...tab, ...changes], events);
+  }
+
+  function updateProject(id: string, given: Partial<View & Settings>) {
+    const project = getProject(id);
+    if (!project) return;
+    const patch = differing(project, tidyPatch(given));
+    if (VIEW_FIELDS.some((field) => field in patch)) workOn(id, fieldChanges(project, patch));
+    else setFields(id, patch);
+  }
 
   /** A new count always goes out with its place. A new place alone leaves the count unstamped. */
   function moveTo(project: Project, to: Position, events: CountEvent[], lastTapAt = project.lastTapAt) {
     const place = pickFields({ ...project, ...to }, FIELD_GROUPS.place);
     const patch = to.counterValue === project.counterValue ? differing(project, place) : { ...to, lastTapAt };
-    current().edit(project.id, fieldChanges(project, patch), events);
+    workOn(project.id, fieldChanges(project, patch), events);
   }
 
   /** False when the counter is locked or nothing would change. */
@@ -112,13 +130,13 @@ export function projectActions(openLedger: () => Ledger | undefined, newId: () =
     if (items.length >= MAX_ITEMS[kind] && !items.some((other) => other.id === item.id)) {
       throw new Error(`A project holds up to ${MAX_ITEMS[kind]} ${ITEM_NAMES[kind]}. Delete one first.`);
     }
-    current().edit(id, [{ kind, id: item.id, value: tidyItem(kind, item) } as Change]);
+    workOn(id, [{ kind, id: item.id, value: tidyItem(kind, item) } as Change]);
   }
 
   /** To undo it, put the same item again. */
   function removeItem(id: string, kind: ItemKind, itemId: string) {
     const exists = getProject(id)?.[kind].some((item) => item.id === itemId);
-    if (exists) current().edit(id, [{ kind, id: itemId, value: null }]);
+    if (exists) workOn(id, [{ kind, id: itemId, value: null }]);
   }
 
   function saveNote(id: string, { id: noteId, body: typed, lineId, openedWith }: NoteDraft): string {

@@ -1,0 +1,235 @@
+import { expect, test } from './support/fixtures';
+import {
+  button,
+  byId,
+  byText,
+  expectAccessible,
+  openSection,
+  signIn,
+  startProject,
+  submitSignIn,
+  untilInstalled,
+} from './support/steps';
+
+const TABLET = { viewport: { width: 820, height: 1180 } };
+
+const expectCount = (page, count) => expect(byId(page, 'counter-value').first()).toHaveText(String(count));
+const expectStatus = (page, status) => expect(byText(page, new RegExp(`· ${status}$`))).toBeVisible();
+const setOffline = (page, offline) => page.context().setOffline(offline);
+const comeToFront = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+async function press(page, testId, times) {
+  const { x, y, width, height } = await byId(page, testId).boundingBox();
+  for (let presses = 0; presses < times; presses++) await page.mouse.click(x + width / 2, y + height / 2);
+}
+
+async function reconnect(page) {
+  await setOffline(page, false);
+  await expectStatus(page, 'Synced');
+}
+
+async function writeNote(page, opener, text) {
+  await byId(page, opener).click();
+  await byId(page, 'note-body').fill(text);
+  await byId(page, 'note-save').click();
+  await expect(byId(page, 'note').filter({ hasText: text })).toBeVisible();
+}
+
+/** Closes the page with no connection, so that nothing is sent on the way out, and opens the app afresh. */
+async function killAndOpen(page, path) {
+  await setOffline(page, true);
+  await page.close();
+  const reopened = await page.context().newPage();
+  await reopened.goto(path);
+  return reopened;
+}
+
+async function begin(page, newMaker) {
+  const maker = await newMaker();
+  await signIn(page, maker);
+  await untilInstalled(page);
+  const id = await startProject(page);
+  await expectStatus(page, 'Synced');
+  const path = `/app/projects/${id}`;
+  return {
+    maker,
+    path,
+    onServer: async () => (await maker.api.get(`/projects/${id}`)).body,
+    async openOn(device) {
+      await signIn(device, maker);
+      await untilInstalled(device);
+      await device.goto(path);
+      await expectStatus(device, 'Synced');
+      return device;
+    },
+  };
+}
+
+test('50 fast taps, killed inside the sync delay, reopen at 50', async ({ page, newMaker }) => {
+  const { path, onServer } = await begin(page, newMaker);
+  await press(page, 'counter-add', 50);
+  const reopened = await killAndOpen(page, path);
+  await expectCount(reopened, 50);
+  await expectStatus(reopened, 'Saved on this device');
+  expect(await onServer()).toMatchObject({ counterValue: 0 });
+});
+
+test('rows counted offline upload after a restart, without the project being opened', async ({
+  page,
+  newMaker,
+}) => {
+  const { onServer } = await begin(page, newMaker);
+  await setOffline(page, true);
+  await press(page, 'counter-add', 12);
+  const reopened = await killAndOpen(page, '/app/library');
+  await expect(byId(reopened, 'library-item')).toBeVisible();
+  await setOffline(reopened, false);
+  await expect.poll(onServer).toMatchObject({ counterValue: 12 });
+});
+
+test('a stale tablet that only scrolls erases nothing, and ripping back syncs', async ({
+  page: phone,
+  newMaker,
+  newDevice,
+}) => {
+  const { openOn, onServer } = await begin(phone, newMaker);
+  await press(phone, 'counter-add', 40);
+  await expectStatus(phone, 'Synced');
+  const tablet = await openOn(await newDevice(TABLET));
+  await expectCount(tablet, 40);
+  await setOffline(tablet, true);
+
+  await press(phone, 'counter-add', 20);
+  await expectStatus(phone, 'Synced');
+  await byId(tablet, 'tab-read').click();
+  await tablet.mouse.move(600, 600);
+  await tablet.mouse.wheel(0, 900);
+  await expectStatus(tablet, 'Saved on this device');
+  await reconnect(tablet);
+  await expectCount(tablet, 60);
+  await expect.poll(async () => (await onServer()).readScroll).toBeGreaterThan(0);
+  expect(await onServer()).toMatchObject({ counterValue: 60, lastTab: 'read', conflicts: [] });
+
+  await press(phone, 'counter-subtract', 8);
+  await expect.poll(onServer).toMatchObject({ counterValue: 52 });
+  await comeToFront(tablet);
+  await expectCount(tablet, 52);
+});
+
+test('when both devices count, the newer wins and one tap takes the other', async ({
+  page: phone,
+  newMaker,
+  newDevice,
+}) => {
+  const { openOn } = await begin(phone, newMaker);
+  const tablet = await openOn(await newDevice(TABLET));
+  await Promise.all([setOffline(phone, true), setOffline(tablet, true)]);
+  await press(phone, 'counter-add', 9);
+  await press(tablet, 'counter-add', 4);
+  await reconnect(tablet);
+  await reconnect(phone);
+
+  await expectCount(phone, 4);
+  await expect(byId(phone, 'count-conflict')).toContainText('The other count was 9');
+  await expectAccessible(phone);
+  await button(phone, 'Use 9').click();
+  await expectCount(phone, 9);
+  await expectStatus(phone, 'Synced');
+  await comeToFront(tablet);
+  await expectCount(tablet, 9);
+  await expect(byId(tablet, 'count-conflict')).toBeHidden();
+});
+
+test('when both devices edit a note, both texts are kept', async ({ page: phone, newMaker, newDevice }) => {
+  const { openOn } = await begin(phone, newMaker);
+  await byId(phone, 'tab-notes').click();
+  await writeNote(phone, 'note-add', 'Cuff on 4 mm');
+  await expectStatus(phone, 'Synced');
+  const tablet = await openOn(await newDevice(TABLET));
+  await setOffline(tablet, true);
+  await writeNote(tablet, 'note-edit', 'Cuff on 3.5 mm');
+  await writeNote(phone, 'note-edit', 'Cuff on 4 mm, 12 rounds');
+  await expectStatus(phone, 'Synced');
+  await reconnect(tablet);
+  await comeToFront(phone);
+  for (const device of [phone, tablet]) {
+    await expect(byId(device, 'note')).toContainText(['Cuff on 4 mm, 12 rounds', 'Cuff on 3.5 mm']);
+  }
+});
+
+test('a 401 keeps counts, notes and the PDF', async ({ page, newMaker }) => {
+  const { maker, path, onServer } = await begin(page, newMaker);
+  await page.goto('/app/library/fernhill-sweater');
+  await byId(page, 'save-pdf').click();
+  await expect(byText(page, 'PDF on this device')).toBeVisible();
+  await page.goto(path);
+  await expectStatus(page, 'Synced');
+  await setOffline(page, true);
+  await byId(page, 'tab-notes').click();
+  await writeNote(page, 'note-add', 'Unsent note');
+  await byId(page, 'tab-counter').click();
+  await press(page, 'counter-add', 7);
+
+  // A change of password ends every other session.
+  const password = 'a-new-password';
+  const changed = await maker.api.post('/me/password', { currentPassword: maker.password, password });
+  expect(changed.status).toBeLessThan(300);
+  const downloads = [];
+  page.on('request', (request) => request.url().includes('/pdf') && downloads.push(request.url()));
+  await setOffline(page, false);
+  await submitSignIn(page, { ...maker, password });
+
+  await expectCount(page, 7);
+  await expect.poll(onServer).toMatchObject({ counterValue: 7, notes: [{ body: 'Unsent note' }] });
+  await page.goto('/app/library/fernhill-sweater');
+  await expect(byText(page, 'PDF on this device')).toBeVisible();
+  expect(downloads).toEqual([]);
+});
+
+test('signing out with unsent work says so, hides it from the next user, and keeps it', async ({
+  page,
+  newMaker,
+}) => {
+  const { maker, onServer } = await begin(page, newMaker);
+  await page
+    .context()
+    .route('**/projects/*', (route) =>
+      route.request().method() === 'PUT' ? route.abort() : route.continue(),
+    );
+  await press(page, 'counter-add', 5);
+
+  async function signOut(warning) {
+    await page.goto('/app/account');
+    await button(page, 'Sign out').click();
+    await expect(byText(page, warning)).toBeVisible();
+    await byId(page, 'confirm').click();
+    await expect(byText(page, warning)).toBeHidden();
+  }
+  await signOut('1 project has changes that are not synced yet');
+  await page.context().unrouteAll();
+
+  const next = await newMaker();
+  await signIn(page, next);
+  await openSection(page, 'Projects');
+  await expect(byText(page, 'No projects yet')).toBeVisible();
+  await signOut('Your projects are synced');
+  expect((await next.api.get('/projects')).body.items).toEqual([]);
+  expect(await onServer()).toMatchObject({ counterValue: 0 });
+
+  await signIn(page, maker);
+  await expect.poll(onServer).toMatchObject({ counterValue: 5 });
+});
+
+test('two tabs of one browser share their unsent rows', async ({ page, newMaker, context }) => {
+  const { path, onServer } = await begin(page, newMaker);
+  const second = await context.newPage();
+  await second.goto(path);
+  await expectStatus(second, 'Synced');
+  await setOffline(page, true);
+  await press(page, 'counter-add', 3);
+  await expectCount(second, 3);
+  await press(second, 'counter-add', 2);
+  await expectCount(page, 5);
+  await reconnect(page);
+  expect(await onServer()).toMatchObject({ counterValue: 5, conflicts: [] });
+});
