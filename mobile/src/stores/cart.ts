@@ -142,7 +142,7 @@ function followSession({ status, user }: ReturnType<typeof useSession.getState>)
   const { userId, loaded } = useCart.getState();
   if (status === 'loading' || (loaded && userId === user?.id)) return;
   void openCart(user?.id);
-  void resumePayment(user?.id);
+  void resumePayment();
 }
 
 export function startCartSync(): void {
@@ -153,5 +153,3 @@ export function startCartSync(): void {
   AppState.addEventListener('change', (state) => state === 'active' && syncCartQuietly());
   followSession(useSession.getState());
 }
-
-export const eraseCart = (userId: string) => removeKey(keyFor(userId));

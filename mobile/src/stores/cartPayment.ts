@@ -15,6 +15,7 @@ type PaymentState = {
   receipt?: Receipt;
   problem?: string;
 };
+type Payer = { userId: string; token: string | null };
 type Ending = Pick<PaymentState, 'receipt' | 'problem'>;
 
 const ASK_EVERY_MS = 3_000;
@@ -22,13 +23,20 @@ const ASK_EVERY_MS = 3_000;
 export const usePayment = create<PaymentState>(() => ({ phase: 'idle' }));
 
 /** Holds the idempotency key of a payment with no answer yet, and nothing of the card. */
-const slot = (userId: string) => userKey(userId, 'payment');
-const isSignedIn = (userId: string) => useSession.getState().user?.id === userId;
+const slot = ({ userId }: Payer) => userKey(userId, 'payment');
 
-async function finish(userId: string, ending: Ending) {
+function currentPayer(): Payer | undefined {
+  const { user, token } = useSession.getState();
+  return user ? { userId: user.id, token } : undefined;
+}
+
+// By token, so that work left over from an earlier sign-in stops even when the same account returns.
+const isSignedIn = ({ token }: Payer) => useSession.getState().token === token;
+
+async function finish(payer: Payer, ending: Ending) {
+  if (!isSignedIn(payer)) return;
   // A key left behind is only asked about once more.
-  await removeKey(slot(userId)).catch(() => {});
-  if (!isSignedIn(userId)) return;
+  await removeKey(slot(payer)).catch(() => {});
   usePayment.setState({ phase: 'idle', ...ending }, true);
   void queryClient.invalidateQueries();
 }
@@ -41,12 +49,12 @@ function endingOf(outcome: AttemptOutcome): Ending | undefined {
 }
 
 /** Asks until the server knows. After a sign-out the key waits on the device for that account's return. */
-async function askUntilKnown(userId: string, key: string): Promise<Ending | undefined> {
-  while (isSignedIn(userId)) {
+async function askUntilKnown(payer: Payer, key: string): Promise<Ending | undefined> {
+  while (isSignedIn(payer)) {
     usePayment.setState({ phase: 'unknown' }, true);
     const ending = await askAboutPayment(key).then(endingOf, () => undefined);
     if (ending) {
-      await finish(userId, ending);
+      await finish(payer, ending);
       return ending;
     }
     await new Promise((wake) => setTimeout(wake, ASK_EVERY_MS));
@@ -62,31 +70,32 @@ const refusal = (error: unknown): Ending | undefined =>
 
 /** Runs `prepare`, then buys the server's cart. The outcome arrives in `usePayment`. */
 export async function pay(body: OrderBody, prepare: () => Promise<void>): Promise<void> {
-  const userId = useSession.getState().user?.id;
-  if (!userId || usePayment.getState().phase !== 'idle') return;
+  const payer = currentPayer();
+  if (!payer || usePayment.getState().phase !== 'idle') return;
   usePayment.setState({ phase: 'sending' }, true);
   const key = randomUUID();
   try {
     await prepare();
-    await writeJson(slot(userId), key);
+    await writeJson(slot(payer), key);
   } catch (error) {
-    return finish(userId, { problem: `${messageOf(error)} You were not charged.` });
+    return finish(payer, { problem: `${messageOf(error)} You were not charged.` });
   }
-  if (!isSignedIn(userId)) return;
+  if (!isSignedIn(payer)) return;
   const ending = await postOrder(key, body).then(
     (receipt) => (receipt.order ? { receipt } : undefined),
     refusal,
   );
-  await (ending ? finish(userId, ending) : askUntilKnown(userId, key));
+  await (ending ? finish(payer, ending) : askUntilKnown(payer, key));
 }
 
 /** Picks up a payment that was unanswered when the app closed or the account signed out. */
-export async function resumePayment(userId?: string): Promise<void> {
+export async function resumePayment(): Promise<void> {
   usePayment.setState({ phase: 'idle' }, true);
-  const key = userId && (await readJson<string>(slot(userId)));
-  if (!userId || !key) return;
-  const { receipt, problem } = (await askUntilKnown(userId, key)) ?? {};
-  if (!isSignedIn(userId)) return;
+  const payer = currentPayer();
+  const key = payer && (await readJson<string>(slot(payer)));
+  if (!payer || !key) return;
+  const { receipt, problem } = (await askUntilKnown(payer, key)) ?? {};
+  if (!isSignedIn(payer)) return;
   if (receipt) showToast(`Your payment went through. Order ${receipt.order.number} is placed.`);
   if (problem) showToast(problem, { tone: 'error' });
 }

@@ -5,4 +5,7 @@ import { validated } from '../route';
 
 export const uuidParams = z.object({ id: z.uuid().toLowerCase() });
 
+/** Spread into a route that reads `keyOf`, for the OpenAPI document. */
+export const takesKey = { headers: z.object({ 'Idempotency-Key': idempotencyKey }) };
+
 export const keyOf = (req: Request) => validated(idempotencyKey, req.get('Idempotency-Key'));

@@ -16,7 +16,7 @@ import { placeOrder } from '../../services/checkout';
 import { loyaltyOf } from '../../services/loyalty';
 import { outcomeOf, type Till } from '../../services/settlement';
 import { route } from '../route';
-import { keyOf, uuidParams } from './inputs';
+import { keyOf, takesKey, uuidParams } from './inputs';
 
 export function orderRoutes(till: Till) {
   const { db } = till;
@@ -25,7 +25,8 @@ export function orderRoutes(till: Till) {
       {
         method: 'post',
         path: '/orders',
-        summary: 'Buy the cart (needs an Idempotency-Key header)',
+        summary: 'Buy the cart',
+        ...takesKey,
         access: 'user',
         body: orderBody,
         reply: receipt,

@@ -18,7 +18,7 @@ import { adjustPoints } from '../../services/loyalty';
 import { cancelOrder, moveOrder, refundOrder } from '../../services/refunds';
 import type { Till } from '../../services/settlement';
 import { route } from '../route';
-import { keyOf, uuidParams } from './inputs';
+import { keyOf, takesKey, uuidParams } from './inputs';
 
 const access = 'staff';
 
@@ -85,7 +85,8 @@ export function staffMoneyRoutes(till: Till) {
       {
         ...paysBack,
         path: '/admin/orders/:id/refunds',
-        summary: 'Refund an order whole or by line (needs an Idempotency-Key header)',
+        summary: 'Refund an order whole or by line',
+        ...takesKey,
         body: refundBody,
       },
       ({ params, body, req }) => refundOrder(till, params.id, keyOf(req), body),
@@ -94,7 +95,8 @@ export function staffMoneyRoutes(till: Till) {
       {
         method: 'post',
         path: '/admin/points',
-        summary: 'Add or take points (needs an Idempotency-Key header)',
+        summary: 'Add or take points',
+        ...takesKey,
         access,
         body: pointsBody,
         reply: loyalty,

@@ -49,7 +49,6 @@ export function AddressFields({ form: { control, setFocus } }: { form: AddressFo
           {...then('zip')}
           name="state"
           label="State"
-          placeholder="NY"
           style={fieldPair.field}
           {...autofill('address-level1', 'postal-address-region', 'addressState')}
         />

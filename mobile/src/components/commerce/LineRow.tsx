@@ -13,16 +13,12 @@ export function LineRow({ line: { title, type, colorName, imageUrl, qty, totalCe
     <Row gap="md" accessible testID="line">
       <Picture path={imageUrl} width={42} />
       <Column grow gap="xs">
-        <Row spread wrap gap="xs">
-          <Text variant="strong" style={{ flexShrink: 1 }}>
-            {title}
-          </Text>
-          <Text>{formatCents(totalCents)}</Text>
-        </Row>
+        <Text variant="strong">{title}</Text>
         <Text variant="small" tone="muted">
           {note ? `${detail} · ${note}` : detail}
         </Text>
       </Column>
+      <Text>{formatCents(totalCents)}</Text>
     </Row>
   );
 }

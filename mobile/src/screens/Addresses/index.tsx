@@ -27,7 +27,7 @@ function AddressCard({ address, onEdit, onRemove }: CardProps) {
       </Row>
       <Text tone="muted">{postalLines(address)}</Text>
       <Row wrap>
-        <Button compact kind="secondary" label="Edit" onPress={onEdit} />
+        <Button compact kind="secondary" icon="edit-2" label="Edit" onPress={onEdit} />
         {!address.isDefault && (
           <Button kind="text" label="Make default" busy={save.isPending} onPress={makeDefault} />
         )}

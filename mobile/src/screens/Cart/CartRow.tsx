@@ -31,14 +31,16 @@ function StockWarning({ entry: { item, parts }, most }: { entry: CartEntry; most
   const key = itemKey(item);
   if (most > 0) {
     const reduce = { label: `Change to ${most}`, onPress: () => setQuantity(key, most) };
-    return <Notice tone="error" message={`Only ${most} left for this line.`} actions={[reduce]} />;
+    return <Notice tone="error" message={`There is stock for only ${most}.`} actions={[reduce]} />;
   }
   const message =
     parts.length === 0
       ? 'This is no longer sold.'
       : isBundle(item)
         ? 'There is not enough stock to make up this bundle.'
-        : 'None left for this line.';
+        : parts[0]?.stock === 0
+          ? 'This has sold out.'
+          : 'The last of these are in a bundle in your cart.';
   return (
     <Notice
       tone="error"

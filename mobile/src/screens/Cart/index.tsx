@@ -20,7 +20,7 @@ import { useUserId } from '../../stores/session';
 import { CartRow } from './CartRow';
 import { FreeShipping } from './FreeShipping';
 
-function CheckoutBar({ subtotalCents, isShort }: { subtotalCents: number; isShort: boolean }) {
+function CheckoutBar({ totalCents, isShort }: { totalCents?: number; isShort: boolean }) {
   const navigation = useAppNavigation();
   const online = useOnline();
   const next = useUserId() ? 'Check out' : 'Sign in to check out';
@@ -29,7 +29,7 @@ function CheckoutBar({ subtotalCents, isShort }: { subtotalCents: number; isShor
     <ActionBar>
       <Button
         testID="checkout"
-        label={obstacle ?? `${next} · ${formatCents(subtotalCents)}`}
+        label={obstacle ?? (totalCents ? `${next} · ${formatCents(totalCents)}` : next)}
         disabled={!!obstacle}
         onPress={() => navigation.navigate('Checkout')}
       />
@@ -57,7 +57,7 @@ export function CartScreen() {
       subtitle={isEmpty ? undefined : counted(count, 'item')}
       actions={null}
       footer={
-        !isEmpty && <CheckoutBar subtotalCents={subtotalCents} isShort={shortagesIn(entries).length > 0} />
+        !isEmpty && <CheckoutBar totalCents={quote?.totalCents} isShort={shortagesIn(entries).length > 0} />
       }
     >
       <ScrollBody onRefresh={refresh}>

@@ -8,6 +8,7 @@ import type { ShippingMethod } from '@yarn-shop/core/commerce/shipping';
 import { stateCode, zoneOfState } from '@yarn-shop/core/commerce/states';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useAddressForm } from '../../components/commerce/AddressFields';
 import { useAddresses, useSaveAddress } from '../../hooks/useAddresses';
 import { useQuote } from '../../hooks/useQuote';
@@ -62,6 +63,7 @@ export function useCheckout() {
 
   async function payFor(shown: Quote, to: Pick<OrderBody, 'address' | 'addressId'>) {
     async function send(payment?: OrderBody['payment']) {
+      Keyboard.dismiss();
       if (to.address && delivery.keepsNew) {
         // Stays on the typed address, although it is about to appear among the saved ones.
         delivery.pick(NEW_ADDRESS);

@@ -82,7 +82,7 @@ export function OrderConfirmationScreen() {
   const { query, isNew } = useOrder(useParams<'OrderConfirmation'>().orderId);
   const { data: order, error, refetch } = query;
   return (
-    <Screen title={isNew ? 'Order confirmed' : order ? `Order ${order.number}` : 'Order'}>
+    <Screen title={isNew ? 'Confirmed' : order ? `Order ${order.number}` : 'Order'}>
       <ScrollBody>
         {order ? (
           <Details order={order} isNew={isNew} />
