@@ -8,7 +8,7 @@ export type CountEvent = { kind: CountAction; at: string; counterValue: number; 
 
 export type HistoryEntry = CountEvent | (CountConflict & { kind: 'conflict' });
 
-export const HISTORY_LENGTH = 60;
+const HISTORY_LENGTH = 60;
 
 /** Adds an event, newest first. A run of highlighter moves is one event, so it cannot push the taps out. */
 export function remember(events: readonly CountEvent[], event: CountEvent): CountEvent[] {
