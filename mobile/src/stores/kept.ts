@@ -12,15 +12,16 @@ const useValues = create<Record<string, unknown>>(() => ({}));
  * A small value of the signed-in account that stays on this device and is never synced, such as a draft.
  * It is undefined until it has been read, and null when there is none.
  */
-export function useKept<Value>(name: string): [Value | null | undefined, (value: Value | null) => void] {
+export function useKept<Value>(name: string) {
   const key = userKey(useUserId() ?? '', `kept:${name}`);
   useEffect(() => {
     if (key in useValues.getState()) return;
     void readJson(key).then((value) => useValues.setState((values) => ({ [key]: value ?? null, ...values })));
   }, [key]);
 
-  const keep = useCallback(
-    (value: Value | null) => {
+  const change = useCallback(
+    (next: (last: Value | null) => Value | null) => {
+      const value = next((useValues.getState()[key] ?? null) as Value | null);
       useValues.setState({ [key]: value });
       (value === null ? removeKey(key) : writeJson(key, value)).catch(() =>
         showToast('This device could not save that. Free some space.', { tone: 'error' }),
@@ -28,5 +29,5 @@ export function useKept<Value>(name: string): [Value | null | undefined, (value:
     },
     [key],
   );
-  return [useValues((values) => values[key]) as Value | null | undefined, keep];
+  return [useValues((values) => values[key]) as Value | null | undefined, change] as const;
 }

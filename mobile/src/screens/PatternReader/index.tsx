@@ -1,5 +1,108 @@
+import type { OwnedPattern } from '@yarn-shop/core/api/library';
+import type { ReadLine } from '@yarn-shop/core/pattern/types';
+import { findLine } from '@yarn-shop/core/project/follow';
+import { useCallback } from 'react';
+import { Announcer } from '../../components/Announcer';
+import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Layout';
+import { CheckRow } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { usePattern } from '../../hooks/usePattern';
+import { useAppNavigation, useParams } from '../../navigation/routes';
+import { CorrectionNotice } from '../../reader/Correction';
+import { Dock, LineCaption, LineStepper } from '../../reader/Dock';
+import { PatternMissing } from '../../reader/PatternMissing';
+import { Reader } from '../../reader/Reader';
+import { SheetHost, useSheets } from '../../reader/sheets';
+import { SizeButton } from '../../reader/SizeButton';
+import { useGuide } from '../../reader/useGuide';
+import { FIRST_VIEW, type ReaderView } from '../../reader/view';
+import { useKept } from '../../stores/kept';
+import { space } from '../../theme';
+
+/** How a pattern was left when read with no project. */
+type Bookmark = ReaderView & { size: string | null; lineId: string | null };
+
+const UNREAD: Bookmark = { ...FIRST_VIEW, size: null, lineId: null };
+
+type SizeProps = { sizes: string[]; size: string | null; onChange: (size: string | null) => void };
+
+function SizeSheet({ sizes, size, onChange }: SizeProps) {
+  const { close } = useSheets();
+  return (
+    <Sheet title="Show numbers for" onClose={close}>
+      <Column role="radiogroup" aria-label="Size" gap="xs">
+        {[null, ...sizes].map((option) => (
+          <CheckRow
+            key={option ?? ''}
+            role="radio"
+            title={option ?? 'All sizes'}
+            checked={option === size}
+            onChange={() => {
+              close();
+              onChange(option);
+            }}
+          />
+        ))}
+      </Column>
+    </Sheet>
+  );
+}
+
+function OpenPattern({ pattern }: { pattern: OwnedPattern }) {
+  const { patternId, sizes } = pattern;
+  const navigation = useAppNavigation();
+  const { show } = useSheets();
+  const [stored, store] = useKept<Partial<Bookmark>>(`reading:${patternId}`);
+  const bookmark = { ...UNREAD, ...stored };
+  const size = sizes.find((known) => known === bookmark.size) ?? null;
+  const guide = useGuide(pattern, size);
+  const change = useCallback((patch: Partial<Bookmark>) => store((last) => ({ ...last, ...patch })), [store]);
+  const onHighlight = useCallback((line: ReadLine) => change({ lineId: line.id }), [change]);
+  if (!guide || stored === undefined) return <PatternMissing patternId={patternId} />;
+
+  const lines = { guide, current: findLine(guide, bookmark.lineId), onHighlight };
+  const chooseSize = () =>
+    show(<SizeSheet sizes={sizes} size={size} onChange={(chosen) => change({ size: chosen })} />);
+  const sizeControl = sizes.length > 1 && (
+    <SizeButton size={size} hint="Choose a size" icon="chevron-down" onPress={chooseSize} />
+  );
+  return (
+    <>
+      <Reader {...lines} pattern={pattern} view={bookmark} onView={change} sizeControl={sizeControl} />
+      {!bookmark.showPdf && (
+        <Dock>
+          <Row wrap gap="xs">
+            <LineStepper {...lines} />
+            <LineCaption {...lines} />
+            <Button
+              compact
+              label="Start"
+              aria-label="Start a project"
+              onPress={() => navigation.popTo('PatternDetail', { patternId, start: 'true' })}
+            />
+          </Row>
+        </Dock>
+      )}
+      <Announcer message={lines.current?.text ?? ''} />
+    </>
+  );
+}
 
 export function PatternReaderScreen() {
-  return <Screen title="PatternReader">{null}</Screen>;
+  const { patternId } = useParams<'PatternReader'>();
+  const { pattern, locked, linesBefore } = usePattern(patternId);
+  return (
+    <SheetHost>
+      <Screen title={pattern?.title ?? 'Pattern'} subtitle={pattern?.designer} actions={null} offline={false}>
+        {pattern && linesBefore && (
+          <Column style={{ padding: space.sm }}>
+            <CorrectionNotice pattern={pattern} linesBefore={linesBefore} />
+          </Column>
+        )}
+        {pattern && !locked ? <OpenPattern pattern={pattern} /> : <PatternMissing patternId={patternId} />}
+      </Screen>
+    </SheetHost>
+  );
 }

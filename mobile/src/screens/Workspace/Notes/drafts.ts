@@ -13,14 +13,14 @@ export type Draft = {
 /** A project's unsaved notes. Every keystroke is written, so neither a kill nor a closed sheet loses one. */
 export function useDrafts() {
   const [stored, store] = useKept<Record<string, Draft>>(`drafts:${useWorkspace().projectId}`);
-  const drafts = stored ?? {};
   return {
     loaded: stored !== undefined,
-    drafts,
-    keep: (key: string, draft: Draft) => store({ ...drafts, [key]: draft }),
-    drop(key: string) {
-      const rest = Object.entries(drafts).filter(([other]) => other !== key);
-      store(rest.length > 0 ? Object.fromEntries(rest) : null);
-    },
+    drafts: stored ?? {},
+    keep: (key: string, draft: Draft) => store((drafts) => ({ ...drafts, [key]: draft })),
+    drop: (key: string) =>
+      store((drafts) => {
+        const rest = Object.entries(drafts ?? {}).filter(([other]) => other !== key);
+        return rest.length > 0 ? Object.fromEntries(rest) : null;
+      }),
   };
 }

@@ -1,6 +1,105 @@
+import type { ReadLine } from '@yarn-shop/core/pattern/types';
+import type { Note } from '@yarn-shop/core/project/project';
+import { useCallback, useMemo } from 'react';
+import { View } from 'react-native';
+import { Row } from '../../../components/Layout';
+import { Dock, LineCaption, LineStepper } from '../../../reader/Dock';
 import { PatternMissing } from '../../../reader/PatternMissing';
-import { useField } from '../context';
+import { Reader } from '../../../reader/Reader';
+import { useSheets } from '../../../reader/sheets';
+import { SizeButton } from '../../../reader/SizeButton';
+import { useKeys } from '../../../reader/useKeys';
+import type { ReaderView } from '../../../reader/view';
+import { updateProject } from '../../../stores/projects';
+import { themedStyles } from '../../../theme';
+import { useField, usePinnedNotes, useSpot, useWorkspace } from '../context';
+import { Counter } from '../Counter';
+import { editNote, newNote } from '../Notes/NoteEditor';
+import { useShape } from '../useShape';
+import { SmallCounter } from './SmallCounter';
+
+function useView(): ReaderView {
+  return {
+    readScroll: useField('readScroll'),
+    readAnchorLineId: useField('readAnchorLineId'),
+    textSize: useField('textSize'),
+    showAllSizes: useField('showAllSizes'),
+    showPdf: useField('showPdf'),
+    pdfPage: useField('pdfPage'),
+    pdfZoom: useField('pdfZoom'),
+    pdfRuler: useField('pdfRuler'),
+  };
+}
+
+function SizeToggle() {
+  const { projectId, pattern } = useWorkspace();
+  const size = useField('size');
+  const all = useField('showAllSizes');
+  if (!pattern?.sizes.includes(size) || pattern.sizes.length < 2) return null;
+  return (
+    <SizeButton
+      size={all ? null : size}
+      hint={all ? `Show only size ${size}` : 'Show all sizes'}
+      icon="repeat"
+      onPress={() => updateProject(projectId, { showAllSizes: !all })}
+    />
+  );
+}
 
 export function ReadTab() {
-  return <PatternMissing patternId={useField('patternId')} />;
+  const styles = useStyles();
+  const { projectId, pattern, guide, moves } = useWorkspace();
+  const { show } = useSheets();
+  const patternId = useField('patternId');
+  const following = useField('followPattern');
+  const shape = useShape();
+  const view = useView();
+  const spot = useSpot();
+  const pinned = usePinnedNotes();
+  const onPin = useCallback((line: ReadLine) => show(newNote(line.id)), [show]);
+  const onOpenNote = useCallback((note: Note) => show(editNote(note)), [show]);
+  useKeys(useMemo(() => ({ ' ': moves.add, ArrowRight: moves.add, ArrowLeft: moves.subtract }), [moves]));
+  if (!pattern || !guide || !spot) return <PatternMissing patternId={patternId} />;
+
+  const { step, line: current } = spot;
+  const lines = { guide, current, onHighlight: moves.highlight, onPin };
+  return (
+    <View style={[styles.fill, shape !== 'upright' && styles.beside]}>
+      <View style={styles.fill}>
+        <Reader
+          {...lines}
+          pattern={pattern}
+          view={view}
+          onView={(change) => updateProject(projectId, change)}
+          related={following ? [...step.before, ...step.alongside, step.repeatLine] : []}
+          pinned={pinned}
+          onOpenNote={onOpenNote}
+          sizeControl={<SizeToggle />}
+        />
+        {shape === 'tablet' && !view.showPdf && (
+          <Dock>
+            <Row>
+              <LineStepper {...lines} />
+              <LineCaption {...lines} />
+            </Row>
+          </Dock>
+        )}
+      </View>
+      <View style={shape !== 'upright' && [styles.aside, shape === 'tablet' ? styles.wide : styles.narrow]}>
+        {shape === 'tablet' ? (
+          <Counter stacked />
+        ) : (
+          <SmallCounter lines={lines} step={following ? step : undefined} />
+        )}
+      </View>
+    </View>
+  );
 }
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1, minWidth: 0 },
+  beside: { flexDirection: 'row' },
+  aside: { borderLeftWidth: 1, borderColor: colors.divider },
+  wide: { width: '44%', maxWidth: 460 },
+  narrow: { width: 300, maxWidth: '50%', justifyContent: 'flex-end', backgroundColor: colors.card },
+}));

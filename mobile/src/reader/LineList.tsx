@@ -1,0 +1,131 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReadLine } from '@yarn-shop/core/pattern/types';
+import { findLine } from '@yarn-shop/core/project/follow';
+import type { Note } from '@yarn-shop/core/project/project';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { haptic } from '../platform/haptics';
+import { space } from '../theme';
+import { FloatingButton } from './FloatingButton';
+import { LineRow, type RowActions } from './LineRow';
+import { LineSheet } from './LineSheet';
+import { useSheets } from './sheets';
+import { useAnchoredScroll, type Side } from './useAnchoredScroll';
+import type { ReaderGuide } from './useGuide';
+import type { ReaderView } from './view';
+
+export type LineListHandle = { show: (index: number, atEyeLevel: boolean) => void };
+
+/** What a screen decides about the lines. Functions must be stable, or every line is drawn again. */
+export type Lines = {
+  guide: ReaderGuide;
+  view: ReaderView;
+  onView: (change: Partial<ReaderView>) => void;
+  current: ReadLine | null;
+  onHighlight: (line: ReadLine) => void;
+  /** Lines that bear on the current row. */
+  related?: readonly (ReadLine | null)[];
+  pinned?: Map<string, Note[]>;
+  onPin?: (line: ReadLine) => void;
+  onOpenNote?: (note: Note) => void;
+};
+
+type Props = Lines & { search: RegExp | null; ref: Ref<LineListHandle> };
+
+const idOf = (line: ReadLine) => line.id;
+
+/** Runs when `value` changes, and not for its first. */
+function useChange(value: unknown, react: () => void) {
+  const last = useRef(value);
+  useEffect(() => {
+    if (last.current !== value) react();
+    last.current = value;
+  });
+}
+
+export function LineList({ guide, view, onView, current, related, pinned, search, ref, ...on }: Props) {
+  const { onHighlight, onPin, onOpenNote } = on;
+  const { lines } = guide.reading;
+  const { show } = useSheets();
+  const { width, fontScale } = useWindowDimensions();
+  const [away, setAway] = useState<Side>(null);
+  const [dragged, setDragged] = useState<number | null>(null);
+  const [start] = useState(() => {
+    const top = findLine(guide, view.readAnchorLineId)?.index;
+    return { top, index: top ?? current?.index ?? 0 };
+  });
+  const scroller = useAnchoredScroll(start.top, {
+    current: current?.index,
+    onAway: setAway,
+    onRest(top, readScroll) {
+      const readAnchorLineId = lines[top]?.id ?? null;
+      if (readAnchorLineId !== view.readAnchorLineId) onView({ readAnchorLineId, readScroll });
+    },
+  });
+  useImperativeHandle(ref, () => scroller, [scroller]);
+  useChange(current?.id, () => scroller.reveal(true));
+  useChange(`${view.textSize} ${view.showAllSizes} ${width} ${fontScale}`, scroller.settle);
+
+  const over = useRef<number | null>(null);
+  const actions = useMemo(
+    (): RowActions => ({
+      highlight: onHighlight,
+      openNote: onOpenNote,
+      inspect: (line) => show(<LineSheet line={line} glossary={guide.glossary} onPin={onPin} />),
+      drag(from, distance) {
+        const index = scroller.lineUnder(from.index, distance);
+        if (index === over.current) return;
+        over.current = index;
+        haptic('press');
+        setDragged(index);
+      },
+      drop(keep) {
+        const line = lines[over.current ?? -1];
+        over.current = null;
+        setDragged(null);
+        if (keep && line) onHighlight(line);
+      },
+    }),
+    [onHighlight, onOpenNote, onPin, show, guide, lines, scroller],
+  );
+
+  return (
+    <View style={styles.fill} onLayout={scroller.resized}>
+      <FlashList
+        ref={scroller.attach}
+        testID="pattern-text"
+        data={lines}
+        keyExtractor={idOf}
+        initialScrollIndex={start.index}
+        scrollEnabled={dragged === null}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onLoad={scroller.opened}
+        onScroll={scroller.scrolled}
+        renderItem={({ item: line }) => (
+          <LineRow
+            line={line}
+            size={view.textSize}
+            allSizes={view.showAllSizes}
+            glossary={guide.glossary}
+            search={search}
+            current={line === current}
+            lit={line.index === (dragged ?? current?.index)}
+            marked={related?.includes(line) ?? false}
+            notes={pinned?.get(line.id)}
+            actions={actions}
+          />
+        )}
+      />
+      {away && (
+        <FloatingButton
+          icon={away === 'above' ? 'arrow-up' : 'arrow-down'}
+          label="Back to my line"
+          onPress={() => scroller.reveal(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, content: { paddingBottom: 3 * space.xxxl } });

@@ -1,0 +1,170 @@
+import type { Glossary } from '@yarn-shop/core/pattern/glossary';
+import type { ReadLine } from '@yarn-shop/core/pattern/types';
+import type { Note } from '@yarn-shop/core/project/project';
+import { memo, useRef } from 'react';
+import { Platform, Pressable, View } from 'react-native';
+import { Icon } from '../components/Icon';
+import { Press } from '../components/Press';
+import { Text } from '../components/Text';
+import { COLUMN, fonts, radius, space, TARGET, themedStyles } from '../theme';
+import { LineText } from './LineText';
+import { shownText } from './runs';
+
+export type RowActions = {
+  highlight: (line: ReadLine) => void;
+  inspect: (line: ReadLine) => void;
+  openNote?: (note: Note) => void;
+  /** The grip is `distance` below where it was taken. */
+  drag: (from: ReadLine, distance: number) => void;
+  drop: (keep: boolean) => void;
+};
+
+type Props = {
+  line: ReadLine;
+  size: number;
+  allSizes: boolean;
+  glossary: Glossary;
+  search: RegExp | null;
+  /** The maker's line. It holds the grip for the whole of a drag. */
+  current: boolean;
+  /** Under the highlighter: the current line, or the one that a drag is over. */
+  lit: boolean;
+  /** It bears on the current row, or is the match that a search is on. */
+  marked: boolean;
+  notes?: Note[];
+  actions: RowActions;
+};
+
+function Grip({ line, actions, lit }: Pick<Props, 'line' | 'actions' | 'lit'>) {
+  const takenAt = useRef(0);
+  return (
+    <View
+      aria-hidden
+      testID="highlighter-grip"
+      style={[useStyles().grip, NO_PANNING]}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={({ nativeEvent }) => {
+        takenAt.current = nativeEvent.pageY;
+        actions.drag(line, 0);
+        // On Android, true keeps the list from taking the touch.
+        return true;
+      }}
+      onResponderMove={({ nativeEvent }) => actions.drag(line, nativeEvent.pageY - takenAt.current)}
+      onResponderRelease={() => actions.drop(true)}
+      onResponderTerminate={() => actions.drop(false)}
+    >
+      {lit && <Icon name="menu" size={18} tone="bronze" />}
+    </View>
+  );
+}
+
+/** A tap highlights a line. On the highlighted line, a tap explains an abbreviation. */
+export const LineRow = memo(function LineRow(props: Props) {
+  const { line, size, allSizes, glossary, search, current, lit, marked, notes, actions } = props;
+  const styles = useStyles();
+  const heading = line.kind === 'heading';
+  const dimmed = line.skipped && !allSizes;
+  const text = shownText(line, allSizes);
+  if (!text.trim() && !current && !notes) return <View style={{ height: size / 2 }} />;
+
+  const words = (
+    <LineText
+      line={line}
+      allSizes={allSizes}
+      size={heading ? Math.round(size * 1.35) : size}
+      search={search}
+      glossary={current && !heading ? glossary : undefined}
+      variant={heading ? 'heading' : 'body'}
+      tone={dimmed && !lit ? 'muted' : heading && !lit ? 'bronze' : 'ink'}
+      onLongPress={current ? () => actions.inspect(line) : undefined}
+      suppressHighlighting
+      style={dimmed && styles.dimmed}
+    />
+  );
+  const box = [styles.line, dimmed && styles.otherSize, marked && styles.marked, lit && styles.lit];
+  return (
+    <View style={[styles.row, heading && styles.heading]}>
+      <View>
+        {current ? (
+          <View testID="highlighted-line" aria-current="step" style={box}>
+            {words}
+          </View>
+        ) : (
+          <Pressable
+            role="button"
+            testID="pattern-line"
+            aria-label={dimmed ? `${text} (for other sizes)` : undefined}
+            accessibilityHint="Moves the highlighter here"
+            onPress={() => actions.highlight(line)}
+            onLongPress={() => actions.inspect(line)}
+            style={({ pressed }) => [box, pressed && styles.marked]}
+          >
+            {words}
+          </Pressable>
+        )}
+        {(current || lit) && <Grip line={line} actions={actions} lit={lit} />}
+      </View>
+      {notes?.map((note) => (
+        <Press
+          key={note.id}
+          quiet
+          testID="pinned-note"
+          onPress={() => actions.openNote?.(note)}
+          style={styles.note}
+        >
+          <Icon name="bookmark" size={15} tone="bronze" />
+          <Text numberOfLines={6} style={[styles.noteText, { fontSize: size - 2, lineHeight: size + 4 }]}>
+            {note.body}
+          </Text>
+        </Press>
+      ))}
+    </View>
+  );
+});
+
+/** A browser would otherwise scroll, or select text, under the grip. */
+const NO_PANNING: object =
+  Platform.OS === 'web' ? { touchAction: 'none', cursor: 'grab', userSelect: 'none' } : {};
+
+const useStyles = themedStyles((colors) => ({
+  row: { width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+  heading: { paddingTop: space.lg },
+  line: {
+    minHeight: TARGET,
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xxl + space.xs,
+    borderLeftWidth: 4,
+    borderColor: 'transparent',
+  },
+  otherSize: { marginLeft: space.lg, borderLeftWidth: 1, borderColor: colors.outline },
+  dimmed: { fontFamily: fonts.sans, fontStyle: 'italic' },
+  marked: { backgroundColor: colors.recessed, borderColor: colors.gold },
+  lit: { backgroundColor: colors.highlight, borderColor: colors.bronze },
+  grip: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  note: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    marginVertical: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  noteText: { flex: 1 },
+}));

@@ -1,0 +1,145 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReadLine } from '@yarn-shop/core/pattern/types';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+
+/** Scrolling has come to rest after this long. */
+const REST_MS = 150;
+/** How far down the view the highlighter is put, which leaves the lines that lead up to it on show. */
+const EYE_LEVEL = 0.3;
+
+type List = FlashListRef<ReadLine>;
+export type Side = 'above' | 'below' | null;
+
+type Inputs = {
+  /** The index of the highlighted line. */
+  current: number | undefined;
+  onRest: (top: number, offset: number) => void;
+  /** Where the highlighter is when it is out of view. */
+  onAway: (side: Side) => void;
+};
+
+/**
+ * Keeps a list's position as a line and not as pixels. Whatever changes the layout, the highlighter
+ * stays in view if it was, and otherwise the top line stays at the top.
+ */
+function createScroller(startTop: number | undefined, first: Inputs) {
+  let list: List | null = null;
+  let inputs = first;
+  let rest = { top: startTop ?? 0, following: startTop === undefined };
+  let pending: { timer: ReturnType<typeof setTimeout>; commit: () => void } | undefined;
+  let jumps = 0;
+
+  function frameOf(index: number | undefined) {
+    const layout = index === undefined ? undefined : list?.getLayout(index);
+    if (!list || !layout) return undefined;
+    const top = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
+    return { top, bottom: top + layout.height, height: layout.height, view: list.getWindowSize().height };
+  }
+
+  function sideOf(index: number | undefined): Side {
+    const frame = frameOf(index);
+    if (!frame) return null;
+    return frame.bottom <= 1 ? 'above' : frame.top >= frame.view - 1 ? 'below' : null;
+  }
+
+  /** Lines far away have guessed heights, so the jump is made again once those on show are measured. */
+  async function jump(index: number, atEyeLevel: boolean) {
+    const mine = ++jumps;
+    for (let pass = 0; pass < 2 && mine === jumps; pass += 1) {
+      const frame = frameOf(index);
+      if (!frame) return;
+      const room = atEyeLevel ? Math.max(0, Math.min(frame.view * EYE_LEVEL, frame.view - frame.height)) : 0;
+      // FlashList waits 200 ms here, by when the maker may have scrolled on.
+      if (pass > 0 && Math.abs(frame.top - room) > frame.view) return;
+      await list?.scrollToIndex({ index, viewOffset: -room, animated: false });
+    }
+    inputs.onAway(sideOf(inputs.current));
+  }
+
+  function reveal(animated: boolean) {
+    const frame = frameOf(inputs.current);
+    rest.following = true;
+    if (!list || !frame || inputs.current === undefined) return;
+    inputs.onAway(null);
+    if (frame.top >= 0 && frame.bottom <= frame.view * 0.85) return;
+    if (!animated || sideOf(inputs.current) || useReducedMotion.getState())
+      return void jump(inputs.current, true);
+    jumps += 1;
+    const room = Math.max(0, Math.min(frame.view * EYE_LEVEL, frame.view - frame.height));
+    list.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + frame.top - room, animated });
+  }
+
+  function cancelRest() {
+    clearTimeout(pending?.timer);
+    pending = undefined;
+  }
+
+  return {
+    attach: (attached: List | null) => void (list = attached),
+    update: (latest: Inputs) => void (inputs = latest),
+    reveal,
+
+    scrolled() {
+      if (!list) return;
+      const first = Math.max(0, list.getFirstVisibleIndex());
+      // A line with only its padding left on show is not the top line.
+      const top = (frameOf(first)?.bottom ?? Infinity) < 12 ? first + 1 : first;
+      const offset = list.getAbsoluteLastScrollOffset();
+      const away = sideOf(inputs.current);
+      const commit = () => {
+        cancelRest();
+        rest = { top, following: inputs.current !== undefined && !away };
+        inputs.onAway(away);
+        inputs.onRest(top, offset);
+      };
+      cancelRest();
+      pending = { timer: setTimeout(commit, REST_MS), commit };
+    },
+
+    /** Call it after the text size, the width or the height has changed. */
+    settle() {
+      cancelRest();
+      if (rest.following && inputs.current !== undefined) void jump(inputs.current, true);
+      else void jump(rest.top, false);
+    },
+
+    opened() {
+      if (rest.following) return void (inputs.current !== undefined && jump(inputs.current, true));
+      void jump(rest.top, false).then(() => {
+        rest.following = inputs.current !== undefined && !sideOf(inputs.current);
+      });
+    },
+
+    /** The view has grown or shrunk, and the lines are as they were. */
+    resized() {
+      if (rest.following && !pending) reveal(false);
+    },
+
+    show(index: number, atEyeLevel: boolean) {
+      rest = { top: index, following: false };
+      void jump(index, atEyeLevel);
+    },
+
+    /** The line under a finger that has come `distance` from the middle of line `from`, within the view. */
+    lineUnder(from: number, distance: number): number {
+      const origin = frameOf(from);
+      if (!origin) return from;
+      const y = Math.max(0, Math.min(origin.view - 1, origin.top + origin.height / 2 + distance));
+      let index = from;
+      while ((frameOf(index + 1)?.top ?? Infinity) <= y) index += 1;
+      while (index > 0 && (frameOf(index)?.top ?? 0) > y) index -= 1;
+      return index;
+    },
+
+    flush: () => pending?.commit(),
+  };
+}
+
+/** `startTop` is the line to open at. Without one, the list opens at the highlighter. */
+export function useAnchoredScroll(startTop: number | undefined, inputs: Inputs) {
+  const [scroller] = useState(() => createScroller(startTop, inputs));
+  useLayoutEffect(() => scroller.update(inputs));
+  useEffect(() => scroller.flush, [scroller]);
+  return scroller;
+}
