@@ -75,6 +75,7 @@ export async function readPattern(db: Db, patternId: string): Promise<OwnedPatte
     description: row.products.description,
     abbreviations: row.patterns.abbreviations,
     mobileText: { lines: row.patterns.lines },
+    goneLines: row.patterns.goneLines,
     pdfBytes: row.patterns.pdfBytes,
     yarnProducts: await productsHolding(db, yarnVariantIds(row.patterns)),
   };

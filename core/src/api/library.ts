@@ -10,6 +10,8 @@ export const ownedPattern = patternInfo.extend({
   description: z.string(),
   abbreviations: z.record(z.string(), z.string()),
   mobileText: z.object({ lines: z.array(patternLine) }),
+  /** Each line that a correction removed, with the nearest earlier line that is still there. */
+  goneLines: z.record(z.string(), z.string().nullable()),
   pdfBytes: z.int(),
   /** The products whose variants the size table names. */
   yarnProducts: z.array(product),
