@@ -69,8 +69,11 @@ export function useProduct(id: string) {
   const listed = useMemo(
     () =>
       client
-        .getQueriesData<InfiniteData<ProductPage>>({ queryKey: ['products'] })
-        .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+        .getQueryCache()
+        .findAll({ queryKey: ['products'] })
+        .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+        .flatMap(({ state }) => (state.data as InfiniteData<ProductPage> | undefined)?.pages ?? [])
+        .flatMap(({ items }) => items)
         .find((item) => item.id === id),
     [client, id],
   );

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { idParams, listOf } from '@yarn-shop/core/api/common';
 import {
   bundleDetail,
@@ -7,12 +8,13 @@ import {
   productQuery,
 } from '@yarn-shop/core/api/shop';
 import { squeezed } from '@yarn-shop/core/catalog/terms';
-import compression from 'compression';
 import type { RequestHandler, Response } from 'express';
 import type { Context } from '../../context';
 import { describeBundle, describeProduct, listBundles } from '../../services/catalog/details';
 import { liveCatalog } from '../../services/catalog/live';
 import { route, type Route } from '../route';
+
+const WORTH_COMPRESSING = 4_096;
 
 const PARAMETER_NAMES = new Map([
   ...Object.keys(productQuery.shape).map((name) => [squeezed(name), name] as const),
@@ -35,7 +37,10 @@ const respellParameters: RequestHandler = (req, _res, next) => {
 function sendFresh(res: Response, json: Buffer | string): Response {
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
   res.setHeader('Cache-Control', 'no-cache');
-  return res.end(json);
+  res.vary('Accept-Encoding');
+  if (json.length < WORTH_COMPRESSING || !res.req.acceptsEncodings('gzip')) return res.end(json);
+  // A page takes less time to compress in one call than a stream takes to set up.
+  return res.setHeader('Content-Encoding', 'gzip').end(gzipSync(json, { level: 2 }));
 }
 
 export async function productRoutes(context: Context): Promise<Route[]> {
@@ -47,7 +52,7 @@ export async function productRoutes(context: Context): Promise<Route[]> {
         ...publicGet,
         path: '/products',
         summary: 'List, filter and search products, 24 a page',
-        before: [respellParameters, compression()],
+        before: [respellParameters],
         query: productQuery,
         reply: productPage,
       },

@@ -1,6 +1,7 @@
 import type { Product } from '@yarn-shop/core/api/catalog';
 import { squeezed, termLabel } from '@yarn-shop/core/catalog/terms';
 import { parseWeight } from '@yarn-shop/core/catalog/weights';
+import { LRUCache } from 'lru-cache';
 import MiniSearch, { type Query, type SearchOptions } from 'minisearch';
 
 const MAX_WORDS = 12;
@@ -68,6 +69,8 @@ const TYPO_ALLOWANCES: SearchOptions['fuzzy'][] = [
   (term) => isWord(term) && term.length >= 4 && (term.length >= 6 ? 2 : 1),
 ];
 
+type Scores = Map<string, number>;
+
 export class ProductSearch {
   private readonly index = new MiniSearch<SearchRecord>({
     fields: ['title', 'maker', 'fiber', 'colors', 'kind', 'weight'],
@@ -81,20 +84,41 @@ export class ProductSearch {
     },
   });
 
+  /** Searches share most of their words, and a common word is slow to score in a large shop. */
+  private readonly scored = new LRUCache<string, Scores>({
+    max: 2_000,
+    maxSize: 500_000,
+    sizeCalculation: ({ size }) => size + 1,
+  });
+
   /** `before` must be the record as it was added. */
   replace(before: SearchRecord | undefined, after: SearchRecord | undefined): void {
     if (before) this.index.remove(before);
     if (after) this.index.add(after);
+    if (this.scored.size > 0) this.scored.clear();
   }
 
+  private scoresFor(phrase: Query): Scores {
+    const key = JSON.stringify(phrase);
+    const known = this.scored.get(key);
+    if (known) return known;
+    const scores: Scores = new Map();
+    for (const fuzzy of TYPO_ALLOWANCES) {
+      if (scores.size > 0) break;
+      for (const { id, score } of this.index.search(phrase, { fuzzy })) scores.set(id, score);
+    }
+    this.scored.set(key, scores);
+    return scores;
+  }
+
+  /** The products that match every word, in no order. */
   find(text: string): { id: string; score: number }[] {
     const words = wordsOf(text).slice(0, MAX_WORDS);
     const telling = words.filter((word) => !FILLER.has(word));
-    const queries = phrasesOf(telling.length > 0 ? telling : words);
-    for (const fuzzy of TYPO_ALLOWANCES) {
-      const found = this.index.search({ combineWith: 'AND', queries }, { fuzzy });
-      if (found.length > 0) return found;
-    }
-    return [];
+    const phrases = phrasesOf(telling.length > 0 ? telling : words).map((phrase) => this.scoresFor(phrase));
+    const [rarest] = phrases.toSorted((a, b) => a.size - b.size);
+    return [...(rarest?.keys() ?? [])]
+      .filter((id) => phrases.every((scores) => scores.has(id)))
+      .map((id) => ({ id, score: phrases.reduce((total, scores) => total + (scores.get(id) ?? 0), 0) }));
   }
 }

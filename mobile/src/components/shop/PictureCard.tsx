@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { radius, space, themedStyles } from '../../theme';
 import { Badge } from '../Badge';
 import { Picture } from '../Picture';
@@ -21,18 +21,20 @@ type Props = {
 
 export function PictureCard({ width, imageUrl, eyebrow, title, detail, badge, children, ...press }: Props) {
   const styles = useStyles();
+  // Enlarged text would be cut to a word or two, so it gets more lines.
+  const lines = Math.round(useWindowDimensions().fontScale ** 2);
   return (
     <Press {...press} style={[styles.card, { width }]}>
       <Picture path={imageUrl} width={width - 2} style={styles.picture} />
       <View style={styles.text}>
-        <Text variant="label" tone="bronze" numberOfLines={1} style={styles.eyebrow}>
+        <Text variant="label" tone="bronze" numberOfLines={lines} style={styles.eyebrow}>
           {eyebrow}
         </Text>
-        <Text variant="heading" numberOfLines={2} style={styles.title}>
+        <Text variant="heading" numberOfLines={2 * lines} style={styles.title}>
           {title}
         </Text>
         {!!detail && (
-          <Text variant="small" tone="muted" numberOfLines={1}>
+          <Text variant="small" tone="muted" numberOfLines={lines}>
             {detail}
           </Text>
         )}

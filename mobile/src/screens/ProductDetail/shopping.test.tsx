@@ -79,7 +79,7 @@ function seed(shop) {
   shop.on('GET /bundles/kit', () => KIT);
 }
 const open = (path) => renderApp(path, { signedIn: false, seed });
-const isDisabled = (screen, testId) => screen.getByTestId(testId).props.accessibilityState.disabled;
+const isDisabled = (screen, testId) => screen.getByTestId(testId).props.accessibilityState.disabled === true;
 const cartItems = () =>
   require('../../stores/cart')
     .useCart.getState()
