@@ -14,6 +14,7 @@ import { projectRoutes } from './routes/project';
 import type { Route } from './routes/route';
 import { staffRoutes } from './routes/staff';
 import { statusRoutes } from './routes/status';
+import { apiReference } from './web/api-reference';
 import { appFiles } from './web/app-files';
 
 const jsonOnly: RequestHandler = (req, _res, next) => {
@@ -42,8 +43,10 @@ function mount(app: Express, context: Context, routes: Route[]) {
 export async function buildApp(context: Context) {
   const { config } = context;
   const metrics = createMetrics(config.mode);
-  const areas = [catalogRoutes, projectRoutes, commerceRoutes, accountRoutes, statusRoutes, staffRoutes];
-  const routes = (await Promise.all(areas.map((area) => area(context)))).flat();
+  const areas = [catalogRoutes, projectRoutes, commerceRoutes, accountRoutes, statusRoutes];
+  const routes = (await Promise.all(areas.map((area) => area(context))))
+    .flat()
+    .concat(staffRoutes(context, metrics));
 
   const app = express().disable('x-powered-by').set('trust proxy', config.trustProxy);
   app.use(everyRequest(context, metrics));
@@ -51,7 +54,7 @@ export async function buildApp(context: Context) {
     app.use(cors({ origin: config.corsOrigins, exposedHeaders: '*', maxAge: 7_200 }));
   }
   mount(app, context, routes);
-  app.use(appFiles(config.webDir));
+  app.use(appFiles(config.webDir), apiReference(config.shopName, routes));
   app.use(() => {
     throw notFound('address');
   });

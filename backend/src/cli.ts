@@ -1,10 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { loadConfig } from './config/config';
 import { openContext, type Context } from './context';
 import { StartupError } from './errors';
-import { packageRoot } from './paths';
+import { packageVersion } from './paths';
 import { setting } from './repositories/settings';
 import { listen } from './server';
 
@@ -55,17 +53,12 @@ async function serve() {
   console.log(`The shop is ready at ${url}`);
 }
 
-function version() {
-  const manifest = JSON.parse(readFileSync(join(packageRoot, 'package.json'), 'utf8')) as { version: string };
-  console.log(manifest.version);
-}
-
 async function main([command, ...rest]: string[]) {
   if ([command, ...rest].some((word) => word === '--help' || word === '-h')) return console.log(USAGE);
   if (rest.length > 0) throw new StartupError(USAGE);
   if (command === 'demo') return demo();
   if (command === 'serve') return serve();
-  if (command === '--version') return version();
+  if (command === '--version') return console.log(packageVersion());
   throw new StartupError(USAGE);
 }
 

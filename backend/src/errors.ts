@@ -19,6 +19,10 @@ export function invalidFields(problems: FieldProblem[]): HttpError {
   return new HttpError(400, 'invalid_request', summary, problems);
 }
 
+export const invalidField = (path: string, message: string) => invalidFields([{ path, message }]);
+
+export const taken = (what: string) => new HttpError(409, 'taken', `${what} is already in use.`);
+
 export const signedOut = () => new HttpError(401, 'unauthenticated', 'Sign in to continue.');
 
 /** A reason not to start that the operator can put right. It is printed without a stack. */

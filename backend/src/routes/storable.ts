@@ -1,10 +1,10 @@
-import { invalidFields } from '../errors';
+import { invalidField } from '../errors';
 
 const MAX_DEPTH = 32;
 const SUSPECT = /[\0\ud800-\udfff]/;
 const LONE_SURROGATE = /\p{Surrogate}/gu;
 
-const refusal = (path: string[], message: string) => invalidFields([{ path: path.join('.'), message }]);
+const refusal = (path: string[], message: string) => invalidField(path.join('.'), message);
 
 function storableText(text: string, path: string[]): string {
   if (!SUSPECT.test(text)) return text;

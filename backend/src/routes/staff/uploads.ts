@@ -1,0 +1,94 @@
+import { idParams } from '@yarn-shop/core/api/common';
+import { patternDetails, patternReport, staffPattern } from '@yarn-shop/core/api/staff';
+import type { Request } from 'express';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { invalidField } from '../../errors';
+import { uploadForm } from '../../middlewares/upload';
+import {
+  loadPattern,
+  previewUpload,
+  readLoadedPattern,
+  type PatternUpload,
+} from '../../services/staff/patterns';
+import {
+  checkedImage,
+  checkedPdf,
+  mediaUrl,
+  patternLines,
+  store,
+  utf8Text,
+} from '../../services/staff/uploads';
+import { route, validated, type Route } from '../route';
+
+const picture = { megabytes: 15, about: 'A JPEG, PNG or WebP picture.' };
+const imageForm = uploadForm({ image: picture });
+const patternForm = uploadForm({
+  text: { megabytes: 2, about: 'The pattern as UTF-8 plain text or Markdown.' },
+  details: { megabytes: 1, about: `JSON with any of: ${Object.keys(patternDetails.shape).join(', ')}.` },
+  pdf: { megabytes: 50, about: 'The original PDF.' },
+  cover: picture,
+});
+
+function parseDetails(bytes: Buffer): unknown {
+  const text = utf8Text('details', bytes);
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw invalidField('details', `This is not valid JSON. ${(error as SyntaxError).message}`);
+  }
+}
+
+async function patternUpload(req: Request): Promise<PatternUpload> {
+  const { text, details, pdf, cover } = patternForm.contents(req);
+  return {
+    texts: text && patternLines(text),
+    details: details ? validated(patternDetails, parseDetails(details)) : {},
+    pdf: pdf && checkedPdf(pdf),
+    cover: cover && (await checkedImage('cover', cover)),
+  };
+}
+
+export function imageRoute({ config }: Context): Route {
+  const reply = z.object({ url: z.string() });
+  return route(
+    {
+      ...imageForm.spec,
+      method: 'post',
+      path: '/admin/images',
+      summary: 'Upload a picture',
+      access: 'staff',
+      reply,
+      status: 201,
+    },
+    async ({ req }) => {
+      const { image } = imageForm.contents(req);
+      if (!image) throw invalidField('image', 'Send the picture in a part with this name.');
+      const file = await checkedImage('image', image);
+      await store(config.mediaDir, file);
+      return { url: mediaUrl(file) };
+    },
+  );
+}
+
+export function patternRoutes(context: Context): Route[] {
+  const one = { access: 'staff', path: '/admin/patterns/:id', params: idParams } as const;
+  const upload = { ...one, ...patternForm.spec, reply: patternReport };
+  return [
+    route({ ...one, method: 'get', summary: 'Read a loaded pattern', reply: staffPattern }, ({ params }) =>
+      readLoadedPattern(context.db, params.id),
+    ),
+    route(
+      {
+        ...upload,
+        method: 'post',
+        path: `${one.path}/preview`,
+        summary: 'See how each size would read, changing nothing',
+      },
+      async ({ params, req }) => previewUpload(context.db, params.id, await patternUpload(req)),
+    ),
+    route({ ...upload, method: 'put', summary: 'Load a pattern or a correction' }, async ({ params, req }) =>
+      loadPattern(context, params.id, await patternUpload(req)),
+    ),
+  ];
+}

@@ -1,0 +1,176 @@
+import { z } from 'zod';
+import { FACET_VOCABULARY, type Vocabulary } from '../catalog/filters';
+import { SKILL_LEVELS } from '../catalog/terms';
+import { patternInfo, product, sizeRow, variant } from './catalog';
+import { cents, id, requiredText } from './common';
+import { patternLine } from './library';
+
+// Bodies are strict, so that a misspelt field is refused and not quietly ignored.
+
+function term<Term extends string>({ terms, read }: Vocabulary<Term>) {
+  const asTerm = (typed: unknown) => (typeof typed === 'string' ? (read(typed) ?? typed) : typed);
+  return z.preprocess(asTerm, z.enum(terms, `Use one of: ${terms.join(', ')}.`));
+}
+
+const optionalText = (max: number) => requiredText('some text, or null', max).nullish();
+const description = z.string().trim().max(10_000);
+const amount = z.int().min(1).max(1_000_000);
+const stock = z.int().min(0).max(1_000_000);
+const imageUrl = z
+  .string()
+  .regex(/^\/media\/\w[\w.-]{0,200}$/, 'Use an address that POST /admin/images gave.');
+const retired = z.boolean().optional();
+const sizeName = requiredText('a size', 30);
+
+const variantFields = z.strictObject({
+  sku: requiredText('a SKU', 80).optional(),
+  colorName: optionalText(60),
+  colorFamily: term(FACET_VOCABULARY.colorFamily).nullish(),
+  colorHex: z
+    .string()
+    .trim()
+    .regex(/^#[0-9a-f]{6}$/i, 'Write a colour as #RRGGBB.')
+    .nullish(),
+  stock: stock.optional(),
+  imageUrl: imageUrl.nullish(),
+});
+
+/** `productId` is allowed so that a variant can be sent as it was read. The product that it is sent to decides. */
+export const newVariant = variantFields.extend({
+  id: id.optional(),
+  productId: id.optional(),
+  stock: stock.nullish(),
+});
+export type NewVariant = z.infer<typeof newVariant>;
+
+export const variantChange = variantFields.extend({
+  position: z.int().min(0).max(10_000).optional(),
+  retired,
+});
+export type VariantChange = z.infer<typeof variantChange>;
+
+export const stockChange = z.strictObject({ change: z.int().min(-1_000_000).max(1_000_000) });
+
+const productFields = z.strictObject({
+  title: requiredText('a title', 200),
+  priceCents: cents,
+  crafts: z
+    .array(term(FACET_VOCABULARY.craft))
+    .max(8)
+    .transform((crafts) => [...new Set(crafts)])
+    .optional(),
+  brand: z.string().trim().max(100).optional(),
+  isHouseBrand: z.boolean().optional(),
+  imageUrls: z.array(imageUrl).max(12).optional(),
+  description: description.optional(),
+  weight: term(FACET_VOCABULARY.weight).nullish(),
+  yardsPerUnit: amount.nullish(),
+  gramsPerUnit: amount.nullish(),
+  fiber: optionalText(200),
+  gauge: optionalText(500),
+  care: optionalText(500),
+  designer: optionalText(100),
+});
+
+export const newProduct = productFields.extend({
+  id: id.optional(),
+  type: term(FACET_VOCABULARY.type),
+  variants: z.array(newVariant).max(200).default([]),
+});
+export type NewProduct = z.infer<typeof newProduct>;
+
+export const productChange = productFields.partial().extend({ retired });
+export type ProductChange = z.infer<typeof productChange>;
+
+export const staffProduct = product.extend({
+  retired: z.boolean(),
+  variants: z.array(variant.extend({ retired: z.boolean() })),
+});
+export type StaffProduct = z.infer<typeof staffProduct>;
+
+const newSizeRow = z.strictObject({
+  size: sizeName,
+  yarns: z
+    .array(
+      z.strictObject({
+        role: requiredText('a role', 60).default('Main colour'),
+        variantId: id,
+        units: z.int().min(1).max(99),
+        yards: amount.nullable().default(null),
+        grams: amount.nullable().default(null),
+      }),
+    )
+    .max(12)
+    .default([]),
+  notions: z.array(requiredText('a notion', 200)).max(30).default([]),
+});
+
+export const patternDetails = z.strictObject({
+  sizeTable: z
+    .array(newSizeRow)
+    .min(1)
+    .max(30)
+    .refine(
+      (rows) => new Set(rows.map(({ size }) => size.toLowerCase())).size === rows.length,
+      'Name each size once.',
+    )
+    .optional(),
+  skillLevel: z.enum(SKILL_LEVELS).optional(),
+  crochetTerms: z.enum(['US', 'UK']).nullish(),
+  tools: z.array(requiredText('a tool', 200)).max(30).optional(),
+  abbreviations: z.record(requiredText('an abbreviation', 30), requiredText('its meaning', 500)).optional(),
+});
+export type PatternDetails = z.infer<typeof patternDetails>;
+
+export const staffPattern = patternInfo
+  .pick({ patternId: true, version: true, skillLevel: true, crochetTerms: true, tools: true })
+  .extend({
+    sizeTable: z.array(sizeRow),
+    abbreviations: z.record(z.string(), z.string()),
+    lines: z.array(patternLine),
+  });
+
+export const patternReport = z.object({
+  version: z.int(),
+  changes: z.object({
+    changed: z.array(z.object({ id: z.string(), before: z.string(), after: z.string() })),
+    added: z.array(patternLine),
+    removed: z.array(patternLine),
+  }),
+  misfits: z.array(patternLine.extend({ group: z.string(), found: z.int(), expected: z.int() })),
+  unclear: z.array(patternLine),
+  sizes: z.array(
+    z.object({
+      size: z.string(),
+      rows: z.int(),
+      lines: z.array(patternLine.extend({ skipped: z.boolean() })),
+    }),
+  ),
+});
+export type PatternReport = z.infer<typeof patternReport>;
+
+const bundleFields = z.strictObject({
+  title: requiredText('a title', 200),
+  priceCents: cents,
+  description: description.optional(),
+  imageUrl: imageUrl.nullish(),
+  sizePrices: z.record(sizeName, cents).optional(),
+  notionVariantIds: z.array(id).max(30).optional(),
+  items: z
+    .array(z.strictObject({ size: sizeName, variantId: id, qty: z.int().min(1).max(99) }))
+    .max(400)
+    .optional()
+    .describe('Only checked: the quantities always come from the pattern’s size table.'),
+});
+
+export const newBundle = bundleFields.extend({ id: id.optional(), patternId: id });
+export type NewBundle = z.infer<typeof newBundle>;
+
+export const bundleChange = bundleFields.partial().extend({ retired });
+export type BundleChange = z.infer<typeof bundleChange>;
+
+export const staffBundle = bundleFields
+  .omit({ items: true })
+  .required()
+  .extend({ id, patternId: id, retired: z.boolean() });
+export type StaffBundle = z.infer<typeof staffBundle>;
