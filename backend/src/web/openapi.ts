@@ -30,9 +30,9 @@ function operation(route: Route): ZodOpenApiOperationObject {
     ],
     security: SECURITY[access],
     requestParams: {
-      path: params as z.ZodObject | undefined,
-      query: query as z.ZodObject | undefined,
-      header: headers,
+      ...(params && { path: params as z.ZodObject }),
+      ...(query && { query: query as z.ZodObject }),
+      ...(headers && { header: headers }),
     },
     requestBody: body ? json(body) : form && { content: { 'multipart/form-data': { schema: form } } },
     responses: { ...success(route), default: { description: 'A refusal or failure', ...json(errorReply) } },
