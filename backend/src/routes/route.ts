@@ -45,7 +45,8 @@ type Call<A extends Access, P extends Schema, Q extends Schema, B extends Schema
   res: Response;
 };
 
-type Answer<R extends Schema> = (R extends z.ZodType ? z.output<R> : void) | Response;
+type Sent<Body> = Body | Response | Promise<Body | Response>;
+type Answer<R extends Schema> = R extends z.ZodType ? Sent<z.output<R>> : Sent<void>;
 
 export type Route = RouteSpec & { handle: RequestHandler };
 
@@ -65,10 +66,7 @@ export function route<
   Q extends Schema = undefined,
   B extends Schema = undefined,
   R extends Schema = undefined,
->(
-  spec: RouteSpec<A, P, Q, B, R>,
-  handler: (call: Call<A, P, Q, B>) => NoInfer<Answer<R> | Promise<Answer<R>>>,
-): Route {
+>(spec: RouteSpec<A, P, Q, B, R>, handler: (call: Call<A, P, Q, B>) => NoInfer<Answer<R>>): Route {
   const handle: RequestHandler = async (req, res) => {
     const answer = await handler({
       params: spec.params && validated(spec.params, req.params),

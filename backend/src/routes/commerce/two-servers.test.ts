@@ -164,6 +164,19 @@ describe.skipIf(!postgresUrl)('two server processes on one database', () => {
     expect((await second.get('/cart')).body.items).toEqual(SKEIN);
   });
 
+  test('a slow charge is not taken for a dead server', async () => {
+    const [first, second] = await customer();
+    const pay = await readyToBuy(first, SKEIN);
+    const marker = join(scratch.env.DATA_DIR, 'sandbox', 'hang-before-charge');
+    await writeFile(marker, '');
+    const slow = pay();
+    await eventually(async () => expect((await tally()).stock).toBe(4));
+    expect((await second.post(`/orders/attempts/${pay.key}`)).body.status).toBe('pending');
+    await rm(marker);
+    expect((await slow).status).toBe(201);
+    expect(await tally()).toEqual(ONCE);
+  });
+
   test('a server killed during a refund leaves one refund, which reaches the order', async () => {
     const [, maker] = await customer();
     const { order } = (await (await readyToBuy(maker, SKEIN))()).body;

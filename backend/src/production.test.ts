@@ -1,0 +1,200 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { connect, createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { sql } from 'drizzle-orm';
+import { expect, onTestFinished, test } from 'vitest';
+import { loadConfig } from './config/config';
+import { openContext } from './context';
+import { packageRoot } from './paths';
+import { listen } from './server';
+import { spawnShop } from './testing/process';
+import { apiClient, postgresUrl, scratchShop, STAFF_TOKEN } from './testing/shop';
+import { COWL, jpeg, pdf } from './testing/uploads';
+
+const ACCOUNT = { email: 'buyer@example.com', password: 'long enough' };
+const CARD = { number: '4242424242424242', expMonth: 12, expYear: new Date().getFullYear() + 2, cvc: '123' };
+const ADDRESS = { name: 'A Buyer', line1: '1 Mill Street', city: 'Albany', state: 'NY', zip: '12207' };
+
+async function productionEnv() {
+  const { env, remove } = await scratchShop();
+  onTestFinished(remove);
+  return {
+    ...env,
+    // No test here sends mail.
+    SMTP_URL: 'smtp://mail.invalid',
+    CARD_PROCESSOR: 'backend/src/payments/testing/processor.mjs',
+    LOG_LEVEL: 'info',
+  };
+}
+
+async function serve(env, mode = 'production') {
+  const server = await spawnShop(env, mode);
+  onTestFinished(server.kill);
+  return server;
+}
+
+/** Runs the shell examples under the given headings of a page in docs/. */
+async function follow(page, headings, cwd, env) {
+  const sections = (await readFile(join(packageRoot, 'docs', page), 'utf8')).split(/^## /m);
+  const examples = headings.map(
+    (heading) => /```sh\n([^]*?)```/.exec(sections.find((text) => text.startsWith(heading)))[1],
+  );
+  await promisify(execFile)('bash', ['-euo', 'pipefail', '-c', examples.join('\n')], {
+    cwd,
+    env: { PATH: process.env.PATH, ...env },
+  }).catch(({ stdout, stderr }) => expect.unreachable(stderr + stdout.slice(-1_000)));
+}
+
+async function designersFiles() {
+  const folder = await mkdtemp(join(tmpdir(), 'yarn-shop-guide-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const files = {
+    'skein.jpg': await jpeg(),
+    'cover.jpg': await jpeg('navy'),
+    'cowl.pdf': await pdf(),
+    'cowl.md': COWL,
+    'cowl-corrected.md': COWL.replace('Rnd 1: *K2, p2', 'Place a marker.\nRnd 1: *K1, p1'),
+  };
+  for (const [name, bytes] of Object.entries(files)) await writeFile(join(folder, name), bytes);
+  return { folder, files };
+}
+
+test('production names every missing setting, and no secret', () => {
+  const load = () => loadConfig('production', { ADMIN_TOKEN: 'hunter2', PORT: 'eighty' });
+  expect(load).toThrow(/DATABASE_URL[^]*SMTP_URL[^]*CARD_PROCESSOR[^]*ADMIN_TOKEN[^]*PORT/);
+  expect(load).not.toThrow(/hunter2/);
+});
+
+test.skipIf(!postgresUrl)(
+  'the staff guide takes an empty shop to a sale, a correction, a restore and a refund',
+  { timeout: 180_000 },
+  async () => {
+    const { folder, files } = await designersFiles();
+    const env = await productionEnv();
+    const [first, second] = await Promise.all([serve(env), serve(env)]);
+    const guide = (server, headings, more = {}) =>
+      follow('staff-api.md', ['Set up', ...headings], folder, {
+        SHOP: server.url,
+        ADMIN_TOKEN: STAFF_TOKEN,
+        ...more,
+      });
+    const guest = apiClient(second.url);
+    expect((await guest.get('/products')).body.total).toBe(0);
+    expect(
+      (await guest.post('/auth/signin', { email: 'maker@example.com', password: 'sample-maker' })).status,
+    ).toBe(401);
+
+    await guide(first, ['Support details', 'Products', 'Patterns', 'Bundles']);
+    await expect
+      .poll(async () => (await guest.get('/bundles/brook-cowl-bundle')).status, { timeout: 10_000 })
+      .toBe(200);
+    expect((await guest.get('/config')).body).toMatchObject({
+      isSample: false,
+      support: { email: 'help@example.com' },
+    });
+
+    const { token } = (await guest.post('/auth/signup', ACCOUNT)).body;
+    const buyer = apiClient(second.url, token);
+    const items = [{ bundleId: 'brook-cowl-bundle', size: 'L', qty: 1 }];
+    await buyer.put('/cart', { items });
+    const quote = (await buyer.post('/cart/quote', { items, address: ADDRESS })).body;
+    const purchase = { address: ADDRESS, payment: CARD, expectedTotalCents: quote.totalCents };
+    const { order } = (await buyer.post('/orders', purchase, { 'Idempotency-Key': 'one' })).body;
+    expect(order).toMatchObject({ subtotalCents: 3100, pointsEarned: 31 });
+
+    const place = (await buyer.get('/patterns/brook-cowl')).body.mobileText.lines[2].id;
+    const work = {
+      patternId: 'brook-cowl',
+      name: 'Cowl',
+      size: 'L',
+      counterValue: 7,
+      highlightLineId: place,
+    };
+    const project = `/projects/${crypto.randomUUID()}`;
+    await buyer.put(project, { ...work, updatedAt: new Date().toISOString() });
+
+    await guide(first, ['Corrections']);
+    const corrected = (await buyer.get('/patterns/brook-cowl')).body;
+    expect(corrected.version).toBe(2);
+    expect(corrected.mobileText.lines[3]).toEqual({ id: place, text: 'Rnd 1: *K1, p1; rep from * to end.' });
+
+    await follow('production.md', ['Back up'], folder, env);
+    expect(await Promise.all([first.stop(), second.stop()])).toEqual([0, 0]);
+    expect(second.output()).toContain('"route":"/orders"');
+    for (const secret of [CARD.number, ACCOUNT.password, token, STAFF_TOKEN]) {
+      expect(first.output() + second.output()).not.toContain(secret);
+    }
+
+    // The card processor's own records outlive the shop's loss.
+    const restoredEnv = { ...(await productionEnv()), TEST_CHARGES_DIR: join(env.DATA_DIR, 'sandbox') };
+    await follow('production.md', ['Restore'], folder, restoredEnv);
+    const restored = await serve(restoredEnv);
+    const owner = apiClient(restored.url, token);
+    expect((await owner.get('/patterns/brook-cowl/pdf')).body).toEqual(files['cowl.pdf']);
+    expect((await owner.get(corrected.coverUrl)).status).toBe(200);
+
+    await guide(restored, ['Orders and refunds'], { ORDER: order.id });
+    expect((await owner.get('/loyalty')).body.balance).toBe(0);
+    expect((await owner.get('/patterns/brook-cowl')).status).toBe(403);
+    expect((await owner.get(project)).body).toMatchObject(work);
+
+    await expect(spawnShop(restoredEnv, 'demo')).rejects.toThrow('real shop');
+  },
+);
+
+/** Stands between the server and the test database, so that the line can be cut. */
+async function cuttableLine(databaseUrl) {
+  const target = new URL(databaseUrl);
+  const sockets = new Set();
+  const line = { isUp: true };
+  const relay = createServer((near) => {
+    if (!line.isUp) return near.resetAndDestroy();
+    const far = connect(Number(target.port || 5432), target.hostname);
+    near.pipe(far).pipe(near);
+    for (const socket of [near, far]) sockets.add(socket.on('error', () => {}));
+  }).listen(0, '127.0.0.1');
+  await once(relay, 'listening');
+  onTestFinished(() => void relay.close());
+  return {
+    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relay.address().port}` }).href,
+    cut() {
+      line.isUp = false;
+      for (const socket of sockets) socket.destroy();
+    },
+    mend: () => (line.isUp = true),
+  };
+}
+
+test.skipIf(!postgresUrl)('a database that goes away gives 503s, and the server recovers', async () => {
+  const { env, remove } = await scratchShop();
+  onTestFinished(remove);
+  const line = await cuttableLine(env.DATABASE_URL);
+  const context = await openContext(
+    loadConfig('demo', { ...env, DATABASE_URL: line.url, LOG_LEVEL: 'silent' }),
+  );
+  const { url, close } = await listen(context);
+  onTestFinished(close);
+  const guest = apiClient(url);
+  const customer = apiClient(url, (await guest.post('/auth/signup', ACCOUNT)).body.token);
+
+  const interrupted = context.db.transaction(async (tx) => {
+    line.cut();
+    await tx.execute(sql`select pg_sleep(1)`);
+  });
+  await expect(interrupted).rejects.toThrow();
+  for (const reply of [
+    await guest.get('/health'),
+    await customer.get('/me'),
+    await guest.post('/auth/signin', ACCOUNT),
+  ]) {
+    expect(reply).toMatchObject({ status: 503, body: { error: { code: 'unavailable' } } });
+  }
+  expect((await guest.get('/health/live')).status).toBe(200);
+
+  line.mend();
+  expect((await customer.get('/me')).body.email).toBe(ACCOUNT.email);
+});
