@@ -58,3 +58,17 @@ export async function expectAccessible(page) {
     ).toEqual([]);
   }
 }
+
+/** The PDF viewer has put ink on this page. */
+export async function expectPdfDrawn(page, number) {
+  const canvas = page
+    .frameLocator('[data-testid=pdf-viewer]')
+    .getByLabel(`Page ${number}`, { exact: true })
+    .locator('canvas');
+  const darkPixels = (element) =>
+    element
+      .getContext('2d')
+      .getImageData(0, 0, element.width, element.height)
+      .data.filter((value) => value < 100).length;
+  await expect.poll(() => canvas.evaluate(darkPixels), { timeout: 40_000 }).toBeGreaterThan(1_000);
+}

@@ -54,7 +54,7 @@ export function LineList({ guide, view, onView, current, related, pinned, search
     const top = findLine(guide, view.readAnchorLineId)?.index;
     return { top, index: top ?? current?.index ?? 0 };
   });
-  const scroller = useAnchoredScroll(start.top, {
+  const [scroller, attach] = useAnchoredScroll(start.top, {
     current: current?.index,
     onAway: setAway,
     onRest(top, readScroll) {
@@ -92,7 +92,7 @@ export function LineList({ guide, view, onView, current, related, pinned, search
   return (
     <View style={styles.fill} onLayout={scroller.resized}>
       <FlashList
-        ref={scroller.attach}
+        ref={attach}
         testID="pattern-text"
         data={lines}
         keyExtractor={idOf}
@@ -102,6 +102,7 @@ export function LineList({ guide, view, onView, current, related, pinned, search
         contentContainerStyle={styles.content}
         onLoad={scroller.opened}
         onScroll={scroller.scrolled}
+        onScrollBeginDrag={scroller.yieldToMaker}
         renderItem={({ item: line }) => (
           <LineRow
             line={line}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../components/Button';
 import type { IconName } from '../components/Icon';
 import { Segmented } from '../components/Segmented';
+import { Text } from '../components/Text';
 import { PdfPane } from '../pdf/PdfPane';
 import { radius, space, themedStyles } from '../theme';
 import { Finder } from './Finder';
@@ -86,6 +87,11 @@ export function Reader({ pattern, sizeControl, ...lines }: Props) {
             </>
           )}
         </View>
+        {pattern.crochetTerms && !tool && (
+          <Text variant="small" tone="muted" center>
+            Written in {pattern.crochetTerms} terms
+          </Text>
+        )}
         {tool === 'size' && <TextSize size={view.textSize} onChange={(textSize) => onView({ textSize })} />}
         {tool === 'find' && (
           <Finder

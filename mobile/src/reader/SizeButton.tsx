@@ -5,10 +5,13 @@ import { space, TARGET, themedStyles } from '../theme';
 
 type Props = { size: string | null; hint: string; icon: IconName; onPress: () => void };
 
+/** "Size M", but "Adult" and "One size" stand alone. */
+export const sizeName = (size: string) => (/[a-z]{3}/.test(size) ? size : `Size ${size}`);
+
 /** Says whose numbers are on show. A null size is all of them. */
 export function SizeButton({ size, hint, icon, onPress }: Props) {
   const styles = useStyles();
-  const label = size === null ? 'All sizes' : `Size ${size}`;
+  const label = size === null ? 'All sizes' : sizeName(size);
   return (
     <Press testID="reader-size" aria-label={`${label}. ${hint}`} onPress={onPress} style={styles.button}>
       <Text variant="strong" tone="bronze" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.label}>

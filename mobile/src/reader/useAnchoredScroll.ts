@@ -8,6 +8,9 @@ const REST_MS = 150;
 /** How far down the view the highlighter is put, which leaves the lines that lead up to it on show. */
 const EYE_LEVEL = 0.3;
 
+const roomAbove = ({ view, height }: { view: number; height: number }) =>
+  Math.max(0, Math.min(view * EYE_LEVEL, view - height));
+
 type List = FlashListRef<ReadLine>;
 export type Side = 'above' | 'below' | null;
 
@@ -49,7 +52,7 @@ function createScroller(startTop: number | undefined, first: Inputs) {
     for (let pass = 0; pass < 2 && mine === jumps; pass += 1) {
       const frame = frameOf(index);
       if (!frame) return;
-      const room = atEyeLevel ? Math.max(0, Math.min(frame.view * EYE_LEVEL, frame.view - frame.height)) : 0;
+      const room = atEyeLevel ? roomAbove(frame) : 0;
       // FlashList waits 200 ms here, by when the maker may have scrolled on.
       if (pass > 0 && Math.abs(frame.top - room) > frame.view) return;
       await list?.scrollToIndex({ index, viewOffset: -room, animated: false });
@@ -66,8 +69,10 @@ function createScroller(startTop: number | undefined, first: Inputs) {
     if (!animated || sideOf(inputs.current) || useReducedMotion.getState())
       return void jump(inputs.current, true);
     jumps += 1;
-    const room = Math.max(0, Math.min(frame.view * EYE_LEVEL, frame.view - frame.height));
-    list.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + frame.top - room, animated });
+    list.scrollToOffset({
+      offset: list.getAbsoluteLastScrollOffset() + frame.top - roomAbove(frame),
+      animated,
+    });
   }
 
   function cancelRest() {
@@ -79,6 +84,7 @@ function createScroller(startTop: number | undefined, first: Inputs) {
     attach: (attached: List | null) => void (list = attached),
     update: (latest: Inputs) => void (inputs = latest),
     reveal,
+    yieldToMaker: () => void (jumps += 1),
 
     scrolled() {
       if (!list) return;
@@ -141,5 +147,5 @@ export function useAnchoredScroll(startTop: number | undefined, inputs: Inputs) 
   const [scroller] = useState(() => createScroller(startTop, inputs));
   useLayoutEffect(() => scroller.update(inputs));
   useEffect(() => scroller.flush, [scroller]);
-  return scroller;
+  return [scroller, scroller.attach] as const;
 }

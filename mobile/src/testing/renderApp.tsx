@@ -58,6 +58,7 @@ export async function renderApp(path, { signedIn = true, shop = standIn(), seed 
     waitFor,
     within,
   } = require('@testing-library/react-native/pure');
+  require('@testing-library/react-native/build/matchers/extend-expect');
   configure({ asyncUtilTimeout: 5_000 });
   const screen = render(require('react').createElement(require('../App').App));
   const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));

@@ -14,7 +14,6 @@ const FULL_LINE = 50;
 
 const LINE_BREAK = /\r\n|[\n\r\f\v\u0085\u2028\u2029]/;
 const INVISIBLE = /[\ufeff\u00ad\u200b\u2060]/g;
-// eslint-disable-next-line no-control-regex -- control characters are what this looks for
 const NOT_TEXT = /[\u0000-\u0008\u000e-\u001f\ufffd]/;
 const RULE = /^(?:[-*_=] ?){3,}$|^```/;
 const VALUE_END = '[\\d¼½¾⅓⅔⅛⅜⅝⅞]';

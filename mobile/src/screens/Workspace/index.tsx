@@ -9,6 +9,7 @@ import { useAppNavigation, useParams } from '../../navigation/routes';
 import { keepAwake } from '../../platform/keepAwake';
 import { PatternMissing } from '../../reader/PatternMissing';
 import { SheetHost, useSheets } from '../../reader/sheets';
+import { sizeName } from '../../reader/SizeButton';
 import { useGuide } from '../../reader/useGuide';
 import {
   markOpened,
@@ -63,7 +64,7 @@ function Frame() {
   const { projectId } = useWorkspace();
   const { show, close } = useSheets();
   const tab = useField('lastTab');
-  const subtitle = `Size ${useField('size')} · ${SYNC_LABELS[useSyncStatus(projectId)]}`;
+  const subtitle = `${sizeName(useField('size'))} · ${SYNC_LABELS[useSyncStatus(projectId)]}`;
   const flat = useShape() === 'sideways';
   useSizeQuestion();
 

@@ -12,6 +12,7 @@ import { LineText } from '../../../reader/LineText';
 import { updateProject } from '../../../stores/projects';
 import { space, themedStyles } from '../../../theme';
 import { useField, usePinnedNotes, useSpot, useUnit, useWorkspace } from '../context';
+import { SizeToggle } from '../SizeToggle';
 import { rows, stepLabel } from '../wording';
 import { Cue, DueReminders, ENDINGS, LinesCue } from './Cues';
 
@@ -40,15 +41,27 @@ function holdHint({ hold, rowsDone }: Step, unit: string): string {
 }
 
 function CurrentRow({ step, line }: { step: Step; line: ReadLine }) {
+  const styles = useStyles();
   const unit = useUnit();
+  const terms = useWorkspace().pattern?.crochetTerms;
+  const shown = [...step.before, line, step.repeatLine, ...step.alongside];
+  const sized = shown.some((each) => each && each.written !== each.text);
   const allSizes = useField('showAllSizes');
   return (
     <>
-      <Row wrap>
-        <Text variant="strong" tone="bronze" testID="step-label" style={{ flexShrink: 1 }}>
-          {stepLabel(step.label)}
-        </Text>
-        {step.side && <Badge label={step.side} />}
+      <Row>
+        <Row wrap style={styles.fill}>
+          <Text variant="strong" tone="bronze" testID="step-label" style={styles.label}>
+            {stepLabel(step.label)}
+          </Text>
+          {step.side && <Badge label={step.side} />}
+          {terms && <Badge label={`${terms} terms`} />}
+        </Row>
+        {sized && (
+          <View style={styles.size}>
+            <SizeToggle />
+          </View>
+        )}
       </Row>
       <MainLine line={line} />
       <LinesCue icon="git-merge" testID="alongside" lines={step.alongside} />
@@ -155,5 +168,8 @@ export function Instruction() {
 
 const useStyles = themedStyles(() => ({
   fill: { flex: 1 },
+  label: { flexShrink: 1 },
+  // A full-sized target that adds no height to the label's line.
+  size: { maxWidth: '35%', marginVertical: -11 },
   content: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

@@ -30,20 +30,12 @@ export function OptionsSheet() {
         value={useField('counterLabel')}
         onChange={(counterLabel) => updateProject(projectId, { counterLabel })}
       />
-      <Column gap="xs">
-        <CheckRow
-          title="Follow the pattern"
-          detail="Each tap moves the instruction and the highlighter."
-          checked={useField('followPattern')}
-          onChange={(followPattern) => updateProject(projectId, { followPattern })}
-        />
-        <CheckRow
-          title="Show all sizes"
-          detail="Every size’s numbers, as the designer wrote them."
-          checked={useField('showAllSizes')}
-          onChange={(showAllSizes) => updateProject(projectId, { showAllSizes })}
-        />
-      </Column>
+      <CheckRow
+        title="Follow the pattern"
+        detail="Each tap moves the instruction and the highlighter."
+        checked={useField('followPattern')}
+        onChange={(followPattern) => updateProject(projectId, { followPattern })}
+      />
       <Divider />
       <Column gap="xs">
         <MenuRow

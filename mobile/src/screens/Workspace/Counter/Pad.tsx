@@ -47,7 +47,7 @@ function Target({ target }: { target: number }) {
 
 function Next() {
   const styles = useStyles();
-  const next = useSpot()?.step.next;
+  const { next, line } = useSpot()?.step ?? {};
   const allSizes = useField('showAllSizes');
   const following = useField('followPattern');
   return (
@@ -64,7 +64,7 @@ function Next() {
           <Text variant="label" tone="bronze">
             {'Next  '}
           </Text>
-          {shownText(next.line, allSizes)}
+          {next.line === line ? 'The same again' : shownText(next.line, allSizes)}
         </Text>
       )}
     </View>
@@ -109,7 +109,10 @@ function Count({ width, height }: { width: number; height: number }) {
         testID="counter-value"
         tone={tone}
         allowFontScaling={false}
-        style={[styles.number, { fontSize, lineHeight: Math.ceil(fontSize * 1.1) }]}
+        style={[
+          styles.number,
+          { fontSize, letterSpacing: fontSize * -0.04, lineHeight: Math.ceil(fontSize * 1.1) },
+        ]}
       >
         {count}
       </Text>
@@ -176,7 +179,8 @@ const useStyles = themedStyles((colors) => ({
   pressed: { backgroundColor: colors.highlight, borderColor: colors.gold },
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
   lowered: { paddingTop: space.xxl },
-  number: { fontFamily: fonts.sans, fontVariant: ['tabular-nums'] },
+  // The padding keeps the tightened last figure from being clipped.
+  number: { paddingHorizontal: space.sm, fontFamily: fonts.sans, fontVariant: ['tabular-nums'] },
   caption: { fontSize: 13, letterSpacing: 2 },
   target: { width: 200, gap: space.xs, paddingTop: space.sm },
   next: { minHeight: 56, justifyContent: 'center', paddingHorizontal: space.lg, paddingBottom: space.sm },

@@ -7,7 +7,6 @@ import { Dock, LineCaption, LineStepper } from '../../../reader/Dock';
 import { PatternMissing } from '../../../reader/PatternMissing';
 import { Reader } from '../../../reader/Reader';
 import { useSheets } from '../../../reader/sheets';
-import { SizeButton } from '../../../reader/SizeButton';
 import { useKeys } from '../../../reader/useKeys';
 import type { ReaderView } from '../../../reader/view';
 import { updateProject } from '../../../stores/projects';
@@ -15,6 +14,7 @@ import { themedStyles } from '../../../theme';
 import { useField, usePinnedNotes, useSpot, useWorkspace } from '../context';
 import { Counter } from '../Counter';
 import { editNote, newNote } from '../Notes/NoteEditor';
+import { SizeToggle } from '../SizeToggle';
 import { useShape } from '../useShape';
 import { SmallCounter } from './SmallCounter';
 
@@ -29,21 +29,6 @@ function useView(): ReaderView {
     pdfZoom: useField('pdfZoom'),
     pdfRuler: useField('pdfRuler'),
   };
-}
-
-function SizeToggle() {
-  const { projectId, pattern } = useWorkspace();
-  const size = useField('size');
-  const all = useField('showAllSizes');
-  if (!pattern?.sizes.includes(size) || pattern.sizes.length < 2) return null;
-  return (
-    <SizeButton
-      size={all ? null : size}
-      hint={all ? `Show only size ${size}` : 'Show all sizes'}
-      icon="repeat"
-      onPress={() => updateProject(projectId, { showAllSizes: !all })}
-    />
-  );
 }
 
 export function ReadTab() {

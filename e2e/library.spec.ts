@@ -1,0 +1,124 @@
+import { expect, test } from './support/fixtures';
+import {
+  button,
+  byId,
+  byText,
+  expectAccessible,
+  openSection,
+  signIn,
+  startProject,
+  untilInstalled,
+} from './support/steps';
+
+const THREE = ['fernhill-sweater', 'market-day-tote', 'farmhouse-towels'];
+
+test('Acceptance 6: library search', async ({ page, newMaker }) => {
+  await signIn(page, await newMaker(THREE));
+  await expect(byId(page, 'library-item')).toHaveCount(3);
+  await expectAccessible(page);
+  await byId(page, 'library-search').fill('MÁRKET d');
+  await expect(byId(page, 'library-item')).toHaveText([/Market Day Tote/]);
+  await page.getByRole('radio', { name: 'List' }).click();
+  await expect(byId(page, 'library-item')).toHaveText([/Market Day Tote/]);
+  await expectAccessible(page);
+
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'List' })).toBeChecked();
+  await page.getByRole('checkbox', { name: 'Weaving' }).click();
+  await expect(byId(page, 'library-item')).toHaveText([/Farmhouse Towels/]);
+  await byId(page, 'library-search').fill('sweater');
+  await expect(byText(page, 'No patterns match')).toBeVisible();
+  await button(page, 'Show all patterns').click();
+  await expect(byId(page, 'library-item')).toHaveCount(3);
+});
+
+test('Acceptance 12: empty library', async ({ page }) => {
+  await page.goto('/app/library');
+  await expect(byId(page, 'sign-in-submit')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Create an account').click();
+  await byId(page, 'email').fill('new-maker@example.com');
+  await byId(page, 'password').fill('cast-on-loosely');
+  await byId(page, 'sign-up-submit').click();
+  await expect(byText(page, 'Patterns you buy appear here')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Browse patterns').click();
+  await expect(page).toHaveURL(/\/app\/products\?type=pattern/);
+  await expect(byId(page, 'product-card').first()).toBeVisible();
+});
+
+test('a pattern on the device starts a project offline, from a cold start', async ({
+  page,
+  context,
+  newMaker,
+}) => {
+  await signIn(page, await newMaker(THREE));
+  await byId(page, 'library-item').filter({ hasText: 'Fernhill' }).click();
+  await expect(byId(page, 'start-project')).toBeVisible();
+  await expectAccessible(page);
+  await untilInstalled(page);
+  await context.setOffline(true);
+
+  await page.goto('/app/library');
+  await expect(byId(page, 'library-item').filter({ hasText: 'On this device' })).toHaveText([/Fernhill/]);
+  await byId(page, 'library-item').filter({ hasText: 'Market Day' }).click();
+  await expect(byText(page, 'Connect to download this pattern')).toBeVisible();
+  await startProject(page);
+  await byId(page, 'counter-add').click();
+  await expect(byId(page, 'counter-value')).toHaveText('1');
+  await byId(page, 'tab-materials').click();
+  await expect(byId(page, 'material-yarn').first()).toContainText('5 skeins');
+  await expect
+    .poll(() =>
+      byId(page, 'material-yarn')
+        .first()
+        .locator('img')
+        .last()
+        .evaluate((image) => image.naturalWidth),
+    )
+    .toBeGreaterThan(0);
+});
+
+test('projects are listed last opened first, and can be renamed, resized, finished and deleted', async ({
+  page,
+  newMaker,
+}) => {
+  await signIn(page, await newMaker());
+  await openSection(page, 'Projects');
+  await expect(byText(page, 'No projects yet')).toBeVisible();
+  await startProject(page, { name: 'First' });
+  await startProject(page, { name: 'Second', size: 'L' });
+  await button(page, 'Back').click();
+  await expect(byId(page, 'project-card')).toHaveText([/Second.*Size L/, /First.*Size M/]);
+  await expectAccessible(page);
+
+  const choose = async (name, option) => {
+    await button(page, `Options for ${name}`).click();
+    await button(page, option).click();
+  };
+  await choose('First', 'Rename');
+  await byId(page, 'project-name').fill(' ');
+  await expect(byText(page, 'Enter a name.')).toBeVisible();
+  await expectAccessible(page);
+  await byId(page, 'project-name').fill('  Gift  ');
+  await button(page, 'Save name').click();
+  await choose('Gift', /Change size/);
+  await byId(page, 'size-option').filter({ hasText: 'XS' }).click();
+  await byId(page, 'change-size-confirm').click();
+  await choose('Gift', 'Mark as finished');
+  await choose('Second', 'Delete');
+  await byId(page, 'confirm').click();
+  await page.reload();
+  await expect(byId(page, 'project-card')).toHaveText([/Gift.*Size XS.*Finished/]);
+});
+
+test('the app reopens in the project that it was closed in', async ({ page, newMaker }) => {
+  await signIn(page, await newMaker());
+  const projectId = await startProject(page);
+  await page.goto('/');
+  await expect(page).toHaveURL(new RegExp(`/app/projects/${projectId}`));
+  await button(page, 'Back').click();
+  await expect(byId(page, 'project-card')).toBeVisible();
+  await page.goto('/app/');
+  await expect(byId(page, 'continue-project')).toBeVisible();
+});

@@ -1,0 +1,131 @@
+import { expect, test } from './support/fixtures';
+import { button, byId, byText, expectAccessible, signIn } from './support/steps';
+import { beginProject, expectCount, highlight, lineReading, setTextSize, tap } from './support/workspace';
+
+const WHOLLY = { ratio: 0.99 };
+const highlighted = (page) => byId(page, 'highlighted-line');
+
+async function beginReading(page, newMaker, options?) {
+  const started = await beginProject(page, newMaker, options);
+  await byId(page, 'tab-read').click();
+  await expect(highlighted(page)).toBeVisible();
+  return started;
+}
+
+async function leaveAndReopen(page) {
+  await page.goto('/app/projects');
+  await byId(page, 'project-card').click();
+}
+
+test('Acceptance 8: reader state', async ({ page, newMaker }) => {
+  await beginReading(page, newMaker);
+  await setTextSize(page, 18, 24);
+  await expect(byId(page, 'line-number')).toContainText('Line 6 of');
+  for (let line = 6; line < 12; line += 1) await button(page, 'Next line').click();
+  const text = await highlighted(page).innerText();
+
+  await leaveAndReopen(page);
+  await expect(byId(page, 'line-number')).toContainText('Line 12 of');
+  await expect(highlighted(page)).toHaveText(text);
+  await expect(highlighted(page)).toBeInViewport(WHOLLY);
+  await expect(highlighted(page).locator('div').first()).toHaveCSS('font-size', '24px');
+  await expectCount(page, 0);
+  await button(page, 'Text size').click();
+  await expectAccessible(page);
+});
+
+test('from 12 to 32 pt, rotated and on another device, the line stays in view', async ({
+  page,
+  newMaker,
+  newDevice,
+}) => {
+  const { maker, projectId } = await beginReading(page, newMaker);
+  await setTextSize(page, 18, 12);
+  await highlight(page, 'Set-up rnd');
+  await setTextSize(page, 12, 32);
+  await expect(highlighted(page)).toBeInViewport({ ratio: 0.9 });
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(highlighted(page)).toBeInViewport({ ratio: 0.3 });
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(highlighted(page)).toBeInViewport({ ratio: 0.9 });
+  await expect(byText(page, 'Size M · Synced')).toBeVisible();
+
+  const tablet = await newDevice({ viewport: { width: 1024, height: 768 } });
+  await signIn(tablet, maker);
+  await tablet.goto(`/app/projects/${projectId}`);
+  await expect(highlighted(tablet)).toContainText('Set-up rnd');
+  await expect(highlighted(tablet)).toBeInViewport({ ratio: 0.9 });
+  await expect(byId(tablet, 'instruction')).toContainText('Set-up rnd');
+  await expectAccessible(tablet);
+});
+
+test('the scroll is kept by its line, until counting moves the highlighter', async ({ page, newMaker }) => {
+  await beginReading(page, newMaker);
+  await button(page, 'Sections').click();
+  await byId(page, 'section').filter({ hasText: 'Sleeve cap' }).click();
+  await expect(button(page, 'Back to my line')).toBeVisible();
+  await expect(byId(page, 'line-number')).toContainText('Line 6 of');
+  await setTextSize(page, 18, 28);
+  await expect(lineReading(page, 'Sleeve cap')).toBeInViewport(WHOLLY);
+
+  await leaveAndReopen(page);
+  await expect(lineReading(page, 'Sleeve cap')).toBeInViewport(WHOLLY);
+  await byId(page, 'tab-counter').click();
+  await tap(page, 20);
+  await byId(page, 'tab-read').click();
+  await expect(highlighted(page)).toBeInViewport(WHOLLY);
+});
+
+test('the small counter moves the highlighter, which stays in view', async ({ page, newMaker }) => {
+  await beginReading(page, newMaker);
+  await tap(page, 27);
+  await expectCount(page, 27);
+  await expect(highlighted(page)).toHaveText('Rnd 14: Knit with MC.');
+  await expect(highlighted(page)).toBeInViewport(WHOLLY);
+});
+
+test('dragging the highlighter moves the place and leaves the count', async ({ page, newMaker }) => {
+  await beginReading(page, newMaker);
+  const target = await lineReading(page, 'Rnd 13: K96').boundingBox();
+  await page.getByTestId('highlighter-grip').hover();
+  await page.mouse.down();
+  await page.mouse.move(370, target.y + target.height / 2, { steps: 5 });
+  await page.mouse.up();
+  await expect(byId(page, 'read-label')).toHaveText('Body · Rnd 13');
+  await expectCount(page, 0);
+  await byId(page, 'counter-undo').click();
+  await expect(byId(page, 'read-label')).toHaveText('Body · Rnd 1');
+});
+
+test('lines for other sizes are marked and stepped over', async ({ page, newMaker }) => {
+  await beginReading(page, newMaker);
+  await highlight(page, 'Change to larger double-pointed');
+  await expect(button(page, /K5, m1L.*for other sizes/)).toBeVisible();
+  await button(page, 'Next line').click();
+  await expect(highlighted(page)).toHaveText('Size M only:');
+  await expectAccessible(page);
+});
+
+for (const [patternId, terms, meaning] of [
+  ['market-day-tote', 'US', /US double crochet|UK treble/i],
+  ['hearthside-blanket', 'UK', /UK double crochet|US single/i],
+] as const) {
+  test(`"dc" is explained in the pattern's ${terms} terms`, async ({ page, newMaker }) => {
+    await beginReading(page, newMaker, { patternId, size: '' });
+    await expect(byText(page, `Written in ${terms} terms`)).toBeVisible();
+    await highlighted(page).getByRole('button', { name: 'dc', exact: true }).first().click();
+    await expect(byId(page, 'term-meaning')).toContainText(meaning);
+  });
+}
+
+test('a pattern is read with no project, in all sizes or one', async ({ page, newMaker }) => {
+  await signIn(page, await newMaker());
+  await page.goto('/app/library/fernhill-sweater/read');
+  await expect(lineReading(page, 'cast on 160 (176, 192, 208, 224, 240) sts')).toBeVisible();
+  await byId(page, 'reader-size').click();
+  await page.getByRole('radio', { name: 'L', exact: true }).click();
+  await lineReading(page, 'cast on 208 sts').click();
+  await expectAccessible(page);
+  await page.reload();
+  await expect(highlighted(page)).toContainText('cast on 208 sts');
+});
