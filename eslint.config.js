@@ -30,7 +30,7 @@ export default defineConfig(
   },
   { files: ['**/*.{js,mjs,ts,tsx}'], ignores: ['mobile/**'], extends: [typescript.configs.strict] },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx}', 'scripts/**/*.mjs'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],

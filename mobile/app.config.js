@@ -1,24 +1,19 @@
 const PAGE_DAY = '#FAF7F2';
 const PAGE_NIGHT = '#1C1815';
 
-const {
-  EXPO_PUBLIC_API_URL,
-  EXPO_PUBLIC_SHOP_NAME,
-  WEB_BASE_PATH,
-  NODE_ENV,
-  APP_ID = 'com.example.yarnshop',
-  APP_SCHEME = 'yarnshop',
-} = process.env;
+const APP_ID = process.env.APP_ID || 'com.example.yarnshop';
+const WEB_BASE_PATH = process.env.WEB_BASE_PATH;
+const IS_RELEASE = process.env.NODE_ENV === 'production';
 
-if (NODE_ENV === 'production' && !WEB_BASE_PATH && /^http:/i.test(EXPO_PUBLIC_API_URL ?? '')) {
+if (IS_RELEASE && !WEB_BASE_PATH && /^http:/i.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
   throw new Error('A release build refuses plain HTTP. Set EXPO_PUBLIC_API_URL to an https:// address.');
 }
 
 module.exports = {
-  name: EXPO_PUBLIC_SHOP_NAME || 'Heddle & Hank',
+  name: process.env.EXPO_PUBLIC_SHOP_NAME || 'Heddle & Hank',
   slug: 'yarn-shop',
   version: require('./package.json').version,
-  scheme: APP_SCHEME,
+  scheme: process.env.APP_SCHEME || 'yarnshop',
   icon: './assets/images/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -27,7 +22,7 @@ module.exports = {
     infoPlist: {
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
-        NSAllowsLocalNetworking: NODE_ENV !== 'production',
+        NSAllowsLocalNetworking: !IS_RELEASE,
       },
     },
   },
