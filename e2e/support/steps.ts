@@ -43,12 +43,21 @@ export async function untilInstalled(page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }
 
+/** Waits for fonts and pictures, and for press and sheet animations to end. */
+export async function untilStill(page) {
+  await page.waitForTimeout(400);
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
+}
+
 /** axe finds no violation on what is on screen, by day or by night. */
 export async function expectAccessible(page) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    // Lets press and sheet animations end, as half-faded text would be judged for contrast.
-    await page.waitForTimeout(400);
+    await untilStill(page);
     const { violations } = await new AxeBuilder({ page }).options({ iframes: false }).analyze();
     expect(
       violations.map(

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { scaledText } from '../platform/textScale';
 import { fonts, radius, space, themedStyles, useColors } from '../theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -53,7 +54,7 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.tall]}
+          style={scaledText([styles.input, input.multiline && styles.tall])}
         />
         {trailing}
       </View>

@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps } from 'react-native';
+import { scaledText } from '../platform/textScale';
 import { typography, useColors, type Colors } from '../theme';
 
 export type Tone = keyof Pick<
@@ -20,7 +21,7 @@ export function Text({ variant = 'body', tone = 'ink', center, level, style, ...
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[typography[variant], { color }, center && { textAlign: 'center' }, style]}
+      style={scaledText([typography[variant], { color }, center && { textAlign: 'center' }, style], rest)}
     />
   );
 }

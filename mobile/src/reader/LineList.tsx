@@ -5,6 +5,7 @@ import type { Note } from '@yarn-shop/core/project/project';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { haptic } from '../platform/haptics';
+import { useTextScale } from '../platform/textScale';
 import { space } from '../theme';
 import { FloatingButton } from './FloatingButton';
 import { LineRow, type RowActions } from './LineRow';
@@ -32,6 +33,9 @@ export type Lines = {
 
 type Props = Lines & { search: RegExp | null; ref: Ref<LineListHandle> };
 
+/** How many lines show above the highlighter when the list opens at it. */
+const LEAD_IN = 2;
+
 const idOf = (line: ReadLine) => line.id;
 
 /** Runs when `value` changes, and not for its first. */
@@ -47,12 +51,13 @@ export function LineList({ guide, view, onView, current, related, pinned, search
   const { onHighlight, onPin, onOpenNote } = on;
   const { lines } = guide.reading;
   const { show } = useSheets();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const [away, setAway] = useState<Side>(null);
   const [dragged, setDragged] = useState<number | null>(null);
   const [start] = useState(() => {
     const top = findLine(guide, view.readAnchorLineId)?.index;
-    return { top, index: top ?? current?.index ?? 0 };
+    return { top, index: top ?? Math.max(0, (current?.index ?? 0) - LEAD_IN) };
   });
   const [scroller, attach] = useAnchoredScroll(start.top, {
     current: current?.index,
@@ -64,7 +69,7 @@ export function LineList({ guide, view, onView, current, related, pinned, search
   });
   useImperativeHandle(ref, () => scroller, [scroller]);
   useChange(current?.id, () => scroller.reveal(true));
-  useChange(`${view.textSize} ${view.showAllSizes} ${width} ${fontScale}`, scroller.settle);
+  useChange(`${view.textSize} ${view.showAllSizes} ${width} ${textScale}`, scroller.settle);
 
   const over = useRef<number | null>(null);
   const actions = useMemo(

@@ -31,7 +31,8 @@ function createScroller(startTop: number | undefined, first: Inputs) {
   let inputs = first;
   let rest = { top: startTop ?? 0, following: startTop === undefined };
   let pending: { timer: ReturnType<typeof setTimeout>; commit: () => void } | undefined;
-  let jumps = 0;
+  /** The jump under way. What it scrolls past says nothing of where the maker wants to be. */
+  let jumping: object | undefined;
 
   function frameOf(index: number | undefined) {
     const layout = index === undefined ? undefined : list?.getLayout(index);
@@ -48,16 +49,21 @@ function createScroller(startTop: number | undefined, first: Inputs) {
 
   /** Lines far away have guessed heights, so the jump is made again once those on show are measured. */
   async function jump(index: number, atEyeLevel: boolean) {
-    const mine = ++jumps;
-    for (let pass = 0; pass < 2 && mine === jumps; pass += 1) {
+    const mine = (jumping = {});
+    for (let pass = 0; pass < 2 && mine === jumping; pass += 1) {
       const frame = frameOf(index);
-      if (!frame) return;
+      if (!frame) break;
       const room = atEyeLevel ? roomAbove(frame) : 0;
+      const distance = Math.abs(frame.top - room);
       // FlashList waits 200 ms here, by when the maker may have scrolled on.
-      if (pass > 0 && Math.abs(frame.top - room) > frame.view) return;
+      if (pass > 0 && (distance < 1 || distance > frame.view)) break;
       await list?.scrollToIndex({ index, viewOffset: -room, animated: false });
     }
-    inputs.onAway(sideOf(inputs.current));
+    if (mine !== jumping) return;
+    jumping = undefined;
+    const away = sideOf(inputs.current);
+    rest.following = inputs.current !== undefined && !away;
+    inputs.onAway(away);
   }
 
   function reveal(animated: boolean) {
@@ -68,7 +74,7 @@ function createScroller(startTop: number | undefined, first: Inputs) {
     if (frame.top >= 0 && frame.bottom <= frame.view * 0.85) return;
     if (!animated || sideOf(inputs.current) || useReducedMotion.getState())
       return void jump(inputs.current, true);
-    jumps += 1;
+    jumping = undefined;
     list.scrollToOffset({
       offset: list.getAbsoluteLastScrollOffset() + frame.top - roomAbove(frame),
       animated,
@@ -84,7 +90,7 @@ function createScroller(startTop: number | undefined, first: Inputs) {
     attach: (attached: List | null) => void (list = attached),
     update: (latest: Inputs) => void (inputs = latest),
     reveal,
-    yieldToMaker: () => void (jumps += 1),
+    yieldToMaker: () => void (jumping = undefined),
 
     scrolled() {
       if (!list) return;
@@ -93,11 +99,13 @@ function createScroller(startTop: number | undefined, first: Inputs) {
       const top = (frameOf(first)?.bottom ?? Infinity) < 12 ? first + 1 : first;
       const offset = list.getAbsoluteLastScrollOffset();
       const away = sideOf(inputs.current);
+      const byMaker = !jumping;
       const commit = () => {
         cancelRest();
+        inputs.onRest(top, offset);
+        if (!byMaker) return;
         rest = { top, following: inputs.current !== undefined && !away };
         inputs.onAway(away);
-        inputs.onRest(top, offset);
       };
       cancelRest();
       pending = { timer: setTimeout(commit, REST_MS), commit };
@@ -111,10 +119,8 @@ function createScroller(startTop: number | undefined, first: Inputs) {
     },
 
     opened() {
-      if (rest.following) return void (inputs.current !== undefined && jump(inputs.current, true));
-      void jump(rest.top, false).then(() => {
-        rest.following = inputs.current !== undefined && !sideOf(inputs.current);
-      });
+      if (rest.following) reveal(false);
+      else void jump(rest.top, false);
     },
 
     /** The view has grown or shrunk, and the lines are as they were. */

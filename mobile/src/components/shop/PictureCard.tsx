@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useTextScale } from '../../platform/textScale';
 import { radius, space, themedStyles } from '../../theme';
 import { Badge } from '../Badge';
 import { Picture } from '../Picture';
@@ -22,7 +23,7 @@ type Props = {
 export function PictureCard({ width, imageUrl, eyebrow, title, detail, badge, children, ...press }: Props) {
   const styles = useStyles();
   // Enlarged text would be cut to a word or two, so it gets more lines.
-  const lines = Math.round(useWindowDimensions().fontScale ** 2);
+  const lines = Math.round(useTextScale() ** 2);
   return (
     <Press {...press} style={[styles.card, { width }]}>
       <Picture path={imageUrl} width={width - 2} style={styles.picture} />

@@ -9,6 +9,7 @@ import yarn from '../../../assets/images/tile-yarn.webp';
 import { Press } from '../../components/Press';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/routes';
+import { useTextScale } from '../../platform/textScale';
 import { COLUMN, palettes, radius, space, themedStyles } from '../../theme';
 
 const TILES = [
@@ -26,9 +27,10 @@ const NAME_WIDTH = 88;
 export function CraftTiles() {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const room = Math.min(width, COLUMN) - 2 * space.lg + space.md;
-  const columns = [6, 3].find((count) => room / count - space.md >= NAME_WIDTH * fontScale) ?? 2;
+  const columns = [6, 3].find((count) => room / count - space.md >= NAME_WIDTH * textScale) ?? 2;
   const arch = { borderTopLeftRadius: room / columns / 2, borderTopRightRadius: room / columns / 2 };
 
   return (
