@@ -25,6 +25,8 @@ export function YarnCard({
   const buy = useBuyYarn();
   const [tick, changeTick] = useTick(projectId, tickId);
   const [substituting, setSubstituting] = useState(false);
+  // The stored lot is trimmed, which would swallow each space as it is typed.
+  const [typedLot, setTypedLot] = useState<string>();
   const spare = yarn && spareYarn(need, yarn.product);
   const amount = need.yards ? formatYards(need.yards) : need.grams && `${need.grams} g`;
   const weight = yarn?.product.type === 'yarn' && need.yards ? yarn.product.weight : null;
@@ -69,8 +71,12 @@ export function YarnCard({
           testID="dye-lot"
           autoCorrect={false}
           maxLength={MAX_DYE_LOT_LENGTH}
-          value={tick.dyeLot}
-          onChangeText={(dyeLot) => changeTick({ dyeLot })}
+          value={typedLot ?? tick.dyeLot}
+          onChangeText={(dyeLot) => {
+            setTypedLot(dyeLot);
+            changeTick({ dyeLot });
+          }}
+          onBlur={() => setTypedLot(undefined)}
           style={{ flex: 1 }}
         />
       </Row>
