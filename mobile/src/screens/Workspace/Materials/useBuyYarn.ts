@@ -1,3 +1,4 @@
+import { linesOf, unitsOf } from '@yarn-shop/core/commerce/cart';
 import { unitCount, yarnName, type Yarn } from '@yarn-shop/core/project/materials';
 import { useAppNavigation } from '../../../navigation/routes';
 import { addVariant, useCart } from '../../../stores/cart';
@@ -5,11 +6,7 @@ import { showToast } from '../../../stores/toast';
 
 type Wanted = Yarn & { units: number };
 
-const unitsInCart = (variantId: string) =>
-  useCart
-    .getState()
-    .entries.flatMap(({ parts }) => parts)
-    .reduce((units, part) => units + (part.variantId === variantId ? part.qty : 0), 0);
+const unitsInCart = (variantId: string) => unitsOf(useCart.getState().entries.flatMap(linesOf), variantId);
 
 /** Tops the cart up to the wanted amounts, so a second tap buys nothing twice, and says what stock did not allow. */
 export function useBuyYarn() {
