@@ -1,6 +1,7 @@
 import type { Product, Variant, YarnNeed } from '../api/catalog';
 import type { OwnedPattern } from '../api/library';
 import { substituteUnits } from '../catalog/yardage';
+import { counted } from '../wording';
 
 export type Yarn = { product: Product; variant: Variant };
 export type NeededYarn = { tickId: string; need: YarnNeed; yarn: Yarn | undefined };
@@ -27,7 +28,7 @@ export const yarnName = ({ product, variant }: Yarn) =>
 
 /** "5 skeins". Fibre and other supplies are counted in packs. */
 export function unitCount(units: number, product: Pick<Product, 'type'> | undefined): string {
-  return `${units} ${product?.type === 'supply' ? 'pack' : 'skein'}${units === 1 ? '' : 's'}`;
+  return counted(units, product?.type === 'supply' ? 'pack' : 'skein');
 }
 
 export type Substitute = Yarn & { units: number };

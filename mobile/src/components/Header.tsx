@@ -1,4 +1,5 @@
 import { DrawerActions } from '@react-navigation/native';
+import { counted } from '@yarn-shop/core/wording';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { isSection, parentOf, useAppNavigation, useScreenName } from '../navigation/routes';
@@ -29,7 +30,7 @@ function ShopActions() {
         <IconButton
           icon="shopping-bag"
           testID="open-cart"
-          label={`Cart, ${count} ${count === 1 ? 'item' : 'items'}`}
+          label={`Cart, ${counted(count, 'item')}`}
           onPress={() => navigation.navigate('Cart', undefined, { pop: true })}
         />
         {count > 0 && (

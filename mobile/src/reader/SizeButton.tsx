@@ -1,12 +1,10 @@
+import { sizeName } from '@yarn-shop/core/wording';
 import { Icon, type IconName } from '../components/Icon';
 import { Press } from '../components/Press';
 import { Text } from '../components/Text';
 import { space, TARGET, themedStyles } from '../theme';
 
 type Props = { size: string | null; hint: string; icon: IconName; onPress: () => void };
-
-/** "Size M", but "Adult" and "One size" stand alone. */
-export const sizeName = (size: string) => (/[a-z]{3}/.test(size) ? size : `Size ${size}`);
 
 /** Says whose numbers are on show. A null size is all of them. */
 export function SizeButton({ size, hint, icon, onPress }: Props) {

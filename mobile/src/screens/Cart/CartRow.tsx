@@ -11,6 +11,7 @@ import {
   type Line,
 } from '@yarn-shop/core/commerce/cart';
 import { formatCents } from '@yarn-shop/core/commerce/money';
+import { sizeName } from '@yarn-shop/core/wording';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { LineRow } from '../../components/commerce/LineRow';
@@ -82,7 +83,7 @@ function Heading({ entry: { item, title }, line }: { entry: CartEntry; line?: Li
       <Column grow gap="xs">
         <Text variant="heading">{title}</Text>
         {isBundle(item) ? (
-          <Badge label={`Bundle · Size ${item.size}`} />
+          <Badge label={`Bundle · ${sizeName(item.size)}`} />
         ) : (
           line && (
             <>

@@ -2,11 +2,12 @@ import type { Quote } from '@yarn-shop/core/api/cart';
 import { termLabel } from '@yarn-shop/core/catalog/terms';
 import { isBundle, itemKey, linesOf } from '@yarn-shop/core/commerce/cart';
 import { formatCents } from '@yarn-shop/core/commerce/money';
+import { counted, sizeName } from '@yarn-shop/core/wording';
 import { AddressFields, fieldPair } from '../../components/commerce/AddressFields';
 import { LineRow } from '../../components/commerce/LineRow';
 import { Panel } from '../../components/commerce/Panel';
 import { Totals } from '../../components/commerce/Totals';
-import { counted, postalLines } from '../../components/commerce/wording';
+import { postalLines } from '../../components/commerce/wording';
 import { FormField } from '../../components/FormField';
 import { Column, Divider, Row } from '../../components/Layout';
 import { CheckRow } from '../../components/Rows';
@@ -104,7 +105,7 @@ export function SummaryPanel({ checkout, quote }: Props) {
           <LineRow
             key={`${itemKey(entry.item)}${index}`}
             line={line}
-            note={isBundle(entry.item) ? `Size ${entry.item.size} bundle` : undefined}
+            note={isBundle(entry.item) ? `${sizeName(entry.item.size)} bundle` : undefined}
           />
         )),
       )}

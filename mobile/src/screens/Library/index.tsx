@@ -1,6 +1,7 @@
 import type { LibraryItem } from '@yarn-shop/core/api/library';
 import { librarySearch } from '@yarn-shop/core/catalog/librarySearch';
 import type { Craft } from '@yarn-shop/core/catalog/terms';
+import { counted } from '@yarn-shop/core/wording';
 import { useMemo, useState } from 'react';
 import { SearchField } from '../../components/Field';
 import { Column, Row } from '../../components/Layout';
@@ -61,7 +62,7 @@ export function LibraryScreen() {
   const count = items?.length;
 
   return (
-    <Screen title="Library" subtitle={count ? `${count} ${count === 1 ? 'pattern' : 'patterns'}` : undefined}>
+    <Screen title="Library" subtitle={count ? counted(count, 'pattern') : undefined}>
       {items?.length ? (
         <SearchableLibrary items={items} />
       ) : (

@@ -10,6 +10,7 @@ import {
   type Sort,
 } from '@yarn-shop/core/catalog/filters';
 import { termLabel } from '@yarn-shop/core/catalog/terms';
+import { counted } from '@yarn-shop/core/wording';
 import type { Screens } from '../../navigation/routes';
 
 type Params = NonNullable<Screens['ProductList']>;
@@ -35,7 +36,7 @@ const CATEGORY_NAMES: Record<string, string> = {
 };
 
 export const termName = (term: string) => CATEGORY_NAMES[term] ?? termLabel(term);
-export const countOf = (total: number) => `${total} ${total === 1 ? 'product' : 'products'}`;
+export const countOf = (total: number) => counted(total, 'product');
 
 /** Terms come in the shop's order, so that one choice is one cached page however it was reached. */
 function termsIn<F extends Facet>(facet: F, params: Params): FacetTerms[F][] {

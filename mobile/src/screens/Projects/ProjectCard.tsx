@@ -1,4 +1,5 @@
 import type { Project } from '@yarn-shop/core/project/project';
+import { counted, sizeName } from '@yarn-shop/core/wording';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -39,8 +40,7 @@ export const ProjectCard = memo(function ProjectCard({ project, coverUrl, onMenu
             {name}
           </Text>
           <Text variant="small" tone="muted">
-            Size {size} · {counterValue} {counterLabel}
-            {counterValue === 1 ? '' : 's'}
+            {sizeName(size)} · {counted(counterValue, counterLabel)}
           </Text>
           {project.status === 'finished' && <Badge icon="check" tone="success" label="Finished" />}
           <View aria-hidden style={styles.bar}>

@@ -1,4 +1,5 @@
 import type { Project } from '@yarn-shop/core/project/project';
+import { sizeName } from '@yarn-shop/core/wording';
 import { Icon } from '../../components/Icon';
 import { Card, Column, Row } from '../../components/Layout';
 import { Picture } from '../../components/Picture';
@@ -28,7 +29,7 @@ export function ContinueProject({ project }: { project: Project }) {
               {project.name}
             </Text>
             <Text variant="small" tone="muted">
-              {project.size} · {project.progressPct}% done
+              {sizeName(project.size)} · {project.progressPct}% done
             </Text>
             <Column aria-hidden>
               <ProgressBar percent={project.progressPct} label="Progress" />

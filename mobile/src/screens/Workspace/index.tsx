@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { WorkspaceTab } from '@yarn-shop/core/project/project';
+import { sizeName } from '@yarn-shop/core/wording';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useState, type ComponentType } from 'react';
 import { IconButton } from '../../components/Button';
 import { Screen, ScrollBody } from '../../components/Screen';
@@ -9,7 +10,6 @@ import { useAppNavigation, useParams } from '../../navigation/routes';
 import { keepAwake } from '../../platform/keepAwake';
 import { PatternMissing } from '../../reader/PatternMissing';
 import { SheetHost, useSheets } from '../../reader/sheets';
-import { sizeName } from '../../reader/SizeButton';
 import { useGuide } from '../../reader/useGuide';
 import {
   markOpened,

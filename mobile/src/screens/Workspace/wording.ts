@@ -9,8 +9,6 @@ const calendar = new Intl.DateTimeFormat(undefined, {
   minute: '2-digit',
 });
 
-export const plural = (count: number, unit: string) => (count === 1 ? unit : `${unit}s`);
-export const rows = (count: number, unit: string) => `${count} ${plural(count, unit)}`;
 export const capital = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
 export const stepLabel = (label: readonly string[]) => label.join(' · ');
 

@@ -1,3 +1,4 @@
+import { counted } from '@yarn-shop/core/wording';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -6,7 +7,6 @@ import { Text } from '../../../components/Text';
 import { useUndoable } from '../../../stores/projects';
 import { radius, space, TARGET, themedStyles } from '../../../theme';
 import { useField, useSpot, useUnit, useWorkspace } from '../context';
-import { rows } from '../wording';
 
 export function SubtractButton({ style }: { style?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
@@ -16,7 +16,7 @@ export function SubtractButton({ style }: { style?: StyleProp<ViewStyle> }) {
     <Press
       quiet
       testID="counter-subtract"
-      aria-label={`Take back ${rows(stepSize, useUnit())}`}
+      aria-label={`Take back ${counted(stepSize, useUnit())}`}
       onPress={moves.subtract}
       style={[styles.button, style]}
     >

@@ -1,11 +1,11 @@
+import { counted } from '@yarn-shop/core/wording';
 import { Announcer } from '../../../components/Announcer';
 import { useField, useSpot, useUnit } from '../context';
-import { rows } from '../wording';
 import { ENDINGS, useReminders } from './Cues';
 
 /** Speaks the count and then all that the counter shows, in the order that it is worked. */
 export function CountAnnouncer() {
-  const done = `${rows(useField('counterValue'), useUnit())} done`;
+  const done = `${counted(useField('counterValue'), useUnit())} done`;
   const spot = useSpot();
   const step = useField('followPattern') ? spot?.step : undefined;
   const parts = [

@@ -1,4 +1,5 @@
 import type { ReadLine, Step } from '@yarn-shop/core/pattern/types';
+import { counted } from '@yarn-shop/core/wording';
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
@@ -13,7 +14,7 @@ import { updateProject } from '../../../stores/projects';
 import { space, themedStyles } from '../../../theme';
 import { useField, usePinnedNotes, useSpot, useUnit, useWorkspace } from '../context';
 import { SizeToggle } from '../SizeToggle';
-import { rows, stepLabel } from '../wording';
+import { stepLabel } from '../wording';
 import { Cue, DueReminders, ENDINGS, LinesCue } from './Cues';
 
 function PinnedNotes({ lines }: { lines: (ReadLine | null)[] }) {
@@ -34,7 +35,7 @@ function MainLine({ line }: { line: ReadLine }) {
 }
 
 function holdHint({ hold, rowsDone }: Step, unit: string): string {
-  const soFar = rowsDone > 0 ? `${rows(rowsDone, unit)} here so far. ` : '';
+  const soFar = rowsDone > 0 ? `${counted(rowsDone, unit)} here so far. ` : '';
   return (
     soFar + (hold === 'unclear' ? 'Work this as written, then tap Move on.' : 'Tap Move on when it is done.')
   );

@@ -1,3 +1,4 @@
+import { counted } from '@yarn-shop/core/wording';
 import { Column, Divider } from '../../../components/Layout';
 import { CheckRow, MenuRow } from '../../../components/Rows';
 import { Segmented } from '../../../components/Segmented';
@@ -5,7 +6,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useSheets } from '../../../reader/sheets';
 import { updateProject } from '../../../stores/projects';
 import { useField, useUnit, useWorkspace } from '../context';
-import { capital, rows } from '../wording';
+import { capital } from '../wording';
 import { ExtraCounterSheet } from './ExtraCounterSheet';
 import { HistorySheet } from './HistorySheet';
 import { SetCountSheet, StepSizeSheet, TargetSheet } from './NumberSheets';
@@ -48,13 +49,13 @@ export function OptionsSheet() {
         <MenuRow
           icon="flag"
           title="Target"
-          detail={target === null ? 'None' : rows(target, unit)}
+          detail={target === null ? 'None' : counted(target, unit)}
           onPress={() => show(<TargetSheet />)}
         />
         <MenuRow
           icon="chevrons-up"
           title="Step size"
-          detail={`${rows(useField('stepSize'), unit)} a tap`}
+          detail={`${counted(useField('stepSize'), unit)} a tap`}
           onPress={() => show(<StepSizeSheet />)}
         />
         <MenuRow

@@ -1,3 +1,4 @@
+import { counted, plural } from '@yarn-shop/core/wording';
 import { useEffect, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
@@ -8,7 +9,7 @@ import { useSheets } from '../../../reader/sheets';
 import { updateProject } from '../../../stores/projects';
 import { fonts, radius, space, themedStyles } from '../../../theme';
 import { useField, useSpot, useUnit, useWorkspace } from '../context';
-import { plural, rows, timeSince } from '../wording';
+import { timeSince } from '../wording';
 import { OptionsSheet } from './OptionsSheet';
 
 /** Inter's tabular figures are this wide, in ems. */
@@ -129,7 +130,7 @@ export function Pad() {
   const { moves } = useWorkspace();
   const [size, setSize] = useState({ width: 390, height: 434 });
   const target = useField('counterTarget');
-  const label = `Add ${rows(useField('stepSize'), useUnit())}`;
+  const label = `Add ${counted(useField('stepSize'), useUnit())}`;
   const locked = useField('locked');
   const curve = Math.min(size.width / 2, size.height * 0.42);
   const roomy = size.height >= ROOMY;

@@ -1,6 +1,7 @@
 import { nextReminderRow } from '@yarn-shop/core/project/counter';
 import { reminderProblem } from '@yarn-shop/core/project/limits';
 import type { Reminder } from '@yarn-shop/core/project/project';
+import { counted } from '@yarn-shop/core/wording';
 import { Button } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { Column } from '../../../components/Layout';
@@ -11,7 +12,6 @@ import { useSheets } from '../../../reader/sheets';
 import { newId, putItem } from '../../../stores/projects';
 import { useField, useUnit, useWorkspace } from '../context';
 import { removeWithUndo } from '../removeWithUndo';
-import { rows } from '../wording';
 import { FormSheet, NUMBER_PAD, useOptionalWhole, useWhole, useWords } from './form';
 
 function ReminderForm({ reminder }: { reminder?: Reminder }) {
@@ -69,7 +69,7 @@ export function RemindersSheet() {
     const next = nextReminderRow(reminder, working);
     if (next === null) return `Was on ${unit} ${reminder.row}`;
     return reminder.every
-      ? `Every ${rows(reminder.every, unit)}, next on ${unit} ${next}`
+      ? `Every ${counted(reminder.every, unit)}, next on ${unit} ${next}`
       : `On ${unit} ${next}`;
   };
   const add = <Button icon="plus" label="Add a reminder" onPress={() => show(<ReminderForm />)} />;

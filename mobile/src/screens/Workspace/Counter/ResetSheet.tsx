@@ -1,3 +1,4 @@
+import { counted } from '@yarn-shop/core/wording';
 import { useState } from 'react';
 import { Button, IconButton } from '../../../components/Button';
 import { CheckRow } from '../../../components/Rows';
@@ -5,13 +6,12 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useSheets } from '../../../reader/sheets';
 import { useField, useUnit, useWorkspace } from '../context';
-import { rows } from '../wording';
 
 function ResetSheet() {
   const { moves } = useWorkspace();
   const { close } = useSheets();
   const [withPlace, setWithPlace] = useState(false);
-  const counted = rows(useField('counterValue'), useUnit());
+  const counted = counted(useField('counterValue'), useUnit());
   const reset = () => {
     close();
     moves.reset(withPlace);

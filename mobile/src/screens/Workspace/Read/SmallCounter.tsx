@@ -1,4 +1,5 @@
 import type { Step } from '@yarn-shop/core/pattern/types';
+import { counted } from '@yarn-shop/core/wording';
 import type { ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -11,7 +12,7 @@ import { useField, useUnit, useWorkspace } from '../context';
 import { MoveOnButton, SubtractButton, UndoButton } from '../Counter/Controls';
 import { CountAnnouncer } from '../Counter/CountAnnouncer';
 import { DueReminders, ENDINGS, LinesCue, useReminders } from '../Counter/Cues';
-import { rows, stepLabel } from '../wording';
+import { stepLabel } from '../wording';
 
 type Props = {
   lines: ComponentProps<typeof LineStepper>;
@@ -25,7 +26,7 @@ function AddButton() {
   const count = useField('counterValue');
   const locked = useField('locked');
   const unit = useUnit();
-  const label = `Add ${rows(useField('stepSize'), unit)}. ${rows(count, unit)} done${locked ? ', locked' : ''}`;
+  const label = `Add ${counted(useField('stepSize'), unit)}. ${counted(count, unit)} done${locked ? ', locked' : ''}`;
   return (
     <Press quiet testID="counter-add" aria-label={label} onPress={moves.add} style={styles.add}>
       <Text
