@@ -1,13 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
-import { loadConfig } from '../backend/src/config/config';
-import { openContext } from '../backend/src/context';
-import { users } from '../backend/src/db/schema/accounts';
+import { openDemo } from '../backend/demo/context';
 import { libraryEntries } from '../backend/src/db/schema/catalog';
-import { openSession } from '../backend/src/services/sessions';
 import { seedCatalog } from '../backend/src/testing/catalog';
 import { spawnShop } from '../backend/src/testing/process';
-import { apiClient, postgresUrl, scratchShop } from '../backend/src/testing/shop';
+import { addCustomer, apiClient, postgresUrl, scratchShop } from '../backend/src/testing/shop';
 
 const KILLS = 3;
 const WRITERS = 4;
@@ -27,14 +24,12 @@ async function writeUntilKilled(api, project) {
 
 /** Makes a shop with one maker who owns one pattern, and gives the maker's token. */
 async function prepare(env) {
-  const context = await openContext(loadConfig('demo', env));
+  const context = await openDemo(env);
   await seedCatalog(context);
-  const [{ id: userId }] = await context.db
-    .insert(users)
-    .values({ email: 'maker@example.com', displayName: 'Maker', passwordHash: '' })
-    .returning();
-  await context.db.insert(libraryEntries).values({ userId, patternId: 'sweater' });
-  return openSession(context.db, userId).finally(context.close);
+  const { user, token } = await addCustomer(context.db);
+  await context.db.insert(libraryEntries).values({ userId: user.id, patternId: 'sweater' });
+  await context.close();
+  return token;
 }
 
 async function killDuringWrites(database) {

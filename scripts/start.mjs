@@ -1,4 +1,5 @@
-import { ensureBuilt, main, runDemo } from './lib/setup.mjs';
+import { ensureBuilt, main } from './lib/setup.mjs';
 
 await main(ensureBuilt);
-await runDemo();
+// In this very process, so that signals reach the server itself.
+await import('../dist/demo/main.js');

@@ -4,7 +4,8 @@ import sharp from 'sharp';
 import type { Context } from '../src/context';
 import { users } from '../src/db/schema/accounts';
 import { bundles, libraryEntries, patterns, products, variants } from '../src/db/schema/catalog';
-import { supportDetails } from '../src/repositories/support';
+import { StartupError } from '../src/errors';
+import { isSampleShop, supportDetails } from '../src/repositories/settings';
 import { hashPassword } from '../src/services/passwords';
 import { digest, picture } from './art/svg';
 import { buildCatalog } from './catalog/build';
@@ -57,10 +58,13 @@ async function filePattern(pattern: SamplePattern, folder: string): Promise<type
 }
 
 /**
- * Fills an empty shop with the sample, and leaves any other shop alone. Files are written first and
+ * Fills an empty shop with the sample, and refuses a real one. Files are written first and
  * rows in one transaction, so an interrupted load leaves a shop that is still empty.
  */
 export async function loadSampleShop({ db, config }: Context): Promise<void> {
+  if ((await isSampleShop.read(db)) === false) {
+    throw new StartupError('DATABASE_URL names a real shop’s database, and the demo will not run on it.');
+  }
   const [existing] = await db.select({ id: products.id }).from(products).limit(1);
   if (existing) return;
 
@@ -78,6 +82,7 @@ export async function loadSampleShop({ db, config }: Context): Promise<void> {
     await tx.insert(patterns).values(patternRows);
     await tx.insert(bundles).values(catalog.bundles);
     await supportDetails.write(tx, SUPPORT);
+    await isSampleShop.write(tx, true);
     const userId = crypto.randomUUID();
     await tx
       .insert(users)

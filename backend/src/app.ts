@@ -42,11 +42,15 @@ function mount(app: Express, context: Context, routes: Route[]) {
 
 export async function buildApp(context: Context) {
   const { config } = context;
-  const metrics = createMetrics(config.mode);
-  const areas = [catalogRoutes, projectRoutes, commerceRoutes, accountRoutes, statusRoutes];
-  const routes = (await Promise.all(areas.map((area) => area(context))))
-    .flat()
-    .concat(staffRoutes(context, metrics));
+  const metrics = createMetrics();
+  const routes = [
+    ...(await catalogRoutes(context)),
+    ...projectRoutes(context),
+    ...commerceRoutes(context),
+    ...accountRoutes(context),
+    ...statusRoutes(context),
+    ...staffRoutes(context, metrics),
+  ];
 
   const app = express().disable('x-powered-by').set('trust proxy', config.trustProxy);
   app.use(everyRequest(context, metrics));

@@ -25,6 +25,14 @@ export const taken = (what: string) => new HttpError(409, 'taken', `${what} is a
 
 export const signedOut = () => new HttpError(401, 'unauthenticated', 'Sign in to continue.');
 
+export const notOwned = () => new HttpError(403, 'not_owned', 'That pattern is not in your library.');
+
+export const keyReused = () =>
+  new HttpError(422, 'key_reused', 'That Idempotency-Key was used for a different request. Send a new one.');
+
+export const unavailable = () =>
+  new HttpError(503, 'unavailable', 'The shop is unavailable for a moment. Try again shortly.');
+
 /** A reason not to start that the operator can put right. It is printed without a stack. */
 export class StartupError extends Error {}
 

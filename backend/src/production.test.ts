@@ -7,11 +7,12 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
-import { loadConfig } from './config/config';
-import { openContext } from './context';
+import { openDemo } from '../demo/context';
 import { packageRoot } from './paths';
+import { openProduction } from './production';
+import { isSampleShop } from './repositories/settings';
 import { listen } from './server';
-import { spawnShop } from './testing/process';
+import { PRODUCTION_ENV, spawnShop } from './testing/process';
 import { apiClient, postgresUrl, scratchShop, STAFF_TOKEN } from './testing/shop';
 import { COWL, jpeg, pdf } from './testing/uploads';
 
@@ -22,17 +23,11 @@ const ADDRESS = { name: 'A Buyer', line1: '1 Mill Street', city: 'Albany', state
 async function productionEnv() {
   const { env, remove } = await scratchShop();
   onTestFinished(remove);
-  return {
-    ...env,
-    // No test here sends mail.
-    SMTP_URL: 'smtp://mail.invalid',
-    CARD_PROCESSOR: 'backend/src/payments/testing/processor.mjs',
-    LOG_LEVEL: 'info',
-  };
+  return { ...env, ...PRODUCTION_ENV, LOG_LEVEL: 'info' };
 }
 
-async function serve(env, mode = 'production') {
-  const server = await spawnShop(env, mode);
+async function serve(env) {
+  const server = await spawnShop(env, 'production');
   onTestFinished(server.kill);
   return server;
 }
@@ -63,11 +58,37 @@ async function designersFiles() {
   return { folder, files };
 }
 
-test('production names every missing setting, and no secret', () => {
-  const load = () => loadConfig('production', { ADMIN_TOKEN: 'hunter2', PORT: 'eighty' });
-  expect(load).toThrow(/DATABASE_URL[^]*SMTP_URL[^]*CARD_PROCESSOR[^]*ADMIN_TOKEN[^]*PORT/);
-  expect(load).not.toThrow(/hunter2/);
+test('production names every missing setting, and no secret', async () => {
+  const { message } = await openProduction({ ADMIN_TOKEN: 'hunter2', PORT: 'eighty' }).catch(
+    (error) => error,
+  );
+  expect(message).toMatch(/DATABASE_URL is missing[^]*SMTP_URL[^]*CARD_PROCESSOR[^]*ADMIN_TOKEN[^]*PORT/);
+  expect(message).not.toContain('hunter2');
 });
+
+test('production refuses the sandbox', async () => {
+  await expect(openProduction({ CARD_PROCESSOR: 'sandbox' })).rejects.toThrow('The sandbox takes no money');
+});
+
+test.skipIf(!postgresUrl)('production refuses a database that holds the sample account', async () => {
+  const env = await productionEnv();
+  const demo = await openDemo(env);
+  await isSampleShop.write(demo.db, true).finally(demo.close);
+  await expect(serve(env)).rejects.toThrow('published password');
+});
+
+test.skipIf(!postgresUrl)(
+  'behind a local proxy, one caller who passes a limit shuts nobody else out',
+  async () => {
+    const guest = apiClient((await serve(await productionEnv())).url);
+    await guest.post('/auth/signup', ACCOUNT);
+    const signIn = async (password, from) =>
+      (await guest.post('/auth/signin', { ...ACCOUNT, password }, { 'X-Forwarded-For': from })).status;
+    for (let guess = 0; guess < 10; guess++) await signIn('wrong', '192.0.2.66');
+    expect(await signIn(ACCOUNT.password, '192.0.2.66')).toBe(429);
+    expect(await signIn(ACCOUNT.password, '192.0.2.7')).toBe(200);
+  },
+);
 
 test.skipIf(!postgresUrl)(
   'the staff guide takes an empty shop to a sale, a correction, a restore and a refund',
@@ -173,9 +194,7 @@ test.skipIf(!postgresUrl)('a database that goes away gives 503s, and the server 
   const { env, remove } = await scratchShop();
   onTestFinished(remove);
   const line = await cuttableLine(env.DATABASE_URL);
-  const context = await openContext(
-    loadConfig('demo', { ...env, DATABASE_URL: line.url, LOG_LEVEL: 'silent' }),
-  );
+  const context = await openDemo({ ...env, DATABASE_URL: line.url, LOG_LEVEL: 'silent' });
   const { url, close } = await listen(context);
   onTestFinished(close);
   const guest = apiClient(url);

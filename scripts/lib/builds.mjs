@@ -8,11 +8,11 @@ const PROCESSOR_ENTRY = 'backend/src/payments/public.ts';
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
 
 /** Core is inlined, since it is not published. Every other package stays a dependency. */
-export async function buildServer(outdir) {
+async function bundle(entryPoints, outdir) {
   const { build } = await import('esbuild');
   await build({
     absWorkingDir: root,
-    entryPoints: { cli: 'backend/src/cli.ts', processor: PROCESSOR_ENTRY },
+    entryPoints,
     outdir,
     bundle: true,
     splitting: true,
@@ -24,6 +24,12 @@ export async function buildServer(outdir) {
     logLevel: 'warning',
   });
 }
+
+export const buildServer = (outdir) =>
+  bundle({ main: 'backend/src/main.ts', processor: PROCESSOR_ENTRY }, outdir);
+
+/** A bundle of its own, so that the server's holds none of it. */
+export const buildDemo = (outdir) => bundle({ main: 'backend/demo/main.ts' }, outdir);
 
 /** Types for `yarn-shop/processor`. */
 export function buildTypes() {

@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { buildServer, buildWeb } from './builds.mjs';
+import { buildDemo, buildServer, buildWeb } from './builds.mjs';
 import { AS_PROGRESS, npm, root, step } from './run.mjs';
 
 const OLDEST_NODE = '20.19.4';
@@ -66,12 +66,20 @@ export async function ensureServerBuilt() {
   await ensureFresh({
     name: 'server',
     title: 'Building the server',
-    sources: ['backend/src', 'backend/sample'],
+    sources: ['backend/src'],
     build: buildServer,
+  });
+  // A real shop may have deleted the demo and its sample.
+  if (!existsSync(join(root, 'backend', 'demo'))) return;
+  await ensureFresh({
+    name: 'demo',
+    title: 'Building the demo',
+    sources: ['backend/src', 'backend/demo', 'backend/sample'],
+    build: buildDemo,
   });
 }
 
-/** Installs and builds whatever is missing or stale: dist/server and dist/web. */
+/** Installs and builds whatever is missing or stale: dist/server, dist/demo and dist/web. */
 export async function ensureBuilt() {
   await ensureServerBuilt();
   await ensureFresh({
@@ -89,10 +97,4 @@ export function main(work) {
     console.error(error.message);
     process.exit(1);
   });
-}
-
-/** Runs the built demo in this very process, so that signals reach the server itself. */
-export async function runDemo() {
-  process.argv.splice(2, Infinity, 'demo');
-  await import('../../bin/yarn-shop.js');
 }

@@ -1,9 +1,9 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { causes } from '../errors';
+import { withoutCardNumbers } from '../payments/redact';
 import type { Config } from './config';
 
-const CARD_LIKE = /\d(?:[ -]?\d){12,18}/g;
 const URL_PASSWORD = /(?<=:\/\/[^\s:/@]*:)[^\s/]+(?=@)/g;
 
 function safeMessage(error: Error): string {
@@ -11,7 +11,7 @@ function safeMessage(error: Error): string {
   // PostgreSQL's data exceptions and V8's JSON errors quote the value that they refused.
   const quotesInput = error instanceof SyntaxError || ('code' in error && /^22/.test(String(error.code)));
   const message = quotesInput ? error.message.replace(/["'].*["']/s, '[hidden]') : error.message;
-  return message.replace(CARD_LIKE, '[hidden]').replace(URL_PASSWORD, '[hidden]');
+  return withoutCardNumbers(message).replace(URL_PASSWORD, '[hidden]');
 }
 
 /** A stack begins with its error's message, which may run over several lines. */

@@ -1,9 +1,8 @@
 import { collectDefaultMetrics, Histogram, Registry } from 'prom-client';
-import type { Mode } from './config';
 
-export function createMetrics(mode: Mode) {
+export function createMetrics() {
   const registry = new Registry();
-  if (mode === 'production') collectDefaultMetrics({ register: registry });
+  collectDefaultMetrics({ register: registry });
   const requestSeconds = new Histogram({
     name: 'http_request_duration_seconds',
     help: 'Time from a request to the end of its reply',

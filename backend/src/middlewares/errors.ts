@@ -2,14 +2,12 @@ import type { ErrorReply } from '@yarn-shop/core/api/common';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { isDatabaseAway, isUnstorableValue } from '../db/failures';
-import { HttpError, notFound } from '../errors';
+import { HttpError, notFound, unavailable } from '../errors';
 import { TooManyTries } from '../services/rate-limits';
 
 function asRefusal(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
-  if (isDatabaseAway(error)) {
-    return new HttpError(503, 'unavailable', 'The shop is unavailable for a moment. Try again shortly.');
-  }
+  if (isDatabaseAway(error)) return unavailable();
   if (isUnstorableValue(error)) {
     return new HttpError(
       400,

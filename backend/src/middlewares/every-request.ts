@@ -6,7 +6,7 @@ import type { Context } from '../context';
 const SAFE_ID = /^[\w-]{8,64}$/;
 
 /** All that every call pays for, in one function: its id, the API's security headers, its metrics and its log line. */
-export function everyRequest({ config, log }: Context, metrics: Metrics): RequestHandler {
+export function everyRequest({ log }: Context, metrics: Metrics): RequestHandler {
   const logsRequests = log.isLevelEnabled('info');
 
   function record(req: Request, res: Response, requestId: string, ms: number) {
@@ -23,10 +23,8 @@ export function everyRequest({ config, log }: Context, metrics: Metrics): Reques
     const requestId = typeof offered === 'string' && SAFE_ID.test(offered) ? offered : randomUUID();
     res.setHeader('X-Request-Id', requestId);
     res.setHeader('X-Content-Type-Options', 'nosniff');
-    if (config.mode === 'production') {
-      res.setHeader('Strict-Transport-Security', 'max-age=31536000');
-      res.setHeader('Content-Security-Policy', "default-src 'none'; frame-ancestors 'none'");
-    }
+    res.setHeader('Strict-Transport-Security', 'max-age=31536000');
+    res.setHeader('Content-Security-Policy', "default-src 'none'; frame-ancestors 'none'");
     res.on('finish', () => record(req, res, requestId, performance.now() - started));
     next();
   };

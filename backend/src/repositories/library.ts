@@ -3,7 +3,7 @@ import type { LibraryItem, OwnedPattern } from '@yarn-shop/core/api/library';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../db/open';
 import { libraryEntries, patterns, products, variants } from '../db/schema/catalog';
-import { toCover, toPatternInfo, toProduct, yarnVariantIds } from './catalogViews';
+import { toCover, toPatternInfo, toProduct, yarnVariantIds } from './catalog-views';
 
 /** A user's patterns, newest first. Retired patterns stay with those who own them. */
 export async function listLibrary(db: Db, userId: string): Promise<LibraryItem[]> {

@@ -4,14 +4,7 @@ import type { Db } from '../db/open';
 import { users } from '../db/schema/accounts';
 import { orders } from '../db/schema/commerce';
 import { notFound } from '../errors';
-
-const PAGE_SIZE = 25;
-
-/** Reads one page of a query, and one row more to learn whether another page follows. */
-export async function paged<Row>(page: number, read: (limit: number, offset: number) => Promise<Row[]>) {
-  const rows = await read(PAGE_SIZE + 1, (page - 1) * PAGE_SIZE);
-  return { items: rows.slice(0, PAGE_SIZE), nextPage: rows.length > PAGE_SIZE ? page + 1 : null };
-}
+import { paged } from './paging';
 
 function asOrder(row: typeof orders.$inferSelect | undefined): Order {
   if (!row) throw notFound('order');
@@ -33,6 +26,14 @@ export async function updateOrder(
   change: Partial<typeof orders.$inferInsert>,
 ): Promise<Order> {
   return asOrder((await tx.update(orders).set(change).where(eq(orders.id, id)).returning())[0]);
+}
+
+/** Keeps a customer's orders for accounting, without who bought them or where they went. */
+export async function anonymiseOrders(tx: Db, userId: string): Promise<void> {
+  await tx
+    .update(orders)
+    .set({ userId: null, address: null, addressId: null })
+    .where(eq(orders.userId, userId));
 }
 
 /** Newest first. */

@@ -1,7 +1,7 @@
 import type { Rates } from '@yarn-shop/core/commerce/quote';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../db/open';
-import { settings } from '../db/schema/accounts';
+import { settings } from '../db/schema/settings';
 import { setting } from './settings';
 
 const KEY = 'rates';

@@ -1,8 +1,9 @@
+import type { Support } from '@yarn-shop/core/api/config';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../db/open';
-import { settings } from '../db/schema/accounts';
+import { settings } from '../db/schema/settings';
 
-/** A shop-wide value that staff set, with what it is until they do. */
+/** A shop-wide value, with what it is until it is set. */
 export function setting<Value>(key: string, initial: Value) {
   return {
     async read(db: Db): Promise<Value> {
@@ -17,3 +18,8 @@ export function setting<Value>(key: string, initial: Value) {
     },
   };
 }
+
+export const supportDetails = setting<Support | null>('support', null);
+
+/** Keeps sample data and real customers in separate databases. Null while the database holds neither. */
+export const isSampleShop = setting<boolean | null>('isSample', null);

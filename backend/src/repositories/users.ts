@@ -20,9 +20,9 @@ export async function userById(db: Db, id: string): Promise<UserRow | undefined>
   return row;
 }
 
-/** Holds off a password change or deletion until the transaction ends. */
+/** Holds off every other change to the account until the transaction ends. */
 export async function lockUser(tx: Db, id: string): Promise<UserRow | undefined> {
-  const [row] = await tx.select().from(users).where(eq(users.id, id)).for('share');
+  const [row] = await tx.select().from(users).where(eq(users.id, id)).for('no key update');
   return row;
 }
 

@@ -1,20 +1,21 @@
 import { shopConfig } from '@yarn-shop/core/api/config';
-import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { supportDetails } from '../repositories/support';
+import { databaseAnswers } from '../db/health';
+import { unavailable } from '../errors';
+import { isSampleShop, supportDetails } from '../repositories/settings';
 import { route, type Route } from './route';
 
 const health = z.object({ status: z.literal('ok') });
 
-export function statusRoutes({ db, config }: Context): Route[] {
+export function statusRoutes({ db }: Context): Route[] {
   const get = { method: 'get', access: 'public' } as const;
   return [
     route(
       { ...get, path: '/health', summary: 'Whether the server and its database are ready', reply: health },
       async ({ res }) => {
         res.set('Cache-Control', 'no-store');
-        await db.execute(sql`select 1`);
+        if (!(await databaseAnswers(db))) throw unavailable();
         return { status: 'ok' as const };
       },
     ),
@@ -30,7 +31,7 @@ export function statusRoutes({ db, config }: Context): Route[] {
       },
       async () => ({
         support: await supportDetails.read(db),
-        isSample: config.mode === 'demo',
+        isSample: (await isSampleShop.read(db)) ?? false,
       }),
     ),
   ];

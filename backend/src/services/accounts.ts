@@ -1,6 +1,9 @@
 import type { PasswordChangeBody, Session, SignInBody, SignUpBody, User } from '@yarn-shop/core/api/auth';
 import type { Db } from '../db/open';
 import { HttpError, signedOut } from '../errors';
+import { hasPendingAttempt } from '../repositories/attempts';
+import { lockCart } from '../repositories/carts';
+import { anonymiseOrders } from '../repositories/orders';
 import { takeResetCode } from '../repositories/reset-codes';
 import {
   deleteUser,
@@ -11,7 +14,6 @@ import {
   userById,
   type UserRow,
 } from '../repositories/users';
-import { anonymiseOrders } from './order-privacy';
 import { hashPassword, passwordMatches } from './passwords';
 import { limit, limitedGuess } from './rate-limits';
 import { closeOtherSessions, openSession } from './sessions';
@@ -93,6 +95,12 @@ export async function changePassword(db: Db, userId: string, change: PasswordCha
 export async function deleteAccount(db: Db, userId: string, password: string) {
   await confirmPassword(db, userId, password);
   await db.transaction(async (tx) => {
+    await lockCart(tx, userId);
+    // The attempt would go with the account, and could leave a charge without an order.
+    if (await hasPendingAttempt(tx, userId)) {
+      const message = 'A payment is still being confirmed. Try again in a minute.';
+      throw new HttpError(409, 'payment_under_way', message);
+    }
     await anonymiseOrders(tx, userId);
     await deleteUser(tx, userId);
   });

@@ -5,14 +5,13 @@ import { formatCents } from '@yarn-shop/core/commerce/money';
 import { orderLines } from '@yarn-shop/core/commerce/order';
 import type { Db } from '../db/open';
 import type { Draft } from '../db/schema/commerce';
-import { HttpError, invalidFields } from '../errors';
-import { OutcomeUnknown } from '../payments/load';
+import { HttpError, invalidField, keyReused } from '../errors';
+import { OutcomeUnknown } from '../payments/guard';
 import type { Card } from '../payments/processor';
+import { getAddress } from '../repositories/addresses';
 import { attemptsBearingOn, HOLD_MS, holdAttempt, openAttempt } from '../repositories/attempts';
 import { lockCart } from '../repositories/carts';
 import { takeStock } from '../repositories/goods';
-import { getAddress } from './addresses';
-import { keyReused } from './loyalty';
 import { priceCart } from './pricing';
 import { completeAttempt, failAttempt, outcomeOf, type OpenAttempt, type Till } from './settlement';
 
@@ -31,8 +30,6 @@ const paymentUnknown = () =>
     'The payment is not confirmed yet. Ask again with the same Idempotency-Key.',
   );
 
-const missing = (path: string, message: string) => invalidFields([{ path, message }]);
-
 /** Prices the cart afresh, and refuses all that can be refused before a card is tried. */
 async function draftOrder(tx: Db, userId: string, items: CartItem[], body: OrderBody): Promise<Draft> {
   if (items.length === 0) throw new HttpError(409, 'cart_empty', 'Your cart is empty.');
@@ -41,12 +38,12 @@ async function draftOrder(tx: Db, userId: string, items: CartItem[], body: Order
   const { shippingMethod, subtotalCents, shippingCents, taxCents, totalCents, pointsEarned } = quote;
 
   if (quote.shortages.length > 0) throw stockChanged(quote.shortages);
-  if (quote.needsShipping && !address) throw missing('address', 'Enter the address to ship to.');
+  if (quote.needsShipping && !address) throw invalidField('address', 'Enter the address to ship to.');
   if (totalCents !== body.expectedTotalCents) {
     const message = `The total is now ${formatCents(totalCents)}. Check it and pay again. You were not charged.`;
     throw new HttpError(409, 'total_changed', message, { totalCents });
   }
-  if (totalCents > 0 && !body.payment) throw missing('payment', 'Enter your card details.');
+  if (totalCents > 0 && !body.payment) throw invalidField('payment', 'Enter your card details.');
 
   const amounts = { subtotalCents, shippingCents, taxCents, totalCents, pointsEarned };
   const delivery = {

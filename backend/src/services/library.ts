@@ -1,13 +1,13 @@
 import type { OwnedPattern } from '@yarn-shop/core/api/library';
 import type { Db } from '../db/open';
-import { HttpError, notFound } from '../errors';
+import { notFound, notOwned } from '../errors';
 import { findPatternAccess, readPattern } from '../repositories/library';
 
 /** The one gate to a pattern's text and PDF. Gives the PDF's name in the patterns folder. */
 export async function requireOwned(db: Db, userId: string, patternId: string): Promise<{ pdfPath: string }> {
   const access = await findPatternAccess(db, userId, patternId);
   if (!access) throw notFound('pattern');
-  if (!access.entryId) throw new HttpError(403, 'not_owned', 'That pattern is not in your library.');
+  if (!access.entryId) throw notOwned();
   return access;
 }
 

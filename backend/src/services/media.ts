@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename, stat, writeFile } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { imageWidthFor } from '@yarn-shop/core/catalog/images';
 import type { Config } from '../config/config';
 import { notFound } from '../errors';
+import { writeWhole } from '../files';
 
 async function toWebp(source: string, width: number): Promise<Buffer> {
   // Loaded on first use, since a server with a warm cache never needs it.
@@ -21,15 +21,6 @@ export function mediaStore({ mediaDir, dataDir }: Config) {
   const cacheDir = join(dataDir, 'media-cache');
   const rendering = new Map<string, Promise<void>>();
 
-  async function render(source: string, width: number, target: string): Promise<void> {
-    const bytes = await toWebp(source, width);
-    await mkdir(cacheDir, { recursive: true });
-    // Another process may share the folder, and must never serve half a file.
-    const partial = join(cacheDir, `${randomUUID()}.partial`);
-    await writeFile(partial, bytes);
-    await rename(partial, target);
-  }
-
   /** The name in `cacheDir` of an image's rendition. `name` has been checked to hold no path. */
   async function rendition(name: string, askedWidth: number): Promise<string> {
     const source = join(mediaDir, name);
@@ -39,9 +30,10 @@ export function mediaStore({ mediaDir, dataDir }: Config) {
     const cached = `${name}-${Math.floor(file.mtimeMs)}-${width}.webp`;
     const target = join(cacheDir, cached);
     if (!rendering.has(cached) && !existsSync(target)) {
+      const written = toWebp(source, width).then((bytes) => writeWhole(target, bytes));
       rendering.set(
         cached,
-        render(source, width, target).finally(() => rendering.delete(cached)),
+        written.finally(() => rendering.delete(cached)),
       );
     }
     await rendering.get(cached);

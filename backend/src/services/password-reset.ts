@@ -33,7 +33,7 @@ export async function requestReset(context: Context, email: string, caller: stri
   const code = String(randomInt(100_000_000)).padStart(8, '0');
   const codeHash = await hashPassword(code);
 
-  context.background('Sending a reset code', async () => {
+  context.jobs.start('Sending a reset code', async () => {
     const row = await userByEmail(db, email);
     if (!row) return;
     await replaceResetCode(db, row.id, codeHash, CODE_MINUTES);

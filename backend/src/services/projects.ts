@@ -2,7 +2,7 @@ import type { OwnedProject, ProjectList, ProjectPut, ProjectReply } from '@yarn-
 import { MAX_ITEMS, MAX_NAME_LENGTH, MAX_PROJECTS } from '@yarn-shop/core/project/limits';
 import { mergeEdits } from '@yarn-shop/core/project/merge';
 import { blankProject, ITEM_KINDS, type Project } from '@yarn-shop/core/project/project';
-import { HttpError, invalidFields, notFound } from '../errors';
+import { HttpError, invalidField, notFound, notOwned } from '../errors';
 import type { ProjectRow, ProjectStore } from '../repositories/projects';
 import { clampTime, editsIn } from './project-edits';
 
@@ -31,12 +31,10 @@ function checkGrowth(before: Project, after: Project) {
 
 function checkPlainFields(project: Project, { patternId, size }: ProjectPut, sizes: string[] = []) {
   if (patternId !== undefined && patternId !== project.patternId) {
-    throw invalidFields([
-      { path: 'patternId', message: 'A project keeps the pattern that it was started from.' },
-    ]);
+    throw invalidField('patternId', 'A project keeps the pattern that it was started from.');
   }
   if (size !== undefined && size !== project.size && !sizes.includes(size)) {
-    throw invalidFields([{ path: 'size', message: `Choose one of ${sizes.join(', ')}.` }]);
+    throw invalidField('size', `Choose one of ${sizes.join(', ')}.`);
   }
 }
 
@@ -55,7 +53,7 @@ export function projectService(store: ProjectStore, clock: () => number = Date.n
     if (!patternId) throw unknownProject();
     const pattern = await store.pattern(userId, patternId);
     if (!pattern) throw notFound('pattern');
-    if (!pattern.bought) throw new HttpError(403, 'not_owned', 'That pattern is not in your library.');
+    if (!pattern.bought) throw notOwned();
     if ((await store.countLive(userId)) >= MAX_PROJECTS * HEADROOM) {
       throw new HttpError(403, 'too_many_projects', 'This account cannot hold any more projects.');
     }

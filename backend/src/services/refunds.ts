@@ -1,47 +1,30 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Order, RefundBody } from '@yarn-shop/core/api/orders';
-import {
-  allThatIsLeft,
-  canBecome,
-  planRefund,
-  type OrderStatus,
-  type RefundScope,
-} from '@yarn-shop/core/commerce/order';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { allThatIsLeft, canBecome, planRefund, type RefundScope } from '@yarn-shop/core/commerce/order';
 import type { Db } from '../db/open';
-import { refunds } from '../db/schema/commerce';
-import { HttpError } from '../errors';
-import { OutcomeUnknown } from '../payments/load';
+import { HttpError, keyReused } from '../errors';
+import { OutcomeUnknown } from '../payments/guard';
 import { lockCart } from '../repositories/carts';
 import { returnStock } from '../repositories/goods';
+import { postPoints } from '../repositories/loyalty';
 import { getOrder, lockOrder, updateOrder } from '../repositories/orders';
 import { reviewEntries } from '../repositories/purchased-patterns';
-import { keyReused, postPoints } from './loyalty';
+import {
+  closeRefund,
+  dropRefund,
+  findRefund,
+  insertRefund,
+  refundsLeftOpen,
+  type Refund,
+} from '../repositories/refunds';
+import { checkMove, checkNoRefundUnderWay } from './order-status';
 import type { Till } from './settlement';
 
-type Refund = typeof refunds.$inferSelect;
 type Request = Pick<Refund, 'orderId' | 'key' | 'request' | 'cancels'>;
 
 /** An order is cancelled once, so its key is fixed. No caller can send an empty key. */
 const CANCEL_KEY = '';
-
-const stillPending = (id: string) => and(eq(refunds.id, id), eq(refunds.pending, true));
-
-function checkMove({ status }: Order, to: OrderStatus) {
-  if (!canBecome(status, to))
-    throw new HttpError(409, 'wrong_status', `An order that is ${status} cannot become ${to}.`);
-}
-
-async function checkNoRefundUnderWay(tx: Db, orderId: string) {
-  if (await tx.$count(refunds, and(eq(refunds.orderId, orderId), eq(refunds.pending, true)))) {
-    throw new HttpError(
-      409,
-      'refund_under_way',
-      'A refund on this order is still being confirmed. Try again in a minute.',
-    );
-  }
-}
 
 function plan(order: Order, scope: RefundScope) {
   const result = planRefund(order, scope);
@@ -52,10 +35,7 @@ function plan(order: Order, scope: RefundScope) {
 function beginRefund(db: Db, asked: Request): Promise<Refund> {
   return db.transaction(async (tx) => {
     const order = await lockOrder(tx, asked.orderId);
-    const [earlier] = await tx
-      .select()
-      .from(refunds)
-      .where(and(eq(refunds.orderId, order.id), eq(refunds.key, asked.key)));
+    const earlier = await findRefund(tx, order.id, asked.key);
     if (earlier && !isDeepStrictEqual(earlier.request, asked.request)) throw keyReused();
     if (earlier) return earlier;
 
@@ -66,15 +46,9 @@ function beginRefund(db: Db, asked: Request): Promise<Refund> {
       lines || shipping
         ? { lines: lines ?? [], shipping: shipping ?? false }
         : { ...allThatIsLeft(order), shipping: shipping ?? true };
-    const refund = {
-      ...asked,
-      scope,
-      amountCents: plan(order, scope).amountCents,
-      id: randomUUID(),
-      pending: true,
-      createdAt: new Date(),
-    };
-    await tx.insert(refunds).values(refund);
+    const { amountCents } = plan(order, scope);
+    const refund = { ...asked, scope, amountCents, id: randomUUID(), pending: true };
+    await insertRefund(tx, refund);
     return refund;
   });
 }
@@ -84,19 +58,11 @@ function applyRefund(db: Db, { id, orderId, scope, request, cancels }: Refund, c
   return db.transaction(async (tx) => {
     if (customerId) await lockCart(tx, customerId);
     const order = await lockOrder(tx, orderId);
-    const closed = await tx
-      .update(refunds)
-      .set({ pending: false })
-      .where(stillPending(id))
-      .returning({ id: refunds.id });
-    if (closed.length === 0) return;
+    if (!(await closeRefund(tx, id))) return;
 
     const { items, shippingRefunded, amountCents, pointsDelta, isWhole } = plan(order, scope);
-    const status = cancels
-      ? 'cancelled'
-      : isWhole && canBecome(order.status, 'refunded')
-        ? 'refunded'
-        : order.status;
+    const ending = cancels ? 'cancelled' : 'refunded';
+    const status = isWhole && canBecome(order.status, ending) ? ending : order.status;
     await updateOrder(tx, orderId, {
       items,
       shippingRefunded,
@@ -134,7 +100,7 @@ async function payBack({ db, log, processor }: Till, refund: Refund): Promise<vo
         );
       });
     if (result.status === 'declined') {
-      await db.delete(refunds).where(stillPending(id));
+      await dropRefund(db, id);
       throw new HttpError(
         402,
         'refund_declined',
@@ -159,18 +125,5 @@ export const cancelOrder = (till: Till, orderId: string) =>
 
 /** Finishes refunds that a crash or a silent processor left open. Two processes may both try: it pays once. */
 export async function finishRefunds(till: Till): Promise<void> {
-  const leftOpen = and(eq(refunds.pending, true), lt(refunds.createdAt, sql`now() - interval '5 seconds'`));
-  await Promise.all(
-    (await till.db.select().from(refunds).where(leftOpen)).map((refund) => payBack(till, refund)),
-  );
-}
-
-export function moveOrder(db: Db, orderId: string, status: 'shipped' | 'delivered'): Promise<Order> {
-  return db.transaction(async (tx) => {
-    const order = await lockOrder(tx, orderId);
-    if (order.status === status) return order;
-    checkMove(order, status);
-    await checkNoRefundUnderWay(tx, orderId);
-    return updateOrder(tx, orderId, { status });
-  });
+  await Promise.all((await refundsLeftOpen(till.db)).map((refund) => payBack(till, refund)));
 }

@@ -6,16 +6,15 @@ import type { Context } from '../context';
 import type { Db } from '../db/open';
 import type { Draft } from '../db/schema/commerce';
 import { notFound } from '../errors';
-import { OutcomeUnknown } from '../payments/load';
-import type { CardProcessor } from '../payments/processor';
+import { OutcomeUnknown } from '../payments/guard';
 import { claimAbandoned, closeAttempt, findAttempt, HOLD_MS, type Attempt } from '../repositories/attempts';
 import { lockCart, writeCart } from '../repositories/carts';
 import { returnStock } from '../repositories/goods';
+import { postPoints } from '../repositories/loyalty';
 import { getOrder, insertOrder } from '../repositories/orders';
 import { entriesFrom, grantPatterns } from '../repositories/purchased-patterns';
-import { postPoints } from './loyalty';
 
-export type Till = Pick<Context, 'db' | 'log'> & { processor: CardProcessor };
+export type Till = Pick<Context, 'db' | 'log' | 'processor'>;
 export type OpenAttempt = { id: string; userId: string; draft: Draft };
 
 /** Long enough for a dead process's hold to run out. */

@@ -3,14 +3,20 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { packageRoot } from '../paths';
 
+/** What production asks for beyond `scratchShop`, for a test that sends no mail. */
+export const PRODUCTION_ENV = {
+  SMTP_URL: 'smtp://mail.invalid',
+  CARD_PROCESSOR: 'backend/src/payments/testing/processor.mjs',
+};
+
 /**
  * Starts the server as a process of its own, with `env` (see `scratchShop`) for its settings.
  * Rejects with what it printed if it exits before it is ready. `output()` gives all it has printed so far.
  */
 export async function spawnShop(env, mode: 'demo' | 'production' = 'demo') {
-  const command = mode === 'demo' ? 'demo' : 'serve';
+  const entry = join('backend', mode === 'demo' ? 'demo' : 'src', 'main.ts');
   // Node itself and not the tsx command, whose child a SIGKILL would miss.
-  const child = spawn(process.execPath, ['--import', 'tsx', join('backend', 'src', 'cli.ts'), command], {
+  const child = spawn(process.execPath, ['--import', 'tsx', entry], {
     cwd: packageRoot,
     env: { PATH: process.env.PATH, PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],

@@ -3,8 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { loadConfig } from '../config/config';
-import { openContext } from '../context';
+import { openDemo } from '../../demo/context';
 import { users } from '../db/schema/accounts';
 import { listen } from '../server';
 import { openSession } from '../services/sessions';
@@ -72,10 +71,19 @@ export function apiClient(url, token?) {
   };
 }
 
+/** A signed-in customer, made without the cost of hashing a password. */
+export async function addCustomer(db) {
+  const [user] = await db
+    .insert(users)
+    .values({ email: `${randomUUID()}@example.com`, displayName: 'Maker', passwordHash: '' })
+    .returning();
+  return { user, token: await openSession(db, user.id) };
+}
+
 /** Starts the real server in this process. `seed` fills the database before it listens. */
 export async function startShop({ env = {}, seed = async (_context) => {} } = {}) {
   const scratch = await scratchShop();
-  const context = await openContext(loadConfig('demo', { ...scratch.env, ...env }));
+  const context = await openDemo({ ...scratch.env, ...env });
   await seed(context);
   const { url, routes, close } = await listen(context);
   return {
@@ -85,13 +93,9 @@ export async function startShop({ env = {}, seed = async (_context) => {} } = {}
     db: context.db,
     guest: apiClient(url),
     staff: apiClient(url, STAFF_TOKEN),
-    /** A signed-in customer, made without the cost of hashing a password. */
     async customer() {
-      const [user] = await context.db
-        .insert(users)
-        .values({ email: `${randomUUID()}@example.com`, displayName: 'Maker', passwordHash: '' })
-        .returning();
-      return { user, ...apiClient(url, await openSession(context.db, user.id)) };
+      const { user, token } = await addCustomer(context.db);
+      return { user, ...apiClient(url, token) };
     },
     close: () => close().then(scratch.remove),
   };

@@ -1,4 +1,4 @@
-import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, moment } from '../columns';
 
 export const users = pgTable('users', {
@@ -35,6 +35,3 @@ export const rateCounts = pgTable('rate_counts', {
   count: integer().notNull(),
   endsAt: moment().notNull(),
 });
-
-/** Shop-wide values that staff set, one JSON document a key. */
-export const settings = pgTable('settings', { key: text().primaryKey(), value: jsonb().notNull() });

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { openSandbox } from '../sandbox.ts';
+import { openSandbox } from '../../../demo/sandbox.ts';
 
 /**
  * A shop's own processor module, for tests. It is the sandbox, except that a file in its folder named

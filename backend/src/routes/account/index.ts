@@ -4,7 +4,7 @@ import type { Route } from '../route';
 import { authRoutes } from './auth';
 import { profileRoutes } from './profile';
 
-export async function accountRoutes(context: Context): Promise<Route[]> {
-  context.every(15 * 60_000, 'Clearing old rate limits', () => deleteEndedCounts(context.db));
+export function accountRoutes(context: Context): Route[] {
+  context.jobs.every(15 * 60_000, 'Clearing old rate limits', () => deleteEndedCounts(context.db));
   return [...authRoutes(context), ...profileRoutes(context)];
 }

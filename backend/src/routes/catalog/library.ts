@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { listLibrary } from '../../repositories/library';
 import { openPattern, requireOwned } from '../../services/library';
 import { route, type Route } from '../route';
-import { sendFile } from './sendFile';
+import { sendFile } from './send-file';
 
 export function libraryRoutes({ db, config }: Context): Route[] {
   return [

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { mediaStore } from '../../services/media';
 import { route, type Route } from '../route';
-import { sendFile } from './sendFile';
+import { sendFile } from './send-file';
 
 const BAD_WIDTH = 'The width is a whole number of pixels, 1 or more.';
 

@@ -1,7 +1,8 @@
 import { savedAddress, savedAddressBody } from '@yarn-shop/core/api/address';
 import { listOf } from '@yarn-shop/core/api/common';
 import type { Db } from '../../db/open';
-import { addAddress, changeAddress, listAddresses, removeAddress } from '../../services/addresses';
+import { deleteAddress } from '../../repositories/addresses';
+import { addAddress, changeAddress, listAddresses } from '../../services/addresses';
 import { route } from '../route';
 import { uuidParams } from './inputs';
 
@@ -24,7 +25,7 @@ export function addressRoutes(db: Db) {
       ({ userId, params, body }) => changeAddress(db, userId, params.id, body),
     ),
     route({ ...one, method: 'delete', summary: 'Remove a saved address' }, ({ userId, params }) =>
-      removeAddress(db, userId, params.id),
+      deleteAddress(db, userId, params.id),
     ),
   ];
 }

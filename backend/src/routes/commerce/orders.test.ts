@@ -14,7 +14,7 @@ import {
   stockOf,
   TIMES_OUT,
 } from '../../payments/testing/buying';
-import { anonymiseOrders } from '../../services/order-privacy';
+import { hashPassword } from '../../services/passwords';
 import { addProduct, seedCatalog } from '../../testing/catalog';
 import { startShop } from '../../testing/shop';
 
@@ -209,15 +209,13 @@ describe('a key', () => {
 });
 
 test('deleting an account waits for its payment, then leaves orders with no trace of the customer', async () => {
-  const remove = () =>
-    shop.db.transaction(async (tx) => {
-      await anonymiseOrders(tx, maker.user.id);
-      await tx.delete(users).where(eq(users.id, maker.user.id));
-    });
+  const password = 'long enough';
+  await shop.db.update(users).set({ passwordHash: await hashPassword(password) });
+  const remove = () => maker.post('/me/delete', { password });
   const pay = await readyToBuy(maker, [skeins(2)], { payment: TIMES_OUT });
   await pay();
   await shop.db.execute(`update payment_attempts set held_until = now() + interval '1 hour'`);
-  await expect(remove()).rejects.toThrow(/still being confirmed/);
+  expect((await remove()).body.error.code).toBe('payment_under_way');
   await shop.db.execute('update payment_attempts set held_until = now()');
   const { order } = (await pay()).body;
 

@@ -11,9 +11,9 @@ import {
 import { z } from 'zod';
 import { notFound } from '../../errors';
 import { spendKey } from '../../repositories/attempts';
+import { loyaltyOf } from '../../repositories/loyalty';
 import { getOrder, listOrders } from '../../repositories/orders';
 import { placeOrder } from '../../services/checkout';
-import { loyaltyOf } from '../../services/loyalty';
 import { outcomeOf, type Till } from '../../services/settlement';
 import { route } from '../route';
 import { keyOf, takesKey, uuidParams } from './inputs';

@@ -2,9 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { loadConfig } from '../../config/config';
-import { openContext } from '../../context';
-import { users } from '../../db/schema/accounts';
+import { openDemo } from '../../../demo/context';
 import { orders } from '../../db/schema/commerce';
 import {
   DECLINED,
@@ -16,10 +14,9 @@ import {
   stockOf,
   TIMES_OUT,
 } from '../../payments/testing/buying';
-import { openSession } from '../../services/sessions';
 import { seedCatalog } from '../../testing/catalog';
-import { spawnShop } from '../../testing/process';
-import { apiClient, postgresUrl, scratchShop, STAFF_TOKEN } from '../../testing/shop';
+import { PRODUCTION_ENV, spawnShop } from '../../testing/process';
+import { addCustomer, apiClient, postgresUrl, scratchShop, STAFF_TOKEN } from '../../testing/shop';
 
 const SKEIN = [{ variantId: 'hearth-moss', qty: 1 }];
 const eventually = (check) => vi.waitFor(check, { timeout: 30_000, interval: 100 });
@@ -30,23 +27,13 @@ describe.skipIf(!postgresUrl)('two server processes on one database', () => {
   const everStarted = [];
 
   async function start(index) {
-    const env = {
-      ...scratch.env,
-      LOG_LEVEL: 'debug',
-      CARD_PROCESSOR: 'backend/src/payments/testing/processor.mjs',
-      // Production asks for these. No test here sends mail.
-      SMTP_URL: 'smtp://127.0.0.1:4439',
-      MAIL_FROM: 'shop@example.com',
-    };
-    servers[index] = await spawnShop(env, 'production');
+    servers[index] = await spawnShop({ ...scratch.env, ...PRODUCTION_ENV, LOG_LEVEL: 'debug' }, 'production');
     everStarted.push(servers[index]);
   }
 
   /** One customer's client for each server. */
   async function customer() {
-    const values = { email: `${randomUUID()}@example.com`, displayName: 'Maker', passwordHash: '' };
-    const [{ id }] = await context.db.insert(users).values(values).returning();
-    const token = await openSession(context.db, id);
+    const { token } = await addCustomer(context.db);
     return servers.map(({ url }) => apiClient(url, token));
   }
 
@@ -77,7 +64,7 @@ describe.skipIf(!postgresUrl)('two server processes on one database', () => {
 
   beforeAll(async () => {
     scratch = await scratchShop();
-    context = await openContext(loadConfig('demo', scratch.env));
+    context = await openDemo(scratch.env);
     await seedCatalog(context);
     await Promise.all([start(0), start(1)]);
   });

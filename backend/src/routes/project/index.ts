@@ -5,7 +5,7 @@ import { projectStore } from '../../repositories/projects';
 import { projectService } from '../../services/projects';
 import { route, type Route } from '../route';
 
-export async function projectRoutes({ db }: Context): Promise<Route[]> {
+export function projectRoutes({ db }: Context): Route[] {
   const projects = projectService(projectStore(db));
   const one = { path: '/projects/:id', access: 'user', params: idParams } as const;
   return [

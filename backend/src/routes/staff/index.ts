@@ -1,7 +1,7 @@
 import { support } from '@yarn-shop/core/api/config';
 import type { Metrics } from '../../config/metrics';
 import type { Context } from '../../context';
-import { supportDetails } from '../../repositories/support';
+import { supportDetails } from '../../repositories/settings';
 import { route, type Route } from '../route';
 import { bundleRoutes } from './bundles';
 import { productRoutes, variantRoutes } from './products';

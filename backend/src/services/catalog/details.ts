@@ -3,7 +3,7 @@ import type { BundleDetail, BundleSummary, ProductDetail } from '@yarn-shop/core
 import { bundleEntry, goodsIn } from '@yarn-shop/core/commerce/bundle';
 import { costOf, savingOf } from '@yarn-shop/core/commerce/cart';
 import { notFound } from '../../errors';
-import { yarnVariantIds } from '../../repositories/catalogViews';
+import { yarnVariantIds } from '../../repositories/catalog-views';
 import type { BundleRow, CatalogSnapshot } from './snapshot';
 
 const MAX_RELATED_PATTERNS = 12;

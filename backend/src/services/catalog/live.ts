@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import { readChanges, readCursor } from '../../repositories/catalogChanges';
+import { readChanges, readCursor } from '../../repositories/catalog-changes';
 import { CatalogSnapshot } from './snapshot';
 
 const POLL_MS = 250;
@@ -27,7 +27,7 @@ export async function liveCatalog(context: Context): Promise<() => Promise<Catal
   const refresh = () => (running ??= catchUp().finally(() => (running = undefined)));
 
   await refresh();
-  context.every(POLL_MS, 'Refreshing the catalogue', refresh);
+  context.jobs.every(POLL_MS, 'Refreshing the catalogue', refresh);
 
   return async () => {
     const writes = catalogWrites.count;

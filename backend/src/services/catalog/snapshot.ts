@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { PatternInfo, Product } from '@yarn-shop/core/api/catalog';
 import type { ProductQuery } from '@yarn-shop/core/api/shop';
-import type { CatalogChanges } from '../../repositories/catalogChanges';
+import type { CatalogChanges } from '../../repositories/catalog-changes';
 import {
   toPatternInfo,
   toProduct,
@@ -9,7 +9,7 @@ import {
   type PatternFactsRow,
   type ProductRow,
   type VariantRow,
-} from '../../repositories/catalogViews';
+} from '../../repositories/catalog-views';
 import { Listing, listingRecord } from './listing';
 import { ProductSearch, searchRecord } from './search';
 

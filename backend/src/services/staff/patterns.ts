@@ -8,7 +8,7 @@ import { previewPattern } from '@yarn-shop/core/pattern/upload/preview';
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import { invalidField, notFound } from '../../errors';
-import { yarnVariantIds } from '../../repositories/catalogViews';
+import { yarnVariantIds } from '../../repositories/catalog-views';
 import * as catalog from '../../repositories/staff-catalog';
 import { requireAgreement } from './bundles';
 import { requireGoods } from './products';

@@ -10,7 +10,7 @@ import type { Context } from '../../context';
 import { isDuplicate } from '../../db/failures';
 import type { Db } from '../../db/open';
 import { HttpError, invalidField, notFound, taken } from '../../errors';
-import { toProduct, type ProductRow, type VariantRow } from '../../repositories/catalogViews';
+import { toProduct, type ProductRow, type VariantRow } from '../../repositories/catalog-views';
 import * as catalog from '../../repositories/staff-catalog';
 import { requireUploaded } from './uploads';
 

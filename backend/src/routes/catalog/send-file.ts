@@ -7,9 +7,6 @@ export function sendFile(res: Response, root: string, name: string, headers: Rec
   return new Promise<Response>((resolve, reject) => {
     res.sendFile(name, { root, headers, cacheControl: false }, (error?: SendError) => {
       if (!error || error.code === 'ECONNABORTED') return resolve(res);
-      // The file's headers must not describe the error that is sent in its place.
-      if (!res.headersSent)
-        ['Content-Type', ...Object.keys(headers)].forEach((header) => res.removeHeader(header));
       // The caller knew of this file, so its absence is the server's fault.
       reject(error.status === 404 ? new Error('A stored file is missing', { cause: error }) : error);
     });

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { withDeadline } from '../deadline';
+import type { CardProcessor } from './processor';
+import { withoutCardNumbers } from './redact';
+
+const ANSWER_WITHIN_MS = 20_000;
+
+const paid = z.object({ status: z.literal('paid'), paymentRef: z.string().min(1) });
+const declined = z.object({ status: z.literal('declined'), message: z.string().optional() });
+const chargeAnswer = z.union([paid, declined]);
+const settleAnswer = z.union([paid, z.object({ status: z.literal('voided') })]);
+const refundAnswer = z.union([z.object({ status: z.literal('refunded') }), declined]);
+
+/** The processor threw, was too slow or made no sense, so money may or may not have moved. */
+export class OutcomeUnknown extends Error {}
+
+async function ask<Answer>(shape: z.ZodType<Answer>, call: () => Promise<unknown>): Promise<Answer> {
+  try {
+    return shape.parse(await withDeadline(ANSWER_WITHIN_MS, call()));
+  } catch (error) {
+    // HTTP clients attach the request, card and all, to their errors. Only a cleaned message may reach the log.
+    throw new OutcomeUnknown(withoutCardNumbers(String(error)));
+  }
+}
+
+/** Gives each call a deadline, checks its answer, and keeps the card out of whatever comes back. */
+export function guarded(processor: CardProcessor): CardProcessor {
+  return {
+    async charge(request) {
+      const answer = await ask(chargeAnswer, () => processor.charge(request));
+      if (answer.status === 'paid' || !answer.message) return answer;
+      return { ...answer, message: withoutCardNumbers(answer.message) };
+    },
+    settle: (reference) => ask(settleAnswer, () => processor.settle(reference)),
+    refund: (request) => ask(refundAnswer, () => processor.refund(request)),
+  };
+}

@@ -1,0 +1,18 @@
+import type { Context } from './context';
+import { StartupError } from './errors';
+import { listen } from './server';
+
+/** Resolves to the server's address. A signal ends the process once the calls in progress have finished. */
+export async function serveUntilSignal(context: Context): Promise<string> {
+  const { url, close } = await listen(context);
+  let closing: Promise<void> | undefined;
+  // A terminal and a parent process may both pass on one Ctrl-C.
+  const stop = () => (closing ??= close().then(() => process.exit(0)));
+  process.on('SIGINT', stop).on('SIGTERM', stop).on('SIGHUP', stop);
+  return url;
+}
+
+export function exitWith(error: unknown): never {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}
