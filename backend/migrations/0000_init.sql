@@ -17,11 +17,6 @@ CREATE TABLE "sessions" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "settings" (
-	"key" text PRIMARY KEY NOT NULL,
-	"value" jsonb NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -181,7 +176,13 @@ CREATE TABLE "projects" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"project" json,
+	"bytes" integer GENERATED ALWAYS AS (octet_length(project::text)) STORED,
 	"written_by" bigint DEFAULT (pg_current_xact_id()::text::bigint) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "settings" (
+	"key" text PRIMARY KEY NOT NULL,
+	"value" jsonb NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -206,6 +207,5 @@ CREATE INDEX "variants_written_by_index" ON "variants" USING btree ("written_by"
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "orders_user_id_number_index" ON "orders" USING btree ("user_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_pending_attempt" ON "payment_attempts" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
-CREATE INDEX "recent_declines" ON "payment_attempts" USING btree ("user_id","created_at") WHERE status = 'declined';--> statement-breakpoint
 CREATE UNIQUE INDEX "one_pending_refund" ON "refunds" USING btree ("order_id") WHERE pending;--> statement-breakpoint
 CREATE INDEX "projects_user_id_written_by_index" ON "projects" USING btree ("user_id","written_by");

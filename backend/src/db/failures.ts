@@ -21,3 +21,10 @@ export function isDatabaseAway(error: unknown): boolean {
 export const isUnstorableValue = (error: unknown) => hasCode(error, /^22(021|P05|003|008)$/);
 
 export const isDuplicate = (error: unknown) => hasCode(error, /^23505$/);
+
+/** A row was written for an account that has just been deleted. */
+export const isOwnerGone = (error: unknown) =>
+  causes(error).some(
+    (link) =>
+      link.code === '23503' && 'constraint' in link && String(link.constraint).endsWith('_users_id_fk'),
+  );

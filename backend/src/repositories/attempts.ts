@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, or, sql } from 'drizzle-orm';
 import type { Db } from '../db/open';
 import { paymentAttempts as attempts, type Draft } from '../db/schema/commerce';
 
@@ -11,17 +11,14 @@ export const HOLD_MS = 6_000;
 const fromNow = (ms: number) => sql`clock_timestamp() + ${ms} * interval '1 millisecond'`;
 const isPending = sql`${attempts.status} = 'pending'`;
 
-/** All that bears on a new payment: the attempt under this key, any under way, and the last hour's declines. */
-export function attemptsBearingOn(db: Db, userId: string, key: string): Promise<Attempt[]> {
-  const declinedLately = and(
-    sql`${attempts.status} = 'declined'`,
-    gt(attempts.createdAt, sql`now() - interval '1 hour'`),
-  );
-  const mine = (condition?: SQL) => and(eq(attempts.userId, userId), condition);
-  return db
-    .select()
+/** `key` if it has been used, or else the key of a payment that is under way. */
+export async function keyInTheWay(db: Db, userId: string, key: string): Promise<string | undefined> {
+  const mine = eq(attempts.userId, userId);
+  const rows = await db
+    .select({ key: attempts.key })
     .from(attempts)
-    .where(or(mine(eq(attempts.key, key)), mine(isPending), mine(declinedLately)));
+    .where(or(and(mine, eq(attempts.key, key)), and(mine, isPending)));
+  return rows.some((row) => row.key === key) ? key : rows[0]?.key;
 }
 
 export async function findAttempt(db: Db, userId: string, key: string): Promise<Attempt | undefined> {

@@ -18,7 +18,9 @@ export async function findGoods(db: Db, variantIds: string[], patternIds: string
   );
 }
 
-export async function findBundles(db: Db, ids: string[]): Promise<(BundleTerms & { retired: boolean })[]> {
+export type StoredBundle = BundleTerms & { retired: boolean };
+
+export async function findBundles(db: Db, ids: string[]): Promise<StoredBundle[]> {
   if (ids.length === 0) return [];
   const rows = await db
     .select({ bundle: bundles, sizeTable: patterns.sizeTable })
@@ -30,30 +32,28 @@ export async function findBundles(db: Db, ids: string[]): Promise<(BundleTerms &
 
 type Units = Pick<Line, 'variantId' | 'type' | 'qty'>[];
 
-/** In one fixed order, so that two transactions never wait for each other's rows. */
-function stocked(lines: Units) {
-  const ids = new Set(lines.filter(({ type }) => type !== 'pattern').map(({ variantId }) => variantId));
-  return [...ids].sort().map((id) => ({ id, units: unitsOf(lines, id) }));
+/** False when some stock would fall below zero. The rest has moved all the same. */
+async function moveStock(tx: Db, lines: Units, sign: 1 | -1): Promise<boolean> {
+  const ids = [...new Set(lines.filter(({ type }) => type !== 'pattern').map(({ variantId }) => variantId))];
+  if (ids.length === 0) return true;
+  const changes = JSON.stringify(Object.fromEntries(ids.map((id) => [id, sign * unitsOf(lines, id)])));
+  const stock = sql`${variants.stock} + (${changes}::text::jsonb ->> ${variants.id})::integer`;
+  // Locked in one fixed order, so that two transactions never wait for each other's rows.
+  const locked = tx
+    .select({ id: variants.id })
+    .from(variants)
+    .where(inArray(variants.id, ids))
+    .orderBy(variants.id)
+    .for('no key update');
+  const moved = await tx
+    .update(variants)
+    .set({ stock })
+    .where(and(sql`${variants.id} = any(array${locked})`, gte(stock, 0)))
+    .returning({ id: variants.id });
+  return moved.length === ids.length;
 }
 
 /** Takes the units out of stock. On false some ran short, and the caller must roll back. */
-export async function takeStock(tx: Db, lines: Units): Promise<boolean> {
-  for (const { id, units } of stocked(lines)) {
-    const taken = await tx
-      .update(variants)
-      .set({ stock: sql`${variants.stock} - ${units}` })
-      .where(and(eq(variants.id, id), gte(variants.stock, units)))
-      .returning({ id: variants.id });
-    if (taken.length === 0) return false;
-  }
-  return true;
-}
+export const takeStock = (tx: Db, lines: Units) => moveStock(tx, lines, -1);
 
-export async function returnStock(tx: Db, lines: Units): Promise<void> {
-  for (const { id, units } of stocked(lines)) {
-    await tx
-      .update(variants)
-      .set({ stock: sql`${variants.stock} + ${units}` })
-      .where(eq(variants.id, id));
-  }
-}
+export const returnStock = (tx: Db, lines: Units) => moveStock(tx, lines, 1);

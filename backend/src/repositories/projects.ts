@@ -1,11 +1,31 @@
 import type { Project } from '@yarn-shop/core/project/project';
-import { and, eq, gte, isNotNull, sql } from 'drizzle-orm';
+import { and, count, eq, gte, lt, sql, sum } from 'drizzle-orm';
 import type { Db } from '../db/open';
 import { libraryEntries, patterns, products } from '../db/schema/catalog';
 import { orders } from '../db/schema/commerce';
 import { projects } from '../db/schema/projects';
 
-export type ProjectRow = typeof projects.$inferSelect;
+export type ProjectRow = Omit<typeof projects.$inferSelect, 'bytes'>;
+
+/**
+ * When the database started, and its oldest running transaction. After a restore or a failover,
+ * transaction ids may have started again lower, which the first part gives away.
+ */
+async function readCursor(db: Db): Promise<string> {
+  const started = sql`extract(epoch from pg_postmaster_start_time())::bigint`;
+  const [row] = await db
+    .select({ cursor: sql<string>`${started} || '.' || pg_snapshot_xmin(snapshot)` })
+    .from(sql`pg_current_snapshot() as snapshot`);
+  return row?.cursor ?? '';
+}
+
+/** A cursor from another run of the database rules nothing out. The upper bound leaves out restored rows. */
+function writtenBetween(since: string, now: string) {
+  const [started, transaction] = since.split('.');
+  if (!now.startsWith(`${started}.`)) return undefined;
+  const unborn = sql`pg_snapshot_xmax(pg_current_snapshot())::text::bigint`;
+  return and(gte(projects.writtenBy, Number(transaction)), lt(projects.writtenBy, unborn));
+}
 
 /** Each write is one statement, and says false if another request got there first. */
 export function projectStore(db: Db) {
@@ -29,19 +49,22 @@ export function projectStore(db: Db) {
       return (await db.update(projects).set({ project }).where(unchanged).returning(written)).length > 0;
     },
 
-    countLive: (userId: string): PromiseLike<number> =>
-      db.$count(projects, and(eq(projects.userId, userId), isNotNull(projects.project))),
+    async usage(userId: string): Promise<{ projects: number; bytes: number }> {
+      const [used] = await db
+        .select({ projects: count(projects.bytes), bytes: sum(projects.bytes) })
+        .from(projects)
+        .where(eq(projects.userId, userId));
+      return { projects: used?.projects ?? 0, bytes: Number(used?.bytes ?? 0) };
+    },
 
     /** The cursor is read before the rows, so a write that commits between the two is sent again, not missed. */
-    async changedSince(userId: string, since: number): Promise<{ rows: ProjectRow[]; cursor: number }> {
-      const [snapshot] = await db
-        .select({ cursor: sql`pg_snapshot_xmin(snapshot)::text`.mapWith(Number) })
-        .from(sql`pg_current_snapshot() as snapshot`);
-      const cursor = snapshot?.cursor ?? 0;
-      // A cursor from the future was given by a database that has since been replaced.
-      const from = since > cursor ? 0 : since;
-      const mine = and(eq(projects.userId, userId), gte(projects.writtenBy, from));
-      return { rows: await db.select().from(projects).where(mine), cursor };
+    async changedSince(userId: string, since = ''): Promise<{ rows: ProjectRow[]; cursor: string }> {
+      const cursor = await readCursor(db);
+      const rows = await db
+        .select()
+        .from(projects)
+        .where(and(eq(projects.userId, userId), writtenBetween(since, cursor)));
+      return { rows, cursor };
     },
 
     /** `bought` stays true after a refund. */

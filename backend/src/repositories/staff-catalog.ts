@@ -1,6 +1,7 @@
 import { and, between, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../db/open';
 import { bundles, patterns, products, variants } from '../db/schema/catalog';
+import { paged } from './paging';
 
 // Staff see and write the catalogue as it is stored, retired rows included.
 
@@ -9,19 +10,20 @@ export type BundleRow = typeof bundles.$inferSelect;
 type Change<Table extends { $inferInsert: object }> = Partial<Table['$inferInsert']>;
 
 const MAX_STOCK = 1_000_000;
+const PRODUCTS_A_PAGE = 100;
 
 export const productRows = (db: Db, id?: string) =>
   db
     .select()
     .from(products)
     .where(id ? eq(products.id, id) : undefined)
-    .orderBy(products.title, products.id);
+    .orderBy(products.id);
 
-export const variantRows = (db: Db, productId?: string) =>
-  db
-    .select()
-    .from(variants)
-    .where(productId ? eq(variants.productId, productId) : undefined);
+export const productRowPage = (db: Db, page: number) =>
+  paged(page, (limit, offset) => productRows(db).limit(limit).offset(offset), PRODUCTS_A_PAGE);
+
+export const variantRows = (db: Db, productIds: string[]) =>
+  db.select().from(variants).where(inArray(variants.productId, productIds));
 
 /** Holds the product until the transaction ends. Writes to one pattern and its bundles take turns on this. */
 export async function lockProduct(tx: Db, id: string) {

@@ -1,27 +1,28 @@
-import type { Quote } from '@yarn-shop/core/api/cart';
 import type { OrderBody, Receipt } from '@yarn-shop/core/api/orders';
-import type { CartItem } from '@yarn-shop/core/commerce/cart';
-import { formatCents } from '@yarn-shop/core/commerce/money';
-import { orderLines } from '@yarn-shop/core/commerce/order';
+import { shortagesIn } from '@yarn-shop/core/commerce/quote';
 import type { Db } from '../db/open';
-import type { Draft } from '../db/schema/commerce';
-import { HttpError, invalidField, keyReused } from '../errors';
+import { HttpError, keyReused } from '../errors';
 import { OutcomeUnknown } from '../payments/guard';
 import type { Card } from '../payments/processor';
-import { getAddress } from '../repositories/addresses';
-import { attemptsBearingOn, HOLD_MS, holdAttempt, openAttempt } from '../repositories/attempts';
+import { HOLD_MS, holdAttempt, keyInTheWay, openAttempt } from '../repositories/attempts';
 import { lockCart } from '../repositories/carts';
 import { takeStock } from '../repositories/goods';
-import { priceCart } from './pricing';
+import { raiseCounts } from '../repositories/rate-counts';
+import { getCart } from './cart';
+import { draftOrder, stockChanged } from './order-draft';
+import { limit, refuseIfSpent } from './rate-limits';
 import { completeAttempt, failAttempt, outcomeOf, type OpenAttempt, type Till } from './settlement';
 
-/** Keeps one account from being used to try out a list of cards. */
-const DECLINES_AN_HOUR = 20;
+type Purchase = { userId: string; caller: string; key: string; body: OrderBody };
 
-const stockChanged = (shortages: Quote['shortages']) =>
-  new HttpError(409, 'out_of_stock', 'Stock has changed since you filled your cart. You were not charged.', {
-    shortages,
-  });
+/** Another buyer took the last units between this order's pricing and its reservation. */
+class LostRace extends Error {}
+
+/** Keeps the shop from being used to try out a list of cards. Accounts are free, so the caller counts too. */
+const declineLimits = ({ userId, caller }: Purchase) => [
+  limit(20, 60, 'declines of', userId),
+  limit(100, 60, 'declines from', caller),
+];
 
 const paymentUnknown = () =>
   new HttpError(
@@ -30,54 +31,27 @@ const paymentUnknown = () =>
     'The payment is not confirmed yet. Ask again with the same Idempotency-Key.',
   );
 
-/** Prices the cart afresh, and refuses all that can be refused before a card is tried. */
-async function draftOrder(tx: Db, userId: string, items: CartItem[], body: OrderBody): Promise<Draft> {
-  if (items.length === 0) throw new HttpError(409, 'cart_empty', 'Your cart is empty.');
-  const address = body.addressId ? await getAddress(tx, userId, body.addressId) : body.address;
-  const quote = await priceCart(tx, { items, address, shippingMethod: body.shippingMethod });
-  const { shippingMethod, subtotalCents, shippingCents, taxCents, totalCents, pointsEarned } = quote;
-
-  if (quote.shortages.length > 0) throw stockChanged(quote.shortages);
-  if (quote.needsShipping && !address) throw invalidField('address', 'Enter the address to ship to.');
-  if (totalCents !== body.expectedTotalCents) {
-    const message = `The total is now ${formatCents(totalCents)}. Check it and pay again. You were not charged.`;
-    throw new HttpError(409, 'total_changed', message, { totalCents });
-  }
-  if (totalCents > 0 && !body.payment) throw invalidField('payment', 'Enter your card details.');
-
-  const amounts = { subtotalCents, shippingCents, taxCents, totalCents, pointsEarned };
-  const delivery = {
-    shippingMethod,
-    address: (quote.needsShipping && address) || null,
-    addressId: (quote.needsShipping && body.addressId) || null,
-  };
-  return { bought: items, order: { items: orderLines(quote.entries, taxCents), ...delivery, ...amounts } };
-}
-
 /** Records an attempt and reserves its stock, unless the attempt under some key must be heard from first. */
-function beginAttempt(
-  db: Db,
-  userId: string,
-  key: string,
-  body: OrderBody,
-): Promise<OpenAttempt | { earlierKey: string }> {
-  return db.transaction(async (tx) => {
-    const items = await lockCart(tx, userId);
-    const attempts = await attemptsBearingOn(tx, userId, key);
-    const earlier =
-      attempts.find((each) => each.key === key) ?? attempts.find(({ status }) => status === 'pending');
-    if (earlier) return { earlierKey: earlier.key };
-    if (attempts.length >= DECLINES_AN_HOUR) {
-      throw new HttpError(429, 'too_many_declines', 'Too many cards were declined. Try again in an hour.');
-    }
+async function beginAttempt(db: Db, purchase: Purchase): Promise<OpenAttempt | { earlierKey: string }> {
+  const { userId, key, body } = purchase;
+  try {
+    return await db.transaction(async (tx) => {
+      const items = await lockCart(tx, userId);
+      const earlierKey = await keyInTheWay(tx, userId, key);
+      if (earlierKey) return { earlierKey };
+      await refuseIfSpent(tx, declineLimits(purchase));
 
-    const draft = await draftOrder(tx, userId, items, body);
-    const id = await openAttempt(tx, userId, key, draft);
-    if (!id) return { earlierKey: key };
-    // Stock comes last, so that other buyers wait on its rows for as short a time as possible.
-    if (!(await takeStock(tx, draft.order.items))) throw stockChanged([]);
-    return { id, userId, draft };
-  });
+      const draft = await draftOrder(tx, userId, items, body);
+      const id = await openAttempt(tx, userId, key, draft);
+      if (!id) return { earlierKey: key };
+      // Stock comes last, so that other buyers wait on its rows for as short a time as possible.
+      if (!(await takeStock(tx, draft.order.items))) throw new LostRace();
+      return { id, userId, draft };
+    });
+  } catch (error) {
+    if (!(error instanceof LostRace)) throw error;
+    throw stockChanged(shortagesIn((await getCart(db, userId)).entries));
+  }
 }
 
 /** Calls the processor outside any transaction, holding the attempt for as long as that takes. */
@@ -99,23 +73,26 @@ async function charge({ db, log, processor }: Till, { id, draft }: OpenAttempt, 
   }
 }
 
-async function pay(till: Till, attempt: OpenAttempt, card?: Card): Promise<Receipt | undefined> {
+async function pay(till: Till, attempt: OpenAttempt, purchase: Purchase): Promise<Receipt | undefined> {
+  const card = purchase.body.payment;
   if (attempt.draft.order.totalCents === 0 || !card) return completeAttempt(till.db, attempt, null);
   const result = await charge(till, attempt, card);
   if (result.status === 'paid') return completeAttempt(till.db, attempt, result.paymentRef);
   await failAttempt(till.db, attempt, 'declined', result.message);
+  await raiseCounts(till.db, declineLimits(purchase));
   return undefined;
 }
 
 /** Buys the customer's cart. Sent again with the same key, it gives the same answer and charges nothing. */
-export async function placeOrder(till: Till, userId: string, key: string, body: OrderBody): Promise<Receipt> {
-  const attempt = await beginAttempt(till.db, userId, key, body);
+export async function placeOrder(till: Till, purchase: Purchase): Promise<Receipt> {
+  const { userId, key, body } = purchase;
+  const attempt = await beginAttempt(till.db, purchase);
   if ('draft' in attempt) {
-    const receipt = await pay(till, attempt, body.payment);
+    const receipt = await pay(till, attempt, purchase);
     if (receipt) return receipt;
   } else if (attempt.earlierKey !== key) {
     const { status } = await outcomeOf(till, userId, attempt.earlierKey);
-    if (status !== 'pending') return placeOrder(till, userId, key, body);
+    if (status !== 'pending') return placeOrder(till, purchase);
     throw new HttpError(
       409,
       'payment_under_way',

@@ -1,32 +1,17 @@
 import type { OwnedProject, ProjectList, ProjectPut, ProjectReply } from '@yarn-shop/core/api/projects';
-import { MAX_ITEMS, MAX_NAME_LENGTH, MAX_PROJECTS } from '@yarn-shop/core/project/limits';
+import { MAX_NAME_LENGTH } from '@yarn-shop/core/project/limits';
 import { mergeEdits } from '@yarn-shop/core/project/merge';
-import { blankProject, ITEM_KINDS, type Project } from '@yarn-shop/core/project/project';
+import { blankProject, type Project } from '@yarn-shop/core/project/project';
 import { HttpError, invalidField, notFound, notOwned } from '../errors';
 import type { ProjectRow, ProjectStore } from '../repositories/projects';
 import { clampTime, editsIn } from './project-edits';
-
-/** Devices that each kept to the limits while apart can pass them together, so the server allows more. */
-const HEADROOM = 2;
-/** Bounds a project's tombstones. */
-const MAX_STAMPS = 5_000;
+import { checkGrowth, checkRoom, needsRoom } from './project-limits';
 
 const unknownProject = () =>
   new HttpError(404, 'unknown_project', 'That project was not found. A new one needs a patternId.');
 
 function owned(project: Project, userId: string): OwnedProject {
   return { ...project, userId, notes: project.notes.map((note) => ({ ...note, projectId: project.id })) };
-}
-
-function checkGrowth(before: Project, after: Project) {
-  const passes = (was: number, is: number, limit: number) => is > was && is > limit;
-  const stampCount = ({ stamps }: Project) => Object.keys(stamps).length;
-  const full = ITEM_KINDS.find((kind) =>
-    passes(before[kind].length, after[kind].length, MAX_ITEMS[kind] * HEADROOM),
-  );
-  if (full || passes(stampCount(before), stampCount(after), MAX_STAMPS)) {
-    throw new HttpError(409, 'project_full', `This project cannot hold any more ${full ?? 'items'}.`);
-  }
 }
 
 function checkPlainFields(project: Project, { patternId, size }: ProjectPut, sizes: string[] = []) {
@@ -54,9 +39,6 @@ export function projectService(store: ProjectStore, clock: () => number = Date.n
     const pattern = await store.pattern(userId, patternId);
     if (!pattern) throw notFound('pattern');
     if (!pattern.bought) throw notOwned();
-    if ((await store.countLive(userId)) >= MAX_PROJECTS * HEADROOM) {
-      throw new HttpError(403, 'too_many_projects', 'This account cannot hold any more projects.');
-    }
     const began = clampTime(Date.parse(createdAt ?? updatedAt ?? serverTime()), clock());
     const name = pattern.title.slice(0, MAX_NAME_LENGTH);
     return blankProject({
@@ -79,6 +61,7 @@ export function projectService(store: ProjectStore, clock: () => number = Date.n
     const after = mergeEdits(before, editsIn(before, body, clock(), pattern?.lineIds ?? []));
     checkGrowth(before, after);
     if (row && after === before) return after;
+    if (!row || needsRoom(before, after)) checkRoom(await store.usage(userId), !row);
     return (await (row ? store.replace(row, after) : store.insert(id, userId, after))) ? after : undefined;
   }
 
@@ -89,14 +72,14 @@ export function projectService(store: ProjectStore, clock: () => number = Date.n
       return { ...owned(project, userId), serverTime: serverTime() };
     },
 
-    async list(userId: string, since = '0'): Promise<ProjectList> {
-      const { rows, cursor } = await store.changedSince(userId, Number(since));
+    async list(userId: string, since?: string): Promise<ProjectList> {
+      const { rows, cursor } = await store.changedSince(userId, since);
       return {
         items: rows
           .flatMap(({ project }) => (project ? owned(project, userId) : []))
           .sort((a, b) => Date.parse(b.lastOpenedAt) - Date.parse(a.lastOpenedAt)),
         deletedIds: rows.filter(({ project }) => !project).map(({ id }) => id),
-        cursor: String(cursor),
+        cursor,
         serverTime: serverTime(),
       };
     },

@@ -29,15 +29,9 @@ function refuseOver(limits: Limit[], counts: RateCount[], uncounted: number) {
   if (waits.length > 0) throw new TooManyTries(Math.max(1, ...waits));
 }
 
-async function refuseIfSpent(db: Db, limits: Limit[]) {
-  refuseOver(
-    limits,
-    await readCounts(
-      db,
-      limits.map(({ keyHash }) => keyHash),
-    ),
-    1,
-  );
+export async function refuseIfSpent(db: Db, limits: Limit[]): Promise<void> {
+  const keyHashes = limits.map(({ keyHash }) => keyHash);
+  refuseOver(limits, await readCounts(db, keyHashes), 1);
 }
 
 /** Counts one use, and refuses it if that goes past a limit. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PRODUCT_TYPES } from '../catalog/terms';
-import { itemKey, MAX_CART_ITEMS, MAX_QTY, type CartItem } from '../commerce/cart';
+import type { BundleLines } from '../commerce/bundle-lines';
+import { itemKey, MAX_CART_ITEMS, MAX_QTY, unitsOf, type CartItem } from '../commerce/cart';
 import { SHIPPING_METHODS } from '../commerce/shipping';
 import { destination } from './address';
 import { cents, id } from './common';
@@ -18,28 +19,42 @@ const bundleItem = z.object({
 });
 const cartItem = z.union([variantItem, bundleItem]);
 
+export type SentItem = CartItem | BundleLines;
+
 // One object rather than the union, so that a refusal names the field at fault.
 const sentItem = bundleItem
-  .partial({ bundleId: true, size: true })
-  .extend({ variantId: id.optional() })
-  .transform(({ variantId, bundleId, size, ...rest }, context): CartItem => {
-    if (variantId && !bundleId) return { variantId, qty: rest.qty };
-    if (bundleId && size && !variantId) return { bundleId, size, ...rest };
-    context.addIssue('An item is either a variantId, or a bundleId with a size.');
+  .extend({ variantId: id.nullish(), bundleId: id.nullish(), size: bundleItem.shape.size.nullish() })
+  .transform(({ variantId, bundleId, size, ...rest }, context): SentItem => {
+    const one = variantId && { variantId, qty: rest.qty };
+    if (one && !bundleId) return one;
+    if (bundleId && size) return { bundleId, size, ...(one ? { lines: [one] } : rest) };
+    context.addIssue('An item needs a variantId, or a bundleId with a size.');
     return z.NEVER;
   });
+
+const unitsIn = (item: SentItem) =>
+  'lines' in item ? item.lines.map(({ variantId }) => unitsOf(item.lines, variantId)) : [item.qty];
+
+/** Joins repeats of an item, and the lines of one bundle. */
+function joined(items: SentItem[]): SentItem[] {
+  const rows = new Map<string, SentItem>();
+  for (const item of items) {
+    const key = 'lines' in item ? `${item.bundleId} ${item.size}` : itemKey(item);
+    const row = rows.get(key);
+    if (!row) rows.set(key, item);
+    else if ('lines' in row && 'lines' in item) row.lines.push(...item.lines);
+    else if ('qty' in row && 'qty' in item) row.qty += item.qty;
+  }
+  return [...rows.values()];
+}
 
 const sentItems = z
   .array(sentItem)
   .max(MAX_CART_ITEMS, `A cart holds up to ${MAX_CART_ITEMS} different items.`)
-  .transform((items, context) => {
-    const rows = new Map<string, CartItem>();
-    for (const item of items) {
-      const total = item.qty + (rows.get(itemKey(item))?.qty ?? 0);
-      if (total > MAX_QTY) context.addIssue(QTY_RANGE);
-      rows.set(itemKey(item), { ...item, qty: total });
-    }
-    return [...rows.values()];
+  .transform((sent, context) => {
+    const items = joined(sent);
+    if (items.flatMap(unitsIn).some((units) => units > MAX_QTY)) context.addIssue(QTY_RANGE);
+    return items;
   });
 
 export const line = z.object({

@@ -17,6 +17,13 @@ export function listOf<Item extends z.ZodType>(item: Item) {
   return z.object({ items: z.array(item) });
 }
 
+export const pageQuery = z.object({ page: z.coerce.number().int().min(1).max(100_000).default(1) });
+
+/** `nextPage` is null on the last page. */
+export function pageOf<Item extends z.ZodType>(item: Item) {
+  return listOf(item).extend({ nextPage: z.int().nullable() });
+}
+
 export const errorReply = z.object({
   error: z.object({ code: z.string(), message: z.string(), details: z.unknown().optional() }),
 });

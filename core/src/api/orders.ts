@@ -4,13 +4,10 @@ import { address, addressBody, state } from './address';
 import { email } from './auth';
 import { card } from './card';
 import { line, shippingMethod } from './cart';
-import { cents, id, instant, requiredText } from './common';
+import { cents, id, instant, pageOf, pageQuery, requiredText } from './common';
 
 const KEY_RULE = 'Send an Idempotency-Key of 1 to 200 plain characters, such as a new UUID.';
 export const idempotencyKey = z.string(KEY_RULE).regex(/^[ -~]{1,200}$/, KEY_RULE);
-
-export const pageQuery = z.object({ page: z.coerce.number().int().min(1).max(100_000).default(1) });
-const nextPage = z.int().nullable();
 
 const orderLine = line.omit({ stock: true }).extend({
   /** Counted from 1. Refunds name lines by it. */
@@ -48,7 +45,7 @@ export const order = z.object({
 });
 export type Order = z.infer<typeof order>;
 
-export const orderPage = z.object({ items: z.array(order), nextPage });
+export const orderPage = pageOf(order);
 export type OrderPage = z.infer<typeof orderPage>;
 
 export const orderBody = z.object({
@@ -87,7 +84,7 @@ const ledgerEntry = z.object({
 });
 export type LedgerEntry = z.infer<typeof ledgerEntry>;
 
-export const loyalty = z.object({ balance: z.int(), items: z.array(ledgerEntry), nextPage });
+export const loyalty = pageOf(ledgerEntry).extend({ balance: z.int() });
 export type Loyalty = z.infer<typeof loyalty>;
 
 export const staffOrderQuery = pageQuery.extend({

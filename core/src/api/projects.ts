@@ -152,7 +152,7 @@ export type ProjectReply = z.infer<typeof projectReply>;
 export const projectsQuery = z.object({
   since: z
     .string()
-    .regex(/^\d{1,15}$/, 'Use the cursor of an earlier reply.')
+    .regex(/^\d{1,15}\.\d{1,15}$/, 'Use the cursor of an earlier reply.')
     .optional(),
 });
 

@@ -8,7 +8,7 @@ import {
 } from '../catalog/filters';
 import { COLOR_FAMILIES, CRAFTS, PRODUCT_TYPES, WEIGHTS } from '../catalog/terms';
 import { patternInfo, product } from './catalog';
-import { cents, id } from './common';
+import { cents, id, pageOf } from './common';
 
 const once = z.string('Give this parameter once.').trim();
 
@@ -65,9 +65,7 @@ export const facetCounts = z.object({
 });
 export type FacetCounts = z.infer<typeof facetCounts>;
 
-export const productPage = z.object({
-  items: z.array(product),
-  nextPage: z.int().nullable(),
+export const productPage = pageOf(product).extend({
   nextAfter: z.string().nullable(),
   total: z.int(),
   facets: facetCounts,

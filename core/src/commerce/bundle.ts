@@ -27,7 +27,7 @@ export function bundleEntry(
   bundle: BundleTerms,
   catalogue: Goods[],
   choice: BundleChoice,
-): CartEntry | undefined {
+): (CartEntry & { item: BundleItem }) | undefined {
   const { size, withoutPattern = false, qty = 1 } = choice;
   const yarns = bundle.sizeTable.find((row) => row.size === size)?.yarns;
   const yarnVariantIds = choice.yarnVariantIds ?? yarns?.map((yarn) => yarn.variantId);

@@ -73,9 +73,6 @@ export const paymentAttempts = pgTable(
     uniqueIndex('one_pending_attempt')
       .on(table.userId)
       .where(sql`status = 'pending'`),
-    index('recent_declines')
-      .on(table.userId, table.createdAt)
-      .where(sql`status = 'declined'`),
   ],
 );
 

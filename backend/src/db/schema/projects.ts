@@ -1,5 +1,6 @@
 import type { Project } from '@yarn-shop/core/project/project';
-import { index, json, pgTable, text } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, json, pgTable, text } from 'drizzle-orm/pg-core';
 import { writtenBy } from '../columns';
 import { ownerId } from './accounts';
 
@@ -11,6 +12,7 @@ export const projects = pgTable(
     userId: ownerId(),
     /** The project with its notes, which is always read and merged whole. Null is a tombstone. */
     project: json().$type<Project>(),
+    bytes: integer().generatedAlwaysAs(sql`octet_length(project::text)`),
     writtenBy: writtenBy(),
   },
   (table) => [index().on(table.userId, table.writtenBy)],

@@ -5,17 +5,14 @@ import {
   signInBody,
   signUpBody,
 } from '@yarn-shop/core/api/auth';
-import type { Request, RequestHandler } from 'express';
-import { ipKeyGenerator } from 'express-rate-limit';
+import type { RequestHandler } from 'express';
 import type { Context } from '../../context';
 import { bearerToken } from '../../middlewares/access';
 import { signIn, signUp } from '../../services/accounts';
 import { confirmReset, requestReset } from '../../services/password-reset';
 import { closeSession } from '../../services/sessions';
+import { caller } from '../caller';
 import { route, type Route } from '../route';
-
-/** One IPv6 customer holds a whole subnet, so the subnet is the caller. */
-const caller = (req: Request) => ipKeyGenerator(req.ip ?? '');
 
 const neverCached: RequestHandler = (_req, res, next) => {
   res.set('Cache-Control', 'no-store');

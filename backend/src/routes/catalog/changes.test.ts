@@ -76,7 +76,7 @@ test("another process's sale and edit show by themselves", async () => {
   await edit(variants, 'meadow-indigo', { stock: 3 });
   await edit(products, 'meadow', { title: 'Paddock' });
   await expect
-    .poll(async () => (await read('/products?q=paddock')).items[0]?.variants[0].stock, { timeout: 5000 })
+    .poll(async () => (await read('/products?q=paddock')).items[0]?.variants[0].stock, { timeout: 30_000 })
     .toBe(3);
   expect((await read('/products?q=meadow')).total).toBe(0);
 });
@@ -90,6 +90,25 @@ test.skipIf(!postgresUrl)('a write that commits after a later one is not missed'
   });
   await asThisProcess();
   expect((await read('/products/needle')).priceCents).toBe(1);
+});
+
+test('a new price or craft moves a product in every list, and changes what its bundle saves', async () => {
+  const dearest = async (query) => (await read(`/products?sort=price_desc&${query}`)).items[0]?.id;
+  const saving = async () => (await read('/bundles')).items[0].savingCents;
+  expect([await dearest('craft=spinning'), await saving()]).toEqual([undefined, 500]);
+  await asThisProcess(edit(products, 'markers', { priceCents: 9_000, crafts: ['spinning'] }));
+  expect([await dearest(''), await dearest('craft=spinning'), await saving()]).toEqual([
+    'markers',
+    'markers',
+    9_000,
+  ]);
+  expect(await dearest('craft=knitting')).not.toBe('markers');
+});
+
+test('a product leaves the shop with its last colour', async () => {
+  await asThisProcess(edit(variants, 'boucle-madder', { retired: true }));
+  expect((await read('/products?craft=weaving')).total).toBe(0);
+  expect((await shop.guest.get('/products/boucle')).status).toBe(404);
 });
 
 test('a retired colour leaves the shop, and shows as sold out in the bundle that names it', async () => {

@@ -34,7 +34,8 @@ const respellParameters: RequestHandler = (req, _res, next) => {
 };
 
 /** Stock changes by the second, so these replies skip the cost of an ETag and are never reused. */
-function sendFresh(res: Response, json: Buffer | string): Response {
+function sendFresh(res: Response, reply: Buffer | object): Response {
+  const json = Buffer.isBuffer(reply) ? reply : JSON.stringify(reply);
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
   res.setHeader('Cache-Control', 'no-cache');
   res.vary('Accept-Encoding');
@@ -66,11 +67,11 @@ export async function productRoutes(context: Context): Promise<Route[]> {
         params: idParams,
         reply: productDetail,
       },
-      async ({ params, res }) => sendFresh(res, JSON.stringify(describeProduct(await catalog(), params.id))),
+      async ({ params, res }) => sendFresh(res, describeProduct(await catalog(), params.id)),
     ),
     route(
       { ...publicGet, path: '/bundles', summary: 'List project bundles', reply: listOf(bundleSummary) },
-      async () => ({ items: listBundles(await catalog()) }),
+      async ({ res }) => sendFresh(res, { items: listBundles(await catalog()) }),
     ),
     route(
       {
@@ -80,7 +81,7 @@ export async function productRoutes(context: Context): Promise<Route[]> {
         params: idParams,
         reply: bundleDetail,
       },
-      async ({ params }) => describeBundle(await catalog(), params.id),
+      async ({ params, res }) => sendFresh(res, describeBundle(await catalog(), params.id)),
     ),
   ];
 }

@@ -1,21 +1,14 @@
 import { cart, cartBody, quote, quoteBody } from '@yarn-shop/core/api/cart';
-import type { CartItem } from '@yarn-shop/core/commerce/cart';
-import { itemsOf } from '@yarn-shop/core/commerce/cart-merge';
 import type { Db } from '../../db/open';
-import { readCart, writeCart } from '../../repositories/carts';
-import { entriesFor, priceCart } from '../../services/pricing';
+import { getCart, replaceCart } from '../../services/cart';
+import { priceCart } from '../../services/pricing';
 import { route } from '../route';
 
 export function cartRoutes(db: Db) {
-  async function described(items: CartItem[]) {
-    const entries = await entriesFor(db, items);
-    return { items: itemsOf(entries), entries };
-  }
-
   return [
     route(
       { method: 'get', path: '/cart', summary: 'Read the cart', access: 'user', reply: cart },
-      async ({ userId }) => described(await readCart(db, userId)),
+      ({ userId }) => getCart(db, userId),
     ),
     route(
       {
@@ -26,11 +19,7 @@ export function cartRoutes(db: Db) {
         body: cartBody,
         reply: cart,
       },
-      async ({ userId, body }) => {
-        const saved = await described(body.items);
-        await writeCart(db, userId, saved.items);
-        return saved;
-      },
+      ({ userId, body }) => replaceCart(db, userId, body.items),
     ),
     route(
       {

@@ -16,7 +16,8 @@ import {
 } from '../../payments/testing/buying';
 import { hashPassword } from '../../services/passwords';
 import { addProduct, seedCatalog } from '../../testing/catalog';
-import { startShop } from '../../testing/shop';
+import { overtaken } from '../../testing/races';
+import { postgresUrl, startShop } from '../../testing/shop';
 
 const KIT = { bundleId: 'kit', size: 'M', qty: 1 };
 const PATTERN = { variantId: 'sweater-only', qty: 1 };
@@ -34,7 +35,7 @@ const NOTHING = { charges: 0, orders: 0, stock: 20 };
 const ONCE = { charges: 1, orders: 1, stock: 18 };
 
 beforeAll(async () => {
-  shop = await startShop({ seed: seedCatalog, env: { LOG_LEVEL: 'error' } });
+  shop = await startShop({ seed: seedCatalog, env: { LOG_LEVEL: 'error', TRUST_PROXY: '1' } });
 });
 afterAll(() => shop.close());
 beforeEach(async () => {
@@ -61,6 +62,16 @@ describe('the cart', () => {
     await maker.put('/cart', { items: [skeins(2)] });
     expect((await maker.put('/cart', { items })).status).toBe(status);
     expect(await listed('/cart')).toEqual([skeins(2)]);
+  });
+
+  test("takes a bundle line by line, at the bundle's price", async () => {
+    const lines = [PATTERN, { variantId: 'hearth-indigo', qty: 5 }, { variantId: 'markers-only', qty: 1 }];
+    const items = lines.map((line) => ({ ...line, bundleId: 'kit', size: 'M' }));
+    const loose = { ...skeins(1), bundleId: null, size: null };
+    const cart = (await maker.put('/cart', { items: [...items, loose] })).body.items;
+    expect(cart).toMatchObject([{ ...KIT, yarnVariantIds: ['hearth-indigo'] }, skeins(1)]);
+    expect((await shop.guest.post('/cart/quote', { items })).body.subtotalCents).toBe(5700);
+    expect((await maker.put('/cart', { items: [...items, ...cart] })).status).toBe(400);
   });
 
   test('is priced for a guest, with the threshold applied after the bundle saving', async () => {
@@ -155,10 +166,33 @@ describe('an order', () => {
     }
   });
 
-  test('is refused after 20 declines in an hour', async () => {
-    const pay = await readyToBuy(maker, [skeins(2)], { payment: DECLINED });
-    for (let tries = 0; tries < 20; tries++) await pay({ key: `try-${tries}` });
-    expect((await pay({ payment: PAYS })).status).toBe(429);
+  test("leaves a bundle's pattern out only for someone who has the pattern", async () => {
+    const bare = { ...KIT, withoutPattern: true };
+    expect((await buy(maker, [bare])).body.error.code).toBe('pattern_left_out');
+    expect(await tally()).toEqual(NOTHING);
+    expect((await buy(maker, [bare, PATTERN])).body.order.subtotalCents).toBe(4976 + 800);
+    expect((await buy(maker, [bare])).body.order.subtotalCents).toBe(4976);
+  });
+
+  test('is refused after 20 declines on an account, or 100 from a caller', async () => {
+    async function tryCard(customer, payment, from = '192.0.2.66') {
+      await customer.put('/cart', { items: [PATTERN] });
+      const headers = { ...keyed(), 'X-Forwarded-For': from };
+      return (await customer.post('/orders', { payment, expectedTotalCents: 800 }, headers)).status;
+    }
+    for (let accounts = 0; accounts < 5; accounts++) {
+      const guesser = await shop.customer();
+      for (let tries = 0; tries < 20; tries++) expect(await tryCard(guesser, DECLINED)).toBe(402);
+      expect(await tryCard(guesser, PAYS, '192.0.2.7')).toBe(429);
+    }
+    expect([await tryCard(maker, PAYS), await tryCard(maker, PAYS, '192.0.2.7')]).toEqual([429, 201]);
+  });
+
+  test.skipIf(!postgresUrl)('names the row that another buyer took at the last moment', async () => {
+    const pay = await readyToBuy(maker, [skeins(2), { variantId: 'meadow-pewter', qty: 1 }]);
+    const { body } = await overtaken(shop.db, pay, (tx) => setStock(tx, 'hearth-moss', 1));
+    expect(body.error.details.shortages).toMatchObject([{ key: 'hearth-moss', available: 1 }]);
+    expect([await tally(), await stockOf(shop.db, 'meadow-pewter')]).toEqual([{ ...NOTHING, stock: 1 }, 20]);
   });
 });
 
@@ -227,6 +261,12 @@ test('deleting an account waits for its payment, then leaves orders with no trac
     totalCents: 2695,
     status: 'refunded',
   });
+});
+
+test.skipIf(!postgresUrl)('a cart saved as its account is deleted gets a 401', async () => {
+  const save = () => maker.put('/cart', { items: [PATTERN] });
+  const reply = await overtaken(shop.db, save, (tx) => tx.delete(users).where(eq(users.id, maker.user.id)));
+  expect(reply.status).toBe(401);
 });
 
 test('saved addresses have one default, no twins, and belong to their owner', async () => {

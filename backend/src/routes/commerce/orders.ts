@@ -1,3 +1,4 @@
+import { pageQuery } from '@yarn-shop/core/api/common';
 import {
   attemptOutcome,
   idempotencyKey,
@@ -5,7 +6,6 @@ import {
   order,
   orderBody,
   orderPage,
-  pageQuery,
   receipt,
 } from '@yarn-shop/core/api/orders';
 import { z } from 'zod';
@@ -15,6 +15,7 @@ import { loyaltyOf } from '../../repositories/loyalty';
 import { getOrder, listOrders } from '../../repositories/orders';
 import { placeOrder } from '../../services/checkout';
 import { outcomeOf, type Till } from '../../services/settlement';
+import { caller } from '../caller';
 import { route } from '../route';
 import { keyOf, takesKey, uuidParams } from './inputs';
 
@@ -32,7 +33,7 @@ export function orderRoutes(till: Till) {
         reply: receipt,
         status: 201,
       },
-      ({ userId, body, req }) => placeOrder(till, userId, keyOf(req), body),
+      ({ userId, body, req }) => placeOrder(till, { userId, caller: caller(req), key: keyOf(req), body }),
     ),
     route(
       {

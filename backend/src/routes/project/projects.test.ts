@@ -5,6 +5,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { users } from '../../db/schema/accounts';
 import { libraryEntries, patterns } from '../../db/schema/catalog';
 import { projects } from '../../db/schema/projects';
+import { buy, keyed } from '../../payments/testing/buying';
 import { seedCatalog } from '../../testing/catalog';
 import { postgresUrl, startShop } from '../../testing/shop';
 
@@ -162,6 +163,21 @@ describe('edits', () => {
     expect(await put({ edits: [noteEdit('c', 'x')] })).toMatchObject({ error: { code: 'project_full' } });
     expect(await put({ counterValue: 1 })).toMatchObject({ counterValue: 1 });
   });
+
+  test('a full account refuses more text, and still counts and deletes', async () => {
+    const { me, put } = await newProject();
+    await put({ notes: [{ id: 'old', body: 'Used 4 mm needles' }] });
+    const ballast = { id: randomUUID(), userId: me.user.id, project: { filler: 'x'.repeat(25_000_000) } };
+    await shop.db.insert(projects).values(ballast);
+    const addNote = () => put({ notes: [{ id: 'new', body: 'More' }] });
+
+    expect((await addNote()).error.code).toBe('account_full');
+    expect((await newProject(me)).created.status).toBe(409);
+    expect(await put({ counterValue: 7 })).toMatchObject({ counterValue: 7 });
+    expect((await put({ notes: [{ id: 'old', body: null }] })).notes).toEqual([]);
+    await me.delete(`/projects/${ballast.id}`);
+    expect((await addNote()).notes).toHaveLength(1);
+  });
 });
 
 describe('pulling', () => {
@@ -198,9 +214,14 @@ describe('pulling', () => {
     expect((await slow.me.get(`/projects?since=${cursor}`)).body.deletedIds).toEqual([slow.id]);
   });
 
-  test('a cursor from another database brings everything', async () => {
-    const { me } = await newProject();
-    expect((await me.get('/projects?since=999999999999')).body.items).toHaveLength(1);
+  test('after a restore, an old cursor brings everything and a new one nothing more', async () => {
+    const low = await newProject();
+    const { me, id } = await newProject(low.me);
+    const [started, transaction] = (await settledCursor(me)).split('.');
+    await shop.db.update(projects).set({ writtenBy: 999_999_999_999 }).where(eq(projects.id, id));
+    const { items, cursor } = (await me.get(`/projects?since=${started - 60}.${transaction}`)).body;
+    expect(items).toHaveLength(2);
+    expect((await me.get(`/projects?since=${cursor}`)).body.items).toEqual([]);
     expect((await me.get('/projects?since=soon')).status).toBe(400);
   });
 });
@@ -250,17 +271,9 @@ describe('access', () => {
 
   test('a refund keeps counts and notes, also of a project that was started offline before it', async () => {
     const me = await shop.customer();
-    await me.put('/cart', { items: [{ variantId: 'sweater-only', qty: 1 }] });
-    const payment = {
-      number: '4242424242424242',
-      expMonth: 12,
-      expYear: new Date().getFullYear() + 1,
-      cvc: '123',
-    };
-    const key = () => ({ 'idempotency-key': randomUUID() });
-    const { order } = (await me.post('/orders', { payment, expectedTotalCents: 800 }, key())).body;
+    const { order } = (await buy(me, [{ variantId: 'sweater-only', qty: 1 }])).body;
     const before = await newProject(me);
-    await shop.staff.post(`/admin/orders/${order.id}/refunds`, {}, key());
+    await shop.staff.post(`/admin/orders/${order.id}/refunds`, {}, keyed());
     expect((await me.get('/library')).body.items).toEqual([]);
 
     for (const { put } of [before, await newProject(me)]) {

@@ -1,4 +1,4 @@
-import { idParams, listOf } from '@yarn-shop/core/api/common';
+import { idParams, pageOf, pageQuery } from '@yarn-shop/core/api/common';
 import {
   newProduct,
   newVariant,
@@ -26,8 +26,14 @@ export function productRoutes(context: Context): Route[] {
   const { db } = context;
   return [
     route(
-      { ...all, method: 'get', summary: 'List products, retired ones too', reply: listOf(staffProduct) },
-      async () => ({ items: await listProducts(db) }),
+      {
+        ...all,
+        method: 'get',
+        summary: 'List products, retired ones too',
+        query: pageQuery,
+        reply: pageOf(staffProduct),
+      },
+      ({ query }) => listProducts(db, query.page),
     ),
     route(
       {

@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { afterAll, expect, test } from 'vitest';
-import { libraryEntries } from '../../db/schema/catalog';
+import { libraryEntries, products } from '../../db/schema/catalog';
+import { addProduct } from '../../testing/catalog';
 import { startShop } from '../../testing/shop';
 import { COWL, form, jpeg, pdf } from '../../testing/uploads';
 
@@ -60,6 +61,17 @@ test.each([
 ])('a refused product leaves nothing behind: %j %j', async (variants, more, reason) => {
   expect((await yarn(variants, { id: 'refused', ...more })).body.error.message).toContain(reason);
   expect((await staff.get('/admin/products/refused')).status).toBe(404);
+});
+
+test('the staff list pages through every product once', async () => {
+  for (let number = 0; number < 100; number++)
+    await addProduct(shop.db, `paged-${number}`, { retired: true });
+  const first = (await staff.get('/admin/products')).body;
+  const last = (await staff.get(`/admin/products?page=${first.nextPage}`)).body;
+  expect([first.items.length, last.nextPage]).toEqual([100, null]);
+  expect(new Set([...first.items, ...last.items].map(({ id }) => id)).size).toBe(
+    await shop.db.$count(products),
+  );
 });
 
 test('stock changes add up and never go below zero', async () => {

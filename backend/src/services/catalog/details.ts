@@ -39,11 +39,11 @@ function assemble(catalog: CatalogSnapshot, row: BundleRow) {
   return { summary, pattern, patternProduct, yarnProducts, notions };
 }
 
-export function listBundles(catalog: CatalogSnapshot, patternId?: string): BundleSummary[] {
-  return [...catalog.bundles.values()]
-    .filter((row) => !patternId || row.patternId === patternId)
+export function listBundles(catalog: CatalogSnapshot): BundleSummary[] {
+  catalog.bundleList ??= [...catalog.bundles.values()]
     .flatMap((row) => assemble(catalog, row)?.summary ?? [])
     .sort((a, b) => a.title.localeCompare(b.title, 'en') || a.id.localeCompare(b.id, 'en'));
+  return catalog.bundleList;
 }
 
 export function describeBundle(catalog: CatalogSnapshot, id: string): BundleDetail {
@@ -65,7 +65,7 @@ export function describeProduct(catalog: CatalogSnapshot, id: string): ProductDe
     ...product,
     pattern,
     yarnProducts: pattern ? yarnsFor(catalog, pattern) : [],
-    bundles: pattern ? listBundles(catalog, id) : [],
+    bundles: pattern ? listBundles(catalog).filter(({ patternId }) => patternId === id) : [],
     usedIn: catalog
       .patternsUsing(id)
       .flatMap((patternId) => catalog.product(patternId) ?? [])

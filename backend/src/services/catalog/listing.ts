@@ -1,6 +1,13 @@
 import type { Product } from '@yarn-shop/core/api/catalog';
 import type { FacetCounts, ProductQuery } from '@yarn-shop/core/api/shop';
-import { FACET_VOCABULARY, FACETS, PAGE_SIZE, type Facet, type Sort } from '@yarn-shop/core/catalog/filters';
+import {
+  FACET_VOCABULARY,
+  FACETS,
+  PAGE_SIZE,
+  SORTS,
+  type Facet,
+  type Sort,
+} from '@yarn-shop/core/catalog/filters';
 import { LRUCache } from 'lru-cache';
 import { TypedFastBitSet as BitSet } from 'typedfastbitset';
 import type { ProductSearch } from './search';
@@ -13,7 +20,7 @@ export function listingRecord({ id, type, crafts, weight, variants, priceCents, 
     colorFamily: variants.flatMap(({ colorFamily }) => colorFamily ?? []),
     weight: weight ? [weight] : [],
   };
-  return { id, priceCents, isHouseBrand, terms };
+  return { id, type, priceCents, isHouseBrand, terms };
 }
 export type ListingRecord = ReturnType<typeof listingRecord>;
 
@@ -21,16 +28,12 @@ export type ListingRecord = ReturnType<typeof listingRecord>;
 type Ranked = { rank: number; id: string; bit: number };
 type Matches = { order: Ranked[]; set: BitSet };
 
-const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
-const byRank = (a: Omit<Ranked, 'bit'>, b: Omit<Ranked, 'bit'>) => a.rank - b.rank || byId(a, b);
+const byRank = (a: Omit<Ranked, 'bit'>, b: Omit<Ranked, 'bit'>) =>
+  a.rank - b.rank || (a.id < b.id ? -1 : Number(a.id > b.id));
 
 const RANK_OF: Record<Sort, (record: ListingRecord) => number> = {
-  relevance: ({
-    isHouseBrand,
-    terms: {
-      type: [type],
-    },
-  }) => (type === 'pattern' || (isHouseBrand && type === 'yarn') ? 0 : isHouseBrand ? 1 : 2),
+  relevance: ({ isHouseBrand, type }) =>
+    type === 'pattern' || (isHouseBrand && type === 'yarn') ? 0 : isHouseBrand ? 1 : 2,
   price_asc: ({ priceCents }) => priceCents,
   price_desc: ({ priceCents }) => -priceCents,
 };
@@ -47,9 +50,10 @@ function placeAfter(order: Ranked[], after: string, ranksDrift: boolean): number
   return place < 0 ? order.length : place;
 }
 
-/** Filters, counts and orders a fixed set of products, with one bit set for each term. */
+/** Filters, counts and orders the products on sale, with one bit set for each term. */
 export class Listing {
-  private readonly records: ListingRecord[];
+  /** By bit. A product keeps its bit and its last record after it leaves the shop. */
+  private readonly records: ListingRecord[] = [];
   private readonly bits = new Map<string, number>();
   private readonly everything = new BitSet();
   private readonly houseBrand = new BitSet();
@@ -57,30 +61,41 @@ export class Listing {
     name,
     sets: new Map<string, BitSet>(FACET_VOCABULARY[name].terms.map((term) => [term, new BitSet()])),
   }));
-  private readonly orders: Partial<Record<Sort, Ranked[]>> = {};
+  private readonly orders: Record<Sort, Ranked[]> = { relevance: [], price_asc: [], price_desc: [] };
+  private readonly sorted = new Set<Sort>();
   private readonly searches = new LRUCache<string, Matches>({
     max: 500,
     maxSize: 300_000,
     sizeCalculation: ({ order }) => order.length + 1,
   });
 
-  constructor(
-    records: ListingRecord[],
-    private readonly search: ProductSearch,
-  ) {
-    this.records = records.toSorted(byId);
-    this.records.forEach(({ id, isHouseBrand, terms }, bit) => {
+  constructor(private readonly search: ProductSearch) {}
+
+  /** Lists a product afresh or, given no record, takes it out. */
+  replace(id: string, record: ListingRecord | undefined): void {
+    const bit = this.bits.get(id) ?? this.records.length;
+    if (record) {
+      if (!this.bits.has(id)) for (const sort of SORTS) this.orders[sort].push({ rank: 0, id, bit });
       this.bits.set(id, bit);
-      this.everything.add(bit);
-      if (isHouseBrand) this.houseBrand.add(bit);
-      for (const { name, sets } of this.facets) terms[name].forEach((term) => sets.get(term)?.add(bit));
-    });
+      this.records[bit] = record;
+    }
+    const mark = (set: BitSet, isIn = false) => (isIn ? set.add(bit) : set.remove(bit));
+    mark(this.everything, Boolean(record));
+    mark(this.houseBrand, record?.isHouseBrand);
+    for (const { name, sets } of this.facets) {
+      sets.forEach((set, term) => mark(set, record?.terms[name].includes(term)));
+    }
+    this.sorted.clear();
+    if (this.searches.size > 0) this.searches.clear();
   }
 
+  /** Sorts in place, which takes about one pass when few products have moved. */
   private sortedBy(sort: Sort): Ranked[] {
-    return (this.orders[sort] ??= this.records
-      .map((record, bit) => ({ rank: RANK_OF[sort](record), id: record.id, bit }))
-      .sort((a, b) => a.rank - b.rank || a.bit - b.bit));
+    const order = this.orders[sort];
+    if (this.sorted.has(sort)) return order;
+    for (const item of order) item.rank = RANK_OF[sort](this.records[item.bit] as ListingRecord);
+    this.sorted.add(sort);
+    return order.sort(byRank);
   }
 
   private matching(text: string): Matches {

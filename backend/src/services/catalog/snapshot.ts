@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { PatternInfo, Product } from '@yarn-shop/core/api/catalog';
-import type { ProductQuery } from '@yarn-shop/core/api/shop';
+import type { BundleSummary, ProductQuery } from '@yarn-shop/core/api/shop';
 import type { CatalogChanges } from '../../repositories/catalog-changes';
 import {
   toPatternInfo,
@@ -27,6 +27,8 @@ function addTo<Value>(groups: Map<string, Set<Value>>, key: string, value: Value
 /** The public catalogue in memory. It holds no pattern text, so no public reply can. */
 export class CatalogSnapshot {
   readonly bundles = new Map<string, BundleRow>();
+  /** Kept here by whoever works it out, until something other than a variant changes. */
+  bundleList?: BundleSummary[];
   private readonly productRows = new Map<string, ProductRow>();
   private readonly variantRows = new Map<string, VariantRow>();
   private readonly variantsByProduct = new Map<string, Set<VariantRow>>();
@@ -34,10 +36,11 @@ export class CatalogSnapshot {
   private readonly patternsByVariant = new Map<string, Set<string>>();
   private readonly onSale = new Map<string, OnSale>();
   private readonly search = new ProductSearch();
-  private listing?: Listing;
+  private readonly listing = new Listing(this.search);
 
   apply({ products, variants, patterns, bundles }: CatalogChanges): void {
     const touched = new Set([...products.map(({ id }) => id), ...variants.map(({ productId }) => productId)]);
+    if (products.length + patterns.length + bundles.length > 0) this.bundleList = undefined;
     for (const row of products) this.productRows.set(row.id, row);
     for (const row of bundles) this.bundles.set(row.id, row);
     for (const row of variants) {
@@ -65,13 +68,8 @@ export class CatalogSnapshot {
   private relist(id: string): void {
     const row = this.productRows.get(id);
     const before = this.product(id);
-    const after =
-      row && !row.retired
-        ? toProduct(
-            row,
-            this.variantsOf(id).filter(({ retired }) => !retired),
-          )
-        : undefined;
+    const variants = this.variantsOf(id).filter(({ retired }) => !retired);
+    const after = row && !row.retired && variants.length > 0 ? toProduct(row, variants) : undefined;
     if (after) this.onSale.set(id, { product: after, json: Buffer.from(`,${JSON.stringify(after)}`) });
     else this.onSale.delete(id);
 
@@ -79,15 +77,11 @@ export class CatalogSnapshot {
     const [oldPlace, newPlace] = [before, after].map((product) => product && listingRecord(product));
     const isReworded = !isDeepStrictEqual(oldText, newText);
     if (isReworded) this.search.replace(oldText, newText);
-    if (isReworded || !isDeepStrictEqual(oldPlace, newPlace)) this.listing = undefined;
+    if (isReworded || !isDeepStrictEqual(oldPlace, newPlace)) this.listing.replace(id, newPlace);
   }
 
   /** A `ProductPage`, serialised. */
   pageJson(query: ProductQuery): Buffer {
-    this.listing ??= new Listing(
-      Array.from(this.onSale.values(), ({ product }) => listingRecord(product)),
-      this.search,
-    );
     const { ids, ...rest } = this.listing.page(query);
     const [first, ...others] = ids.flatMap((id) => this.onSale.get(id)?.json ?? []);
     const items = first ? [first.subarray(1), ...others] : [];

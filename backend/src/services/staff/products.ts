@@ -32,15 +32,21 @@ function toStaffProduct(row: ProductRow, variantRows: VariantRow[]): StaffProduc
   return { ...shown, retired: row.retired, variants };
 }
 
-export async function listProducts(db: Db, id?: string): Promise<StaffProduct[]> {
-  const rows = await catalog.productRows(db, id);
+async function withVariants(db: Db, rows: ProductRow[]): Promise<StaffProduct[]> {
   const variantsOf = new Map(rows.map((row) => [row.id, [] as VariantRow[]]));
-  for (const variant of await catalog.variantRows(db, id)) variantsOf.get(variant.productId)?.push(variant);
+  for (const variant of await catalog.variantRows(db, [...variantsOf.keys()])) {
+    variantsOf.get(variant.productId)?.push(variant);
+  }
   return rows.map((row) => toStaffProduct(row, variantsOf.get(row.id) ?? []));
 }
 
+export async function listProducts(db: Db, page: number) {
+  const { items, nextPage } = await catalog.productRowPage(db, page);
+  return { items: await withVariants(db, items), nextPage };
+}
+
 export async function readProduct(db: Db, id: string): Promise<StaffProduct> {
-  const [product] = await listProducts(db, id);
+  const [product] = await withVariants(db, await catalog.productRows(db, id));
   if (!product) throw notFound('product');
   return product;
 }

@@ -1,0 +1,36 @@
+import { bundleEntry, type BundleTerms } from './bundle';
+import { linesOf, unitsOf, type BundleItem, type Goods, type VariantItem } from './cart';
+import { sum } from './money';
+
+/** A bundle that a client sent line by line, each line naming the bundle and its size. */
+export type BundleLines = { bundleId: string; size: string; lines: VariantItem[] };
+
+/** The one cart item that holds exactly these lines, if they are the whole bundle some number of times. */
+export function bundleFromLines(
+  bundle: BundleTerms,
+  catalogue: Goods[],
+  { size, lines }: BundleLines,
+): BundleItem | undefined {
+  const productOf = (id: string) => catalogue.find(({ variantId }) => variantId === id)?.productId;
+  const yarns = bundle.sizeTable.find((row) => row.size === size)?.yarns ?? [];
+  const shipped = lines.filter(({ variantId }) => productOf(variantId) !== bundle.patternId);
+  const unitsInOne = sum(yarns.map(({ units }) => units)) + bundle.notionVariantIds.length;
+  const qty = Math.max(1, Math.round(sum(shipped.map((line) => line.qty)) / Math.max(1, unitsInOne)));
+
+  const claimed: VariantItem[] = [];
+  for (const yarn of yarns) {
+    const colours = shipped
+      .map(({ variantId }) => variantId)
+      .filter((id) => productOf(id) === productOf(yarn.variantId))
+      .map((id) => ({ id, spare: unitsOf(shipped, id) - unitsOf(claimed, id) - yarn.units * qty }));
+    const [closest] = colours.filter(({ spare }) => spare >= 0).sort((a, b) => a.spare - b.spare);
+    claimed.push({ variantId: closest?.id ?? yarn.variantId, qty: yarn.units * qty });
+  }
+
+  const yarnVariantIds = claimed.map(({ variantId }) => variantId);
+  const withoutPattern = shipped.length === lines.length;
+  const entry = bundleEntry(bundle, catalogue, { size, yarnVariantIds, withoutPattern, qty });
+  const held = entry ? linesOf(entry) : [];
+  const agrees = ({ variantId }: VariantItem) => unitsOf(held, variantId) === unitsOf(lines, variantId);
+  return [...held, ...lines].every(agrees) ? entry?.item : undefined;
+}
