@@ -253,6 +253,8 @@ test('an address is added, edited and removed', async ({ page, newMaker }) => {
   await button(page, 'Save address').click();
   await button(page, 'Edit').click();
   await field(page, 'City').fill('Troy');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save address').click();
   await expect(byText(page, 'Troy, NY 12207')).toBeVisible();
   await expectAccessible(page);

@@ -56,6 +56,7 @@ export function IconButton({ icon, label, tone, filled, style, ...rest }: IconBu
 const useStyles = themedStyles((colors) => ({
   base: {
     minHeight: 50,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,10 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { scaledText } from '../platform/textScale';
 import { fonts, radius, space, themedStyles, useColors } from '../theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TypingContext } from './typing';
 
 export type FieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -28,11 +29,15 @@ export function Field({
   style,
   onFocus,
   onBlur,
+  onChangeText,
+  secureTextEntry,
   ...input
 }: FieldProps) {
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const typed = useContext(TypingContext);
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && (
@@ -44,8 +49,13 @@ export function Field({
         {leading && <View style={styles.leading}>{leading}</View>}
         <TextInput
           aria-label={label}
-          placeholderTextColor={colors.muted}
+          placeholderTextColor={colors.placeholder}
           {...input}
+          secureTextEntry={secureTextEntry && !revealed}
+          onChangeText={(text) => {
+            typed();
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -57,6 +67,14 @@ export function Field({
           style={scaledText([styles.input, input.multiline && styles.tall])}
         />
         {trailing}
+        {secureTextEntry && (
+          <IconButton
+            icon={revealed ? 'eye-off' : 'eye'}
+            tone="muted"
+            label={revealed ? 'Hide what I typed' : 'Show what I typed'}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
       </View>
       {error ? (
         <Text variant="small" tone="error" role="alert">

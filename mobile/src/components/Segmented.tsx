@@ -33,7 +33,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
             {option.icon ? (
               <Icon name={option.icon} size={18} tone={tone} />
             ) : (
-              <Text variant="strong" tone={tone} center>
+              <Text variant="strong" tone={tone} center maxFontSizeMultiplier={1.5}>
                 {option.label}
               </Text>
             )}

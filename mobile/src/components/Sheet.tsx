@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { COLUMN, motion, radius, space, themedStyles } from '../theme';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
+import { TypingContext } from './typing';
 
 type Props = {
   title: string;
@@ -12,11 +13,16 @@ type Props = {
   children: ReactNode;
   /** Stays in view under the scrolling content: the sheet's main button. */
   footer?: ReactNode;
+  /** What is typed here is kept as a draft, so closing needs no question. */
+  keepsTyping?: boolean;
 };
 
 /** A sheet that is open for as long as it is rendered. Show one at a time: iOS presents no sibling modals. */
-export function Sheet({ title, onClose, children, footer }: Props) {
+export function Sheet({ title, onClose, children, footer, keepsTyping }: Props) {
   const styles = useStyles();
+  const [typing, setTyping] = useState<'none' | 'unsaved' | 'questioned'>('none');
+  const typed = useCallback(() => setTyping('unsaved'), []);
+  const askToClose = () => (typing === 'none' || keepsTyping ? onClose() : setTyping('questioned'));
   const insets = useSafeAreaInsets();
   const [rise] = useState(() => new Animated.Value(useReducedMotion.getState() ? 0 : 48));
   useEffect(() => {
@@ -34,13 +40,13 @@ export function Sheet({ title, onClose, children, footer }: Props) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={askToClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={askToClose}
         />
         <Animated.View
           style={[
@@ -53,12 +59,22 @@ export function Sheet({ title, onClose, children, footer }: Props) {
             <Text variant="title" level={2} style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="x" label="Close" onPress={onClose} />
+            <IconButton icon="x" label="Close" onPress={askToClose} />
           </View>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+            <TypingContext value={typed}>{children}</TypingContext>
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {typing === 'questioned' ? (
+            <View style={styles.footer}>
+              <Text variant="strong" role="alert" center>
+                Close without saving what you typed?
+              </Text>
+              <Button label="Keep editing" onPress={typed} />
+              <Button kind="danger" label="Discard" onPress={onClose} />
+            </View>
+          ) : (
+            footer && <View style={styles.footer}>{footer}</View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

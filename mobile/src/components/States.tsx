@@ -34,7 +34,7 @@ export function StateCard({
           {message}
         </Text>
       )}
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.stateAction} />}
     </Card>
   );
 }
@@ -122,6 +122,7 @@ export function SkeletonRows({ count = 3, height = 112 }: { count?: number; heig
 
 const useStyles = themedStyles((colors) => ({
   state: { alignItems: 'center', paddingVertical: space.xxl, paddingHorizontal: space.xl },
+  stateAction: { marginTop: space.sm, paddingHorizontal: space.xl },
   disc: {
     width: 56,
     height: 56,

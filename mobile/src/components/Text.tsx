@@ -15,13 +15,22 @@ type Props = TextProps & {
   level?: 1 | 2 | 3;
 };
 
+/** Titles are large already. Doubled, a single word would outgrow a card. */
+const MOST_GROWTH: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.4,
+  title: 1.5,
+  heading: 1.6,
+  figure: 1.7,
+};
+
 export function Text({ variant = 'body', tone = 'ink', center, level, style, ...rest }: Props) {
   const color = useColors()[tone];
+  const props = { maxFontSizeMultiplier: MOST_GROWTH[variant], ...rest };
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      {...rest}
-      style={scaledText([typography[variant], { color }, center && { textAlign: 'center' }, style], rest)}
+      {...props}
+      style={scaledText([typography[variant], { color }, center && { textAlign: 'center' }, style], props)}
     />
   );
 }

@@ -52,7 +52,7 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps) {
             {user?.displayName ?? 'Sign in'}
           </Text>
           <Text variant="small" tone="muted" numberOfLines={1}>
-            {user?.email ?? 'For your patterns and projects'}
+            {user?.email ?? 'Or create an account'}
           </Text>
         </View>
         <Icon name="chevron-right" size={18} />

@@ -4,6 +4,7 @@ const day = {
   recessed: '#F4EFE7',
   ink: '#2C2825',
   muted: '#5C524A',
+  placeholder: '#7A6E63',
   bronze: '#80603D',
   onBronze: '#FFFCF8',
   /** Ornament only: too pale for text. */
@@ -26,6 +27,7 @@ const night: typeof day = {
   recessed: '#2F2924',
   ink: '#F1EAE0',
   muted: '#C2B6A8',
+  placeholder: '#9C8F82',
   bronze: '#D5B083',
   onBronze: '#1C1815',
   gold: '#9A7B55',

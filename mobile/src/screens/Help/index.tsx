@@ -22,7 +22,7 @@ function Contact({ name, value, action, icon, url }: ContactProps) {
       <Text variant="label" tone="muted">
         {name}
       </Text>
-      <Text variant="figure" selectable>
+      <Text variant="strong" selectable style={{ fontSize: 17 }}>
         {value}
       </Text>
       {unavailable && <Notice message="This device cannot open that. Copy it and use it elsewhere." />}

@@ -48,6 +48,7 @@ function Editor({ draftKey, start }: Props) {
   const tooLong = draft.body.trim().length > MAX_NOTE_LENGTH;
   return (
     <Sheet
+      keepsTyping
       title={draft.id ? 'Edit note' : 'New note'}
       onClose={close}
       footer={<Button label="Save note" testID="note-save" onPress={save} />}
