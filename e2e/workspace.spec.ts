@@ -119,14 +119,14 @@ test('extra counters and reminders keep pace, beside the running total', async (
   await saveForm(page, { Name: 'Buttons' });
   await openOption(page, 'Reminders');
   await button(page, 'Add a reminder').click();
-  await saveForm(page, { 'Remind me to': 'Cross the cable', 'On row': 4, 'Then every': 8 });
+  await saveForm(page, { 'Remind me to': 'Cross the cable', 'On row': 3, 'Then every': 8 });
 
-  await tap(page, 27);
-  await expect(button(page, /^Cable: repeat 4, row 3/)).toBeVisible();
+  await tap(page, 26);
+  await expect(button(page, /^Cable: on repeat 4, row 3/)).toBeVisible();
   await expect(byId(page, 'reminder-due')).toContainText('Cross the cable');
   await button(page, 'Add 1 to Buttons').click();
   await expect(button(page, /^Buttons: 1/)).toBeVisible();
-  await expectCount(page, 27);
+  await expectCount(page, 26);
   await expectAccessible(page);
   await tap(page);
   await expect(byId(page, 'reminder-due')).toBeHidden();
@@ -152,6 +152,7 @@ test('both sleeves are worked, with the pinned note and "at the same time" each 
     await expect(byId(page, 'pinned-note')).toContainText('Long-tail cast on');
     await tap(page, 16 + 15 + 20);
     await expect(byId(page, 'alongside')).toContainText('every 6th round in CC');
+    await expect(byId(page, 'alongside')).toBeInViewport({ ratio: 1 });
     await tap(page, 45 + 3);
     await byId(page, 'move-on').click();
     await tap(page, 12);

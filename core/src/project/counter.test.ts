@@ -17,9 +17,11 @@ test('progress is the count against the target, or else the highlighted line cou
 
 test('an extra counter wraps and keeps its total', () => {
   const tied = { id: 'c', name: 'Cable', value: 0, tiedAt: 10, wrapAt: 8 };
-  expect(readExtraCounter(tied, 37)).toEqual({ total: 27, shown: 3, repeat: 4 });
-  expect(readExtraCounter(tied, 18)).toEqual({ total: 8, shown: 8, repeat: 1 });
-  expect(readExtraCounter(tied, 4)).toEqual({ total: 0, shown: 0, repeat: 1 });
+  expect(readExtraCounter(tied, 36)).toEqual({ total: 26, shown: 3, repeat: 4 });
+  expect(readExtraCounter(tied, 17)).toEqual({ total: 7, shown: 8, repeat: 1 });
+  expect(readExtraCounter(tied, 18)).toEqual({ total: 8, shown: 1, repeat: 2 });
+  expect(readExtraCounter(tied, 4)).toEqual({ total: 0, shown: 1, repeat: 1 });
+  expect(readExtraCounter({ ...tied, tiedAt: null, value: 8 }, 4)).toEqual({ total: 8, shown: 8, repeat: 1 });
   expect(readExtraCounter({ ...tied, tiedAt: null, wrapAt: null, value: 5 }, 37).shown).toBe(5);
 });
 

@@ -16,14 +16,16 @@ export function progressPct(project: Pick<Project, 'counterValue' | 'counterTarg
 }
 
 /**
- * What an extra counter shows. One that wraps at 8 runs from 1 to 8, so a total of 27 is 3 in repeat 4.
- * A tied counter is worked out from the main count, so undo and sync can never part the two.
+ * What an extra counter shows. One that wraps at 8 runs from 1 to 8, so 27 is 3 in repeat 4.
+ * A tied counter is worked out from the main count, so undo and sync can never part the two. When it
+ * wraps, it names the row being worked, as the instruction beside it does.
  */
 export function readExtraCounter({ value, tiedAt, wrapAt }: ExtraCounter, mainCount: number) {
   const total = tiedAt === null ? value : Math.max(0, mainCount - tiedAt);
   if (wrapAt === null) return { total, shown: total, repeat: null };
-  const repeat = Math.max(1, Math.ceil(total / wrapAt));
-  return { total, shown: total - (repeat - 1) * wrapAt, repeat };
+  const reached = tiedAt === null ? total : total + 1;
+  const repeat = Math.max(1, Math.ceil(reached / wrapAt));
+  return { total, shown: reached - (repeat - 1) * wrapAt, repeat };
 }
 
 /** The first row at or after `from` on which a reminder is due, or null when it has passed. */

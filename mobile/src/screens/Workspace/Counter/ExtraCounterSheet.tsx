@@ -37,7 +37,7 @@ export function ExtraCounterSheet({ counter }: { counter?: ExtraCounter }) {
     <FormSheet title="Extra counter" fields={[name, total, wrapAt]} onSave={save} extra={extra}>
       {() => (
         <>
-          <Field {...name.props} autoFocus={!counter} label="Name" placeholder="Cable" />
+          <Field {...name.props} autoFocus={!counter} label="Name" placeholder="Such as Cable" />
           <CheckRow
             title="Tie it to the main counter"
             detail="It moves with every tap. Otherwise it has buttons of its own."

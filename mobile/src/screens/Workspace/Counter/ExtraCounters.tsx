@@ -16,7 +16,7 @@ function describe(counter: ExtraCounter, mainCount: number, unit: string): strin
   if (counter.tiedAt !== null && mainCount < counter.tiedAt) return `starts after ${unit} ${counter.tiedAt}`;
   const { shown, repeat } = readExtraCounter(counter, mainCount);
   if (repeat === null) return String(shown);
-  return `repeat ${repeat}, ${counter.tiedAt === null ? '' : `${unit} `}${shown}`;
+  return counter.tiedAt === null ? `${shown} in repeat ${repeat}` : `on repeat ${repeat}, ${unit} ${shown}`;
 }
 
 function Extra({ counter }: { counter: ExtraCounter }) {

@@ -52,7 +52,13 @@ function CurrentRow({ step, line }: { step: Step; line: ReadLine }) {
     <>
       <Row>
         <Row wrap style={styles.fill}>
-          <Text variant="strong" tone="bronze" testID="step-label" style={styles.label}>
+          <Text
+            variant="strong"
+            tone="bronze"
+            testID="step-label"
+            maxFontSizeMultiplier={1.5}
+            style={styles.label}
+          >
             {stepLabel(step.label)}
           </Text>
           {step.side && <Badge label={step.side} />}
@@ -141,7 +147,7 @@ function Scroller({ children }: { children: ReactNode }) {
   }, [place]);
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.scroller}>
       <ScrollView
         ref={scroller}
         tabIndex={0}
@@ -169,6 +175,7 @@ export function Instruction() {
 
 const useStyles = themedStyles(() => ({
   fill: { flex: 1 },
+  scroller: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
   // A full-sized target that adds no height to the label's line.
   size: { maxWidth: '35%', marginVertical: -11 },

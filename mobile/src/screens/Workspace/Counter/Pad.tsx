@@ -15,7 +15,7 @@ import { OptionsSheet } from './OptionsSheet';
 /** Inter's tabular figures are this wide, in ems. */
 const DIGIT_WIDTH = 0.66;
 /** A pad lower than this has room for the number and its caption only. */
-const ROOMY = 280;
+const ROOMY = 300;
 
 function LastTap() {
   const lastTapAt = useField('lastTapAt');
@@ -62,7 +62,7 @@ function Next() {
           maxFontSizeMultiplier={1.3}
           testID="next-step"
         >
-          <Text variant="label" tone="bronze">
+          <Text variant="label" tone="bronze" maxFontSizeMultiplier={1.3}>
             {'Next  '}
           </Text>
           {next.line === line ? 'The same again' : shownText(next.line, allSizes)}

@@ -11,7 +11,7 @@ function ResetSheet() {
   const { moves } = useWorkspace();
   const { close } = useSheets();
   const [withPlace, setWithPlace] = useState(false);
-  const counted = counted(useField('counterValue'), useUnit());
+  const done = counted(useField('counterValue'), useUnit());
   const reset = () => {
     close();
     moves.reset(withPlace);
@@ -24,7 +24,7 @@ function ResetSheet() {
   );
   return (
     <Sheet title="Reset the count?" onClose={close} footer={buttons}>
-      <Text tone="muted">You have counted {counted}. Undo brings that back.</Text>
+      <Text tone="muted">You have counted {done}. Undo brings that back.</Text>
       <CheckRow
         title="Go back to the start of the pattern too"
         detail="Leave this off to count afresh from where you are."

@@ -10,22 +10,29 @@ import { ExtraCounters } from './ExtraCounters';
 import { Instruction } from './Instruction';
 import { Pad } from './Pad';
 
-/** The pad never moves or shrinks as instructions come and go, so a thumb finds it without a look. */
+/**
+ * The pad takes half the screen. When a row's words need more room it gives up its top, and never
+ * its middle, so a thumb still finds it without a look.
+ */
 export function Counter({ stacked }: { stacked: boolean }) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const padHeight = { height: Math.ceil(height / 2) + space.md, minHeight: height * 0.28 };
+  const controls = (
+    <>
+      <View style={stacked ? [styles.pad, padHeight] : styles.fill}>
+        <Pad />
+      </View>
+      <Controls />
+    </>
+  );
   return (
     <View style={[styles.fill, !stacked && styles.beside]}>
-      <View style={styles.words}>
+      <View style={stacked ? styles.above : styles.aside}>
         <Instruction />
         <ExtraCounters />
       </View>
-      <View style={stacked ? styles.below : styles.side}>
-        <View style={stacked ? [styles.pad, { height: Math.ceil(height / 2) + space.md }] : styles.fill}>
-          <Pad />
-        </View>
-        <Controls />
-      </View>
+      {stacked ? controls : <View style={styles.side}>{controls}</View>}
       <CountAnnouncer />
     </View>
   );
@@ -45,9 +52,9 @@ export function CounterTab() {
 const useStyles = themedStyles(() => ({
   fill: { flex: 1 },
   beside: { flexDirection: 'row' },
-  words: { flex: 2, minWidth: 0, minHeight: 72, width: '100%', maxWidth: COLUMN, marginHorizontal: 'auto' },
-  // These give way only on a small phone with a notice showing, to keep the controls on screen.
-  below: { flexShrink: 1 },
-  pad: { flexShrink: 1 },
+  above: { flexGrow: 1, flexShrink: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+  // The pad shrinks as far as it may before the words begin to scroll.
+  pad: { flexShrink: 1000 },
+  aside: { flex: 2, minWidth: 0 },
   side: { flex: 3, paddingTop: space.sm },
 }));

@@ -1,7 +1,7 @@
 import type { Step } from '@yarn-shop/core/pattern/types';
 import { counted } from '@yarn-shop/core/wording';
 import type { ComponentProps } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Press } from '../../../components/Press';
@@ -12,6 +12,7 @@ import { useField, useUnit, useWorkspace } from '../context';
 import { MoveOnButton, SubtractButton, UndoButton } from '../Counter/Controls';
 import { CountAnnouncer } from '../Counter/CountAnnouncer';
 import { DueReminders, ENDINGS, LinesCue, useReminders } from '../Counter/Cues';
+import { useShape } from '../useShape';
 import { stepLabel } from '../wording';
 
 type Props = {
@@ -48,12 +49,13 @@ function OutOfSight({ step }: Pick<Props, 'step'>) {
   const styles = useStyles();
   const showPdf = useField('showPdf');
   const reminders = useReminders();
+  const maxHeight = useWindowDimensions().height * (useShape() === 'sideways' ? 0.4 : 0.14);
   const row = step?.line?.index ?? Infinity;
   const before = step?.before.filter(({ index }) => showPdf || index > row) ?? [];
   const alongside = step?.alongside ?? [];
   if (reminders.length + before.length + alongside.length === 0) return null;
   return (
-    <ScrollView tabIndex={0} style={styles.cues} contentContainerStyle={styles.cueList}>
+    <ScrollView tabIndex={0} style={{ maxHeight }} contentContainerStyle={styles.cueList}>
       <DueReminders />
       <LinesCue urgent icon="corner-down-right" testID="lines-before" lines={before} />
       <LinesCue icon="git-merge" testID="alongside" lines={alongside} />
@@ -85,7 +87,6 @@ export function SmallCounter({ lines, step }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  cues: { maxHeight: 112, flexShrink: 1 },
   cueList: { gap: space.xs, paddingBottom: space.xs },
   buttons: { paddingTop: space.xs },
   subtract: { minWidth: 52, minHeight: 52 },
