@@ -120,7 +120,12 @@ for (const [patternId, terms, meaning] of [
 
 test('a pattern is read with no project, in all sizes or one', async ({ page, newMaker }) => {
   await signIn(page, await newMaker());
-  await page.goto('/app/library/fernhill-sweater/read');
+  await page.goto('/app/library/fernhill-sweater');
+  await byId(page, 'read-pattern').click();
+  await button(page, 'Start a project').click();
+  await expect(byId(page, 'start-project-confirm')).toBeVisible();
+  await button(page, 'Close').click();
+  await byId(page, 'read-pattern').click();
   await expect(lineReading(page, 'cast on 160 (176, 192, 208, 224, 240) sts')).toBeVisible();
   await byId(page, 'reader-size').click();
   await page.getByRole('radio', { name: 'L', exact: true }).click();

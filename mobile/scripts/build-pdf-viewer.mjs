@@ -50,7 +50,7 @@ const page = `<!doctype html>
   .sheet { position: relative; margin-bottom: 2%; background: #fff; }
   canvas { position: absolute; width: 100%; height: 100%; }
 </style>
-<main tabindex="0"><div></div></main>
+<main tabindex="0" aria-label="Pages"><div></div></main>
 <script>${script}</script>
 </html>
 `;

@@ -87,7 +87,7 @@ export function PdfReader({ viewer, file, view, onViewChange, onFailure }: Props
 }
 
 const useStyles = themedStyles((colors) => ({
-  sheet: { flex: 1, backgroundColor: colors.recessed },
+  sheet: { flex: 1, overflow: 'hidden', backgroundColor: colors.recessed },
   tools: { paddingHorizontal: space.xs, paddingVertical: 2, borderTopWidth: 1, borderColor: colors.divider },
   page: { flex: 1 },
 }));

@@ -57,11 +57,18 @@ export function LineCaption({
     <>
       <View style={styles.caption}>
         {!!label && (
-          <Text variant="small" tone="bronze" numberOfLines={2} testID="read-label" style={styles.label}>
+          <Text
+            variant="small"
+            tone="bronze"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            testID="read-label"
+            style={styles.label}
+          >
             {label}
           </Text>
         )}
-        <Text variant="small" tone="muted" testID="line-number">
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={1.5} testID="line-number">
           Line {current.index + 1} of {guide.reading.lines.length}
         </Text>
       </View>

@@ -19,7 +19,7 @@ export function FloatingButton({
     <Press onPress={onPress} style={styles.target}>
       <View style={styles.pill}>
         <Icon name={icon} size={14} tone="page" />
-        <Text variant="label" tone="page">
+        <Text variant="label" tone="page" maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
       </View>

@@ -62,6 +62,7 @@ export function LineList({ guide, view, onView, current, related, pinned, search
   const [scroller, attach] = useAnchoredScroll(start.top, {
     current: current?.index,
     onAway: setAway,
+    onLeave: () => onView({ readAnchorLineId: null }),
     onRest(top, readScroll) {
       const readAnchorLineId = lines[top]?.id ?? null;
       if (readAnchorLineId !== view.readAnchorLineId) onView({ readAnchorLineId, readScroll });

@@ -54,7 +54,6 @@ export function Reader({ pattern, sizeControl, ...lines }: Props) {
   const showSections = () =>
     show(
       <SectionsSheet
-        pattern={pattern}
         sections={guide.reading.sections}
         current={current}
         onChoose={({ index }) => list.current?.show(index, false)}

@@ -1,22 +1,19 @@
-import type { OwnedPattern } from '@yarn-shop/core/api/library';
 import type { ReadLine, Section } from '@yarn-shop/core/pattern/types';
 import { View } from 'react-native';
 import { Badge } from '../components/Badge';
 import { Press } from '../components/Press';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
-import { SavePdfButton } from '../pdf/SavePdfButton';
 import { space, TARGET, themedStyles } from '../theme';
 import { useSheets } from './sheets';
 
 type Props = {
-  pattern: OwnedPattern;
   sections: Section[];
   current: ReadLine | null;
   onChoose: (section: Section) => void;
 };
 
-export function SectionsSheet({ pattern, sections, current, onChoose }: Props) {
+export function SectionsSheet({ sections, current, onChoose }: Props) {
   const styles = useStyles();
   const { close } = useSheets();
   const here = sections.filter(({ index }) => index <= (current?.index ?? -1)).pop();
@@ -25,7 +22,7 @@ export function SectionsSheet({ pattern, sections, current, onChoose }: Props) {
     onChoose(section);
   };
   return (
-    <Sheet title="Sections" onClose={close} footer={<SavePdfButton pattern={pattern} />}>
+    <Sheet title="Sections" onClose={close}>
       {sections.length === 0 && (
         <Text tone="muted">This pattern has no headings. Use Find to move around it.</Text>
       )}

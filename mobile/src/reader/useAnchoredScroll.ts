@@ -18,6 +18,8 @@ type Inputs = {
   /** The index of the highlighted line. */
   current: number | undefined;
   onRest: (top: number, offset: number) => void;
+  /** The list has set off for the highlighter, so where it last rested no longer holds. */
+  onLeave: () => void;
   /** Where the highlighter is when it is out of view. */
   onAway: (side: Side) => void;
 };
@@ -72,6 +74,8 @@ function createScroller(startTop: number | undefined, first: Inputs) {
     if (!list || !frame || inputs.current === undefined) return;
     inputs.onAway(null);
     if (frame.top >= 0 && frame.bottom <= frame.view * 0.85) return;
+    cancelRest();
+    inputs.onLeave();
     if (!animated || sideOf(inputs.current) || useReducedMotion.getState())
       return void jump(inputs.current, true);
     jumping = undefined;

@@ -42,7 +42,6 @@ export function PatternDetailScreen() {
   const { patternId, start } = useParams<'PatternDetail'>();
   const { pattern, locked, error, retry } = usePattern(patternId);
   const listed = useLibrary().data?.find((item) => item.patternId === patternId);
-  const [starting, setStarting] = useState(start === 'true');
   const known = pattern ?? listed;
   const owned = locked ? undefined : pattern;
 
@@ -60,7 +59,7 @@ export function PatternDetailScreen() {
         <Button
           label="Start project"
           testID="start-project"
-          onPress={() => setStarting(true)}
+          onPress={() => navigation.setParams({ start: 'true' })}
           style={{ flex: 3 }}
         />
       </Row>
@@ -121,7 +120,9 @@ export function PatternDetailScreen() {
         )}
         {body()}
       </ScrollBody>
-      {starting && owned && <StartProjectSheet pattern={owned} onClose={() => setStarting(false)} />}
+      {start === 'true' && owned && (
+        <StartProjectSheet pattern={owned} onClose={() => navigation.setParams({ start: undefined })} />
+      )}
     </Screen>
   );
 }

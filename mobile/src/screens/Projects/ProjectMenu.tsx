@@ -8,6 +8,7 @@ import { MenuRow } from '../../components/Rows';
 import { ConfirmSheet, Sheet } from '../../components/Sheet';
 import { usePattern } from '../../hooks/usePattern';
 import { useAppNavigation, useScreenName } from '../../navigation/routes';
+import { SavePdfButton } from '../../pdf/SavePdfButton';
 import { sharePlainText } from '../../platform/share';
 import { deleteProject, updateProject, useProject } from '../../stores/projects';
 import { showError, showToast } from '../../stores/toast';
@@ -49,7 +50,7 @@ function DeleteSheet({ project, onClose }: Props) {
 }
 
 function Menu({ project, onClose }: Props) {
-  const { pattern } = usePattern(project.patternId);
+  const { pattern, locked } = usePattern(project.patternId);
   const [step, setStep] = useState<'rename' | 'size' | 'delete'>();
   const finished = project.status === 'finished';
 
@@ -67,7 +68,11 @@ function Menu({ project, onClose }: Props) {
   if (step === 'size' && pattern)
     return <ChangeSizeSheet projectId={project.id} sizes={pattern.sizes} onClose={onClose} />;
   return (
-    <Sheet title={project.name} onClose={onClose}>
+    <Sheet
+      title={project.name}
+      onClose={onClose}
+      footer={pattern && !locked && <SavePdfButton pattern={pattern} />}
+    >
       <Column gap="sm">
         <MenuRow icon="edit-2" title="Rename" onPress={() => setStep('rename')} />
         {pattern && (

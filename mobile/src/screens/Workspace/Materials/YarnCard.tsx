@@ -44,7 +44,7 @@ export function YarnCard({
           </Text>
           <Text variant="figure">{unitCount(need.units, yarn?.product)}</Text>
           <Text variant="small" tone="muted">
-            {[amount && `Uses ${amount}`, spare && formatSpare(spare)].filter(Boolean).join(' · ')}
+            {[amount && `Uses ${amount}`, spare && formatSpare(spare)].filter(Boolean).join('\n')}
           </Text>
         </Column>
       </Row>
@@ -67,7 +67,11 @@ export function YarnCard({
         <Field
           hideLabel
           label={`Dye lot, ${need.role}`}
-          placeholder="Dye lot"
+          leading={
+            <Text variant="label" tone="muted" maxFontSizeMultiplier={1.2} aria-hidden>
+              Dye lot
+            </Text>
+          }
           testID="dye-lot"
           autoCorrect={false}
           maxLength={MAX_DYE_LOT_LENGTH}
@@ -77,7 +81,7 @@ export function YarnCard({
             changeTick({ dyeLot });
           }}
           onBlur={() => setTypedLot(undefined)}
-          style={{ flex: 1 }}
+          style={{ flex: 1.4 }}
         />
       </Row>
       {yarn && (

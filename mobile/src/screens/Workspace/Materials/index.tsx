@@ -7,6 +7,7 @@ import { CheckRow, Fact } from '../../../components/Rows';
 import { ScrollBody } from '../../../components/Screen';
 import { StateCard } from '../../../components/States';
 import { Text } from '../../../components/Text';
+import { SavePdfButton } from '../../../pdf/SavePdfButton';
 import { useProject } from '../../../stores/projects';
 import { ChangeSizeSheet } from '../../Projects/ChangeSizeSheet';
 import { useBuyYarn } from './useBuyYarn';
@@ -70,6 +71,7 @@ export function MaterialsTab({ projectId, pattern }: { projectId: string; patter
         <Fact name="Size" value={size} />
         <Fact name="Gauge" value={pattern.gauge} />
         <Fact name="Terms" value={pattern.crochetTerms && `${pattern.crochetTerms} crochet terms`} />
+        <SavePdfButton pattern={pattern} />
       </Card>
       <Checklist projectId={projectId} title="Tools" names={pattern.tools} />
       <Checklist projectId={projectId} title="Notions" names={materials.notions} />
