@@ -1,5 +1,7 @@
 import { standIn, TOKEN, USER } from './standIn';
 
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
 /** Points axios and the file system's downloads at the stand-in. */
 function connect(shop) {
   const { AxiosError } = require('axios');
@@ -45,6 +47,7 @@ export async function renderApp(path, { signedIn = true, shop = standIn(), seed 
   jest.resetModules();
   device.launchUrl = path && `yarnshop:/${path}`;
   require('react-native').Linking.getInitialURL = async () => device.launchUrl;
+  require('react-native').Dimensions.set({ window: PHONE, screen: PHONE });
   seed(shop);
   connect(shop);
   if (signedIn) await require('../stores/session').beginSession({ token: TOKEN, user: USER });
