@@ -21,15 +21,3 @@ export function lineChanges(before: readonly Line[], after: readonly Line[]): Li
     removed: before.filter(({ id }) => !current.has(id)),
   };
 }
-
-/** `lineId` if the correction kept it, else the nearest earlier line that it kept, else the first line. */
-export function survivingLineId(
-  before: readonly Line[],
-  after: readonly Line[],
-  lineId: string,
-): string | null {
-  const current = textsById(after);
-  if (current.has(lineId)) return lineId;
-  const earlier = before.slice(0, before.findIndex(({ id }) => id === lineId) + 1).reverse();
-  return (earlier.find(({ id }) => current.has(id)) ?? after[0])?.id ?? null;
-}

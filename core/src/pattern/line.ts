@@ -3,27 +3,17 @@ import { joinSegments, resolveSizes, type Resolved } from './sizes/resolve';
 import { readScope, type Scope } from './sizes/scope';
 import { readLabel } from './steps/label';
 
-export interface SizedLine extends Resolved {
-  scope: Scope | null;
-}
-
 /** One line for one size. `passage` holds the sizes that a heading above has restricted it to. */
 export function sizeLine(
   text: string,
   sizes: readonly string[],
   size: number,
+  scope: Scope | null,
   passage: readonly number[] | null = null,
-): SizedLine {
-  const scope = readScope(text, sizes);
+): Resolved {
   const choice = { count: sizes.length, index: size, only: scope?.sizes ?? passage };
   const isRow = () => readLabel(plainLine(text).text) !== null;
-  const resolved = resolveSizes(
-    text,
-    choice,
-    /[^a-z][)\]][\s.]{0,3}$/.test(text.slice(-5)) && isRow(),
-    scope?.end,
-  );
-  return Object.assign(resolved, { scope });
+  return resolveSizes(text, choice, /[^a-z][)\]][\s.]{0,3}$/.test(text.slice(-5)) && isRow(), scope?.end);
 }
 
 /** The place of a size in the list, whatever its case or surrounding spaces. -1 if it is not there. */
@@ -35,7 +25,7 @@ export function sizeIndex(sizes: readonly string[], size: string | null): number
 
 /** A line with only one size's numbers. A group that is ambiguous, or does not fit `sizes`, stays as written. */
 export function textForSize(line: string, sizes: readonly string[], size: string): string {
-  return joinSegments(sizeLine(line, sizes, sizeIndex(sizes, size)).segments);
+  return joinSegments(sizeLine(line, sizes, sizeIndex(sizes, size), readScope(line, sizes)).segments);
 }
 
 /** The rows, rounds or picks that a line's label names: [3, 4, 5] for "Rnds 3-5: Knit." */

@@ -1,14 +1,15 @@
 /** Any spacing but one plain space. */
 export const SPACES = /[\s\u200b]{2,}|[^\S ]|\u200b/g;
-const BULLET = /^(?:[-+] (?![([{|,]|-\s)|[•◦▪‣●·] ?|> )/;
-const HEADING_MARK = /^(#{1,6}) /;
+const BULLET = /^(?:[-+–—] (?![|,]|[([{] ?[-–—\d]|[-–—]\s)|[•◦▪‣●·] ?|> ?)/;
+const CHECKBOX = /^(?:\[[ x]\]|[☐□]) /i;
+const HEADING_MARK = /^(#{1,6})(?: |(?=[A-Z][a-z]))/;
 // Asterisks also mark repeats ("*k2, p2; rep from *", "** to **"), so only a pair that hugs words is emphasis.
-const BOLD = /(^|[\s(])(\*\*|__)([^\s*_](?:[^*_]{0,200}[^\s*_])?)\2(?![\w*])/g;
+const BOLD = /(^|[\s(])(\*{2,3}|__)([^\s*_](?:[^*_]{0,200}[^\s*_])?)\2(?![\w*])/g;
 const ITALIC_LABEL = /^([*_])([A-Za-z][^*_]{0,60}?)(?::\1|\1:)/;
 const MENTIONS_DOUBLE_STAR = /\b(?:from|to|between|at) \*\*(?![A-Za-z0-9])/i;
 const MENTIONS_STAR =
   /\b(?:from|to|between|at) \*(?![A-Za-z0-9*])|\*[\s,;]*(?:rep|x ?\d|\d+ times|twice|to end|across|around)/i;
-const LEADING_BOLD = /^(\*\*|__)([^*_]{1,60}?)(?::\1|\1:)/;
+const LEADING_BOLD = /^(\*{2,3}|__)([^*_]{1,60}?)(?::\1|\1:)/;
 
 function withoutBullet(text: string): string {
   if (!text.startsWith('* ')) return text.replace(BULLET, '');
@@ -19,7 +20,7 @@ function withoutBullet(text: string): string {
 
 /** A line without bullets, emphasis or odd spaces. A heading keeps its "#" marks. */
 export function withoutMarkup(line: string): string {
-  const text = withoutBullet(line.replace(SPACES, ' ').trim());
+  const text = withoutBullet(line.replace(/`/g, '').replace(SPACES, ' ').trim()).replace(CHECKBOX, '');
   if (!/^[*_]|\*\*|__/.test(text)) return text;
   const labelled = text.replace(LEADING_BOLD, '$2:').replace(ITALIC_LABEL, '$2:');
   return MENTIONS_DOUBLE_STAR.test(labelled) ? labelled : labelled.replace(BOLD, '$1$3');
@@ -30,6 +31,6 @@ export function plainLine(line: string): { text: string; markedLevel: number | n
   const text = withoutMarkup(line);
   const mark = HEADING_MARK.exec(text);
   return mark
-    ? { text: text.slice(mark[0].length), markedLevel: mark[0].length - 1 }
+    ? { text: text.slice(mark[0].length), markedLevel: mark[0].trim().length }
     : { text, markedLevel: null };
 }

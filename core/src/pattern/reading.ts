@@ -1,87 +1,32 @@
-import { sizeIndex, sizeLine, type SizedLine } from './line';
-import { plainLine } from './markup';
+import { readEntries, type Entry } from './entries';
+import { sizeIndex } from './line';
 import type { Plan } from './plan';
-import { joinSegments } from './sizes/resolve';
-import { readAction } from './steps/action';
-import { purposeOf, readHeading, readMake, type Heading, type Purpose } from './steps/heading';
-import { readLabel, type Label } from './steps/label';
+import { isSizeList } from './sizes/scope';
+import { OPEN_WORK, readAction, UNCLEAR } from './steps/action';
+import { BEGINS_WORK, purposeOf, readMake, type Purpose } from './steps/heading';
 import { Planner } from './steps/planner';
-import type { Line, LineKind, Reading, ReadLine, Section } from './types';
+import type { Line, LineKind, Reading, Section } from './types';
 import { DASH, ROW_WORD } from './words';
 
 const SAME_TIME = /\b(?:at (?:the )?same time|simultaneously|meanwhile)\b/i;
 const OPENS_WITH_SAME_TIME =
   /^\W{0,3}(?:(?:and|but|note|also)\W{1,2})?(?:at (?:the )?same time|simultaneously|meanwhile)\b/i;
-const BEGINS_WORK = /\b(?:cast on|CO) \d|^(?:with [^.]{1,40}, )?(?:ch|chain) \d/i;
+const DEFINES_STITCH =
+  /^rep(?:eat)?\b[^.]{1,40} for (?!\d|an? )[^.\d]{1,40}\.?$|\b(?:form|set)s? (?:the )?(?:\S+ ){0,2}patt/i;
 const SEVERAL_STEPS = /[,;] (?!\d)|\. [A-Z]|\b(?:and|then)\b/;
 const NO_ROW_FOR_SIZE = new RegExp(`^${ROW_WORD} ${DASH}(?: ?\\([^()]{1,20}\\))?:`, 'i');
 const SECOND_LABEL = new RegExp(`[.;] ${ROW_WORD} \\d{1,4}(?: ?\\([^()]{1,20}\\))?:`, 'i');
 const DAMAGED_LABEL = new RegExp(`^${ROW_WORD} ?\\d[^a-z:]{0,80}:`, 'i');
 
-interface Entry {
-  line: ReadLine;
-  sized: SizedLine;
-  /** The text after any words that restrict it to some sizes. */
-  body: string;
-  label: Label | null;
-  heading: Heading | null;
-}
-
-/** Resolves each line's sizes and marks the passages that are for other sizes. */
-function readEntries(source: readonly Line[], sizes: readonly string[], size: number): Entry[] {
-  // A passage lasts to the next such line, or to a heading that is not beneath the one it began with.
-  let passage: { sizes: number[]; level: number; empty: boolean } | null = null;
-  return source.map(({ id, text: raw }, index) => {
-    const { text: written, markedLevel } = plainLine(raw);
-    let sized = sizeLine(written, sizes, size, passage?.sizes);
-    const { scope } = sized;
-    let text = joinSegments(sized.segments);
-    const body = text.slice(scope?.end ?? 0).trim();
-    const label = readLabel(body);
-    const heading =
-      label?.body || scope?.end || (label && markedLevel === null) ? null : readHeading(body, markedLevel);
-
-    if (scope?.alone || (scope && heading)) {
-      passage = scope.sizes && {
-        sizes: scope.sizes,
-        level: heading?.level ?? markedLevel ?? Infinity,
-        empty: !heading,
-      };
-    } else if (scope?.sizes?.length === sizes.length) passage = null;
-    else if (passage && heading && passage.empty)
-      passage = { ...passage, level: Math.min(passage.level, heading.level), empty: false };
-    else if (passage && heading && heading.level <= passage.level) {
-      passage = null;
-      sized = sizeLine(written, sizes, size);
-      text = joinSegments(sized.segments);
-    } else if (passage && written) passage.empty = false;
-
-    const only = scope?.sizes ?? passage?.sizes;
-    const skipped = size >= 0 && only !== undefined && !only.includes(size);
-    const kind = heading ? 'heading' : label ? 'row' : 'note';
-    const line: ReadLine = {
-      id,
-      index,
-      written,
-      text,
-      segments: sized.segments,
-      kind,
-      skipped,
-      misfits: sized.misfits,
-    };
-    return { line, sized, body, label: heading ? null : label, heading };
-  });
-}
-
 /** The line's kind, or null if a 0 or a dash leaves this size nothing to do. */
 function planInstruction(
   planner: Planner,
-  { line, sized, body, label }: Entry,
+  { line, sized, scope, body, label }: Entry,
   level: number,
 ): LineKind | null {
   const { index } = line;
-  const hold = () => planner.action(index, { kind: 'unclear' }, false);
-  if (sized.scope?.alone) return sized.scope.sizes ? 'note' : hold();
+  const hold = () => planner.action(index, UNCLEAR, false);
+  if (scope?.alone) return scope.sizes ? 'note' : hold();
   if (NO_ROW_FOR_SIZE.test(body)) return null;
   if (label) {
     const labelUndecided =
@@ -109,29 +54,45 @@ function planInstruction(
   return 'note';
 }
 
+/** Headings above the cast-on whose sections end "Repeat Rows 1-4 for pattern": they only define a stitch. */
+function stitchDefinitions(entries: Entry[]): Set<Entry> {
+  const castOn = entries.findIndex(({ body }) => BEGINS_WORK.test(body));
+  const headings = new Set<Entry>();
+  let opening: Entry | null = null;
+  for (const [index, entry] of entries.slice(0, Math.max(0, castOn)).entries()) {
+    if (entry.heading) opening = entry;
+    else if (opening && entries[index + 1]?.heading && DEFINES_STITCH.test(entry.body)) headings.add(opening);
+  }
+  return headings;
+}
+
 /** With `lineByLine`, each instruction holds until "Move on". That serves a pattern with no rows to count. */
-function planEntries(entries: Entry[], lineByLine: boolean): Plan {
+function planEntries(entries: Entry[], sizes: readonly string[], lineByLine: boolean): Plan {
   const planner = new Planner((index) => entries[index]?.body ?? '');
+  const definitions = stitchDefinitions(entries);
   let purpose: Purpose = 'work';
   let level = 1;
   let headed = !entries.some(({ heading }) => heading);
   for (const entry of entries) {
     const { line, heading, label, body } = entry;
-    if (line.skipped || line.text === '') continue;
+    if (line.skipped || line.text === '' || isSizeList(line.written, sizes)) continue;
     if (heading) {
-      purpose = purposeOf(heading.title, body, purpose, planner.started);
+      purpose = definitions.has(entry)
+        ? 'stitches'
+        : purposeOf(heading.title, body, purpose, planner.started);
       level = heading.level;
       headed = true;
-      planner.heading(line.index, heading, purpose !== 'work');
-      continue;
+      // A heading that runs into an instruction stands just above its own line.
+      planner.heading(line.kind === 'heading' ? line.index : line.index - 0.5, heading, purpose !== 'work');
+      if (line.kind === 'heading') continue;
     }
     if (purpose !== 'work' && (BEGINS_WORK.test(body) || (purpose === 'about' && label))) {
       purpose = 'work';
       planner.resumeWork();
     }
     if (purpose === 'about') continue;
-    if (lineByLine && headed && !entry.sized.scope?.alone && readMake(body)?.rest !== '') {
-      planner.action(line.index, { kind: 'work', unit: null, length: Infinity }, false);
+    if (lineByLine && headed && !entry.scope?.alone && readMake(body)?.rest !== '') {
+      planner.action(line.index, OPEN_WORK, false);
       continue;
     }
     const kind = planInstruction(planner, entry, level);
@@ -148,11 +109,11 @@ export function readPattern(source: readonly Line[], sizes: readonly string[], s
   const sections = entries.flatMap(({ line, heading }): Section[] =>
     heading ? [{ title: heading.title, level: heading.level, lineId: line.id, index: line.index }] : [],
   );
-  const plan = planEntries(entries, false);
+  const plan = planEntries(entries, sizes, false);
   return {
     lines,
     sections,
     indexById: new Map(lines.map(({ id, index }) => [id, index])),
-    plan: plan.blocks.length > 1 ? plan : planEntries(entries, true),
+    plan: plan.blocks.length > 1 ? plan : planEntries(entries, sizes, true),
   };
 }

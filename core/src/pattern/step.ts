@@ -7,6 +7,7 @@ function rowName({ block, offset }: Row): string | null {
   if (block.number !== null) return `${block.unit} ${block.number + offset}`;
   if (block.length === 1 && block.name) return block.name;
   if (block.unit === null) return null;
+  if (block.length === 1) return `Next ${block.unit.toLowerCase()}`;
   const name = `${block.unit} ${offset + 1}`;
   return isOpen(block) ? name : `${name} of ${block.length}`;
 }

@@ -1,4 +1,4 @@
-import { DASH, ROW_WORD } from '../words';
+import { isBareLookalike, settingOf, type Setting } from './lookalikes';
 import { lastOf, type Atom, type Joint } from './runs';
 import {
   firstOf,
@@ -8,31 +8,12 @@ import {
   isTightComma,
   isWellFormed,
   splitValues,
-  textAfter,
-  textBefore,
   unitOf,
   type Group,
   type Value,
 } from './values';
 
 /** Lists with no brackets to vouch for them: "51/55/61", "93, 103, 113". Most such lists are not sizes. */
-
-const LISTED_THINGS =
-  'rows|rounds|rnds|rds|picks|shafts?|treadles?|harness(?:es)?|pedals?|sizes?|needles?|hooks?|pages?|pp?\\.|steps?|charts?|figures?|colou?rs?|shades?|lots?|markers?|squares|motifs|ages?|numbers?|nos?\\.|US|UK';
-const NAMES_A_LIST = new RegExp(`\\b(?:${LISTED_THINGS})\\s?[(#]?$|\\b(?:sts|stitches) $`, 'i');
-const NOT_A_QUANTITY =
-  /\b(?:thread|treadl|tie-?up|lift|sley|dent|shaft|sequence|order|ratio|revised|updated|published|dated?|version|copyright|call|phone|tel|isbn|sku|code|correct|errat|printed|released|since)[^.;]*$|(?:^|[^t] )on $|\bpicks? [\d-]+: $|©|https?:|www\./i;
-const NAMES_A_ROW = new RegExp(`\\b(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
-const LIST_GOES_ON = new RegExp(
-  `^,?\\s?(?:(?:and|or|&)\\s\\d|etc|and so on|…|\\.\\.\\.)|^\\s?(?:[,/|]|${DASH})\\s*$`,
-  'i',
-);
-const NAMES_A_STITCH =
-  /^\s?(?:[LR][A-Z]{0,2}[CT]\b|[Cc]able|[Cc]ross|[Rr]ib|[Tt]will|[Tt]wist|[Pp]ly\b|[Ss]equence|[Rr]atio|[Tt]hreading|[Tt]readling|[Ss]tripe (?:seq|pat)|X+[LS]\b)/;
-const COUNTED = new RegExp(
-  `^\\s?(?:more )?(?:times|${ROW_WORD}|balls|skeins|hanks|ch|chains|ridges|repeats|beads|buttons|ends|loops)\\b`,
-  'i',
-);
 
 /** Loosest first: a list is split at its loosest joints, and tighter ones lie inside its values. */
 function tightness({ mark, spaced }: Joint): number {
@@ -50,27 +31,39 @@ function isUniform(values: Value[]): boolean {
   return shared && values.every(isWellFormed) && (paired.length === 0 || paired.length === values.length);
 }
 
-function looksLikeSizes(text: string, { start, end, values }: Group, mark: Joint['mark']): boolean {
-  const before = textBefore(text, start);
-  const after = textAfter(text, end);
-  const written = text.slice(start, end);
-  const unit = lastOf(lastOf(values)).unit;
-  if (values.length < (mark === '|' ? 2 : 3) || mark === 'to' || unit === 'mm') return false;
-  if (values.some((value) => firstOf(value).kind === 'word') || !isUniform(values)) return false;
-  if (NAMES_A_LIST.test(before) || LIST_GOES_ON.test(after)) return false;
-  if (/(?:^|[^\d.,])0\d/.test(written) || (!unit && NAMES_A_STITCH.test(after))) return false;
-  const isPreposition =
-    written.endsWith(' in') && /^ (?!from|long|wide|deep|tall|past|more|before|above|below)[a-z]/.test(after);
-  const counted = (unit !== '' && !isPreposition) || COUNTED.test(after);
-  if (!counted && NOT_A_QUANTITY.test(before)) return false;
-  if (NAMES_A_ROW.test(before) && !counted && (mark === ',' || /^\s?[:(]/.test(after))) return false;
+/** Two values are a list only as a row's closing count, "{13, 15 fans}", or as ranges, "50/52 – 54/56 cm". */
+function isPair({ values, written, before, after, counted }: Setting): boolean {
+  if (/^\d\d+\/\d+ [-–] /.test(written)) return counted && isRising(values);
+  return counted && written.includes(', ') && /[([{]$/.test(before) && /^(?: [a-z-]+)?[)\]}]/i.test(after);
+}
+
+/** The less that says a list is a quantity, the more steadily its values must grow. */
+function isGradedLikeSizes(
+  { values, written, before, after, counted, stitched }: Setting,
+  mark: Joint['mark'],
+) {
+  const quantity = counted || stitched;
   if (mark === ',') {
-    const ordered = isRising(values) || (counted && isFalling(values));
-    const isLabel = /\d(?:st|nd|rd|th)/.test(written) || (start === 0 && /^[^:]{0,12}:/.test(after));
-    return ordered && !isLabel && isGraded(values, 1.6, 2);
+    if (/\d(?:st|nd|rd|th)/.test(written) || (before === '' && /^[^:]{0,12}:/.test(after))) return false;
+    const ordered = isRising(values) || (quantity && (isFalling(values) || values.length > 4));
+    // In "ch 1, 4, 5, 6 dc" the first number belongs to the chain.
+    const startsWell = !(stitched && counted) || isGraded(values.slice(0, 2), 1.6, 2);
+    return ordered && startsWell && (quantity ? isGraded(values, 2, 4) : isGraded(values, 1.6, 2));
   }
-  if (counted) return isGraded(values, 3, 6);
+  if (counted || (stitched && values.length > 3) || values.every(({ length }) => length > 1))
+    return isGraded(values, 3, 6);
   return isRising(values) ? isGraded(values, 2, 2) : values.length > 3 && isGraded(values, 1.5, 0);
+}
+
+function looksLikeSizes(text: string, group: Group, mark: Joint['mark']): boolean {
+  const { values } = group;
+  if (mark === 'to' || values.some((value) => firstOf(value).kind === 'word') || !isUniform(values))
+    return false;
+  const setting = settingOf(text, group);
+  if (values.length === 2 && mark !== '|' && !isPair(setting)) return false;
+  // A long list of quantities has no other likely reading, however unevenly it runs.
+  const isLong = setting.counted && mark !== ',' && values.length > 4;
+  return (isLong || isGradedLikeSizes(setting, mark)) && !isBareLookalike(setting);
 }
 
 /** The groups among atoms that no bracket divides. */

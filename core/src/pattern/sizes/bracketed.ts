@@ -1,4 +1,5 @@
-import { matchAt, ROW_WORD } from '../words';
+import { ROW_WORD } from '../words';
+import { isBracketedLookalike, mayCloseRow, ROW_BEFORE, settingOf, STITCH_BEFORE } from './lookalikes';
 import { lastOf, type Atom, type Joint, type Run } from './runs';
 import {
   amountOf,
@@ -28,16 +29,8 @@ const BINDINGS: Binds[] = [
   ({ mark }) => mark === '/',
 ];
 
-const ROW_RANGE_START = new RegExp(`\\b(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
 const WITHIN_ROW_NUMBERS = new RegExp(`\\b${ROW_WORD} (?:[\\d,&– -]|and|to)*$`, 'i');
-const STITCH_BEFORE = /(?:[a-z]|\b(?:ch|chain|sl|k|p|sc|dc|knit|purl|skip|miss) )$/i;
-const ROW_LABEL_START = new RegExp(`^\\W{0,6}(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
 export const TIMES = /^\s?(?:more\s)?times?\b/i;
-const LENGTH_UNIT = /^\s?(?:["”″]|(?:cm|mm|m|in|inch|inches)\b)/i;
-const LEADING_ZERO = /0\d/y;
-const LINE_END = /^[\s.]*$/;
-const TWO_UNITS =
-  /^\s?(?:in(?:ch(?:es)?)?\.?|["”]|cm|yds?|yards|m|g|oz)\s?[([/]\s?(?:cm|in|m\b|met|y|g\b|oz|["”])/i;
 
 const family = (mark: Joint['mark']) => (mark === ';' || mark === ':' ? ',' : mark);
 
@@ -47,7 +40,7 @@ function standsAlone(text: string, earlier: Atom, joint: Joint, inner: Joint[], 
   const before = textBefore(text, earlier.start);
   if (joint.mark === ',') return joint.spaced || /[a-z]$/i.test(before);
   if (joint.mark === '|') return false;
-  if (joint.mark !== '/' && ROW_RANGE_START.test(before)) return !TIMES.test(after);
+  if (joint.mark !== '/' && ROW_BEFORE.test(before)) return !TIMES.test(after);
   if (/[a-z]$/i.test(before) || earlier.unit !== '' || earlier.kind !== 'number') return true;
   return joint.spaced && joint.mark !== 'to' && !inner.some(({ mark }) => mark === joint.mark);
 }
@@ -103,34 +96,13 @@ function unitsAgree(values: Value[], endsBare: boolean): boolean {
   );
 }
 
-/** "54 (62)" is also how a stitch count, a conversion or a needle size is written. */
-function isPairOfSizes(text: string, { start, end, values }: Group, inRow: boolean): boolean {
-  const before = textBefore(text, start);
-  const after = textAfter(text, end);
-  const [a, b] = values as [Value, Value];
-  if (/\b(?:US|UK|size|no\.|#)\s?$/i.test(before) || ROW_LABEL_START.test(before) || TWO_UNITS.test(after))
-    return false;
-  if (unitOf(a) === 'sts' || /^\s?(?:needles?|hooks?)/i.test(after)) return false;
-  // "20 (22-24)" and "80 (88,96) sts" are three sizes, not a range or a decimal for the second of two.
-  const tie = b[1]?.joint?.mark;
-  const thousands = tie === ',' && amountOf(b) >= 1000;
-  if (tie && a.length === 1 && !thousands && (tie === '-' || !LENGTH_UNIT.test(after))) return false;
-  if (firstOf(a).kind !== firstOf(b).kind && amountOf(a) === amountOf(b)) return false;
-  if (!LINE_END.test(after) || unitOf(a) !== '') return true;
-  const multiplied = /(?:\bx|[×*])\s?$/i.test(before);
-  return !multiplied && !isPlaceholder(a) && (!inRow || (after.includes('.') && isGraded(values, 1.9, 0)));
-}
-
 function isCredible(text: string, group: Group, inRow: boolean, endsBare: boolean): boolean {
-  const { values, end } = group;
+  const { values } = group;
   const kinds = values.map((value) => firstOf(value).kind);
   if (kinds.includes('times') && kinds.includes('number')) return false;
   if (!values.every(isWellFormed) || !unitsAgree(values, endsBare)) return false;
-  if (values.some((value) => matchAt(LEADING_ZERO, text, firstOf(value).start))) return false;
-  // In "k2 (24, 30)" the bracket is a closing count, and the 2 is no part of it.
-  const counts = LINE_END.test(textAfter(text, end)) && (inRow || values.length === 2);
-  if (counts && !isGraded(values.slice(0, 2), 2.5, 6)) return false;
-  return values.length > 2 || isPairOfSizes(text, group, inRow);
+  const setting = settingOf(text, group);
+  return !isBracketedLookalike(setting) && !(inRow && mayCloseRow(setting));
 }
 
 function readWith(text: string, runs: Run[], binds: Binds, inRow: boolean): Group[] {

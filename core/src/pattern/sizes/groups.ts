@@ -8,6 +8,7 @@ const TRAILING_DASH = new RegExp(`\\s?(${DASH})(?=\\s[a-z])`, 'iy');
 const SEPARATED_NUMBER = `(?:[,;:/]|${DASH})\\s{0,3}[\\d.¼½¾⅓⅔⅛⅜⅝⅞]`;
 /** Most lines have no bracket and no list of three, and need no closer look. */
 const MAY_HOLD_GROUP = new RegExp(`[([{|](?![RW]S\\))|${SEPARATED_NUMBER}.{0,24}${SEPARATED_NUMBER}`);
+const MEASURED_THINGS = /^ (?:ball|skein|hank|cake|cone|length|strand|piece|button|bead|square)s\b/i;
 const AFTER_OPEN_GROUP = /[\d¼½¾"”][,\s]{0,3}[([{]\s{0,3}$/;
 
 function adjoins(text: string, left: Run, right: Run): boolean {
@@ -55,14 +56,27 @@ function isFragment(text: string, run: Run, firstOpener: number): boolean {
   return closesNothing || AFTER_OPEN_GROUP.test(textBefore(text, run.start));
 }
 
-/** In "2 (3, 4) 100 g balls", "3 (4, 5) 1-inch buttons" and "10 (12) once", what follows is no last size. */
+/** "30 (34, 38) (42, 46," goes on in the next line, and "34, 38) (42, 46)" began in the one before. */
+function isCutOff(text: string, { start, end }: Group, firstOpener: number): boolean {
+  const began = firstOpener >= start - 1 && /\d\s?[)\]}],?\s?[([{]?$/.test(textBefore(text, start));
+  return (began && !/^\d+\) /.test(text)) || /^,?\s?[([{][\d\s.,:;|/-]*$/.test(textAfter(text, end));
+}
+
+/** In "2 (3, 4) 100 g balls", "10 (12) once" and "k2 (3, 4) (24 sts)", what follows is no last size. */
 function withoutStranger(text: string, chain: Run[]): Run[] {
   const last = lastOf(chain);
   const previous = chain[chain.length - 2];
-  if (last.bracketed || !previous || chain.length < 3) return chain;
+  if (!previous?.bracketed || chain.length < 3) return chain;
   const [a, b] = [lastOf(previous.atoms), firstOf(last.atoms)];
-  const describes = /^(?:-[a-z]|x\d)/i.test(textAfter(text, last.end));
-  const strange = describes || (b.kind === 'word' && a.kind === 'number') || !isGraded([[a], [b]], 4, 6);
+  const after = textAfter(text, last.end);
+  const ownUnit = b.unit !== '' && a.unit === '';
+  const alternates = chain.length > 4 && previous.atoms.length === 1;
+  const strange = last.bracketed
+    ? ownUnit && last.atoms.length === 1 && previous.atoms.length > 1
+    : /^(?:-[a-z]|x\d)/i.test(after) ||
+      (ownUnit && MEASURED_THINGS.test(after)) ||
+      (b.kind === 'word' && a.kind === 'number') ||
+      (!alternates && !isGraded([[a], [b]], 4, 6));
   return strange ? chain.slice(0, -1) : chain;
 }
 
@@ -105,7 +119,8 @@ export function findGroups(text: string, counts: readonly number[], inRow: boole
       chain.length > 1
         ? groupsInChain(text, withoutStranger(text, chain), fits, inRow)
         : groupsInRun(text, firstOf(chain), firstOpener);
-    for (const group of found) groups.push(group);
+    for (const group of found)
+      groups.push(isCutOff(text, group, firstOpener) ? { ...group, values: [] } : group);
   }
   return groups;
 }

@@ -37,7 +37,11 @@ function valueFor({ values }: Group, { count, index, only }: SizeChoice): Value 
 /** Replaces each size group from `from` on with the chosen size's value. Whatever is in doubt stays. */
 export function resolveSizes(text: string, choice: SizeChoice, inRow: boolean, from = 0): Resolved {
   const counts = choice.only ? [choice.count, choice.only.length] : [choice.count];
-  const groups = choice.count > 1 ? findGroups(text, counts, inRow).filter(({ start }) => start >= from) : [];
+  // What a line for one size lists, as in "Size M: 8, 12, 16 cm", is all for that size.
+  const isOwnList = ({ start, end }: Group) =>
+    choice.only?.length === 1 && !/[([{]/.test(text.slice(start, end));
+  const found = choice.count > 1 ? findGroups(text, counts, inRow) : [];
+  const groups = found.filter((group) => group.start >= from && !isOwnList(group));
   const resolved: Resolved = { segments: [], misfits: [], undecided: false, zero: null };
   let done = 0;
   let zeros = 0;

@@ -28,9 +28,9 @@ export interface Run {
 }
 
 const GLYPH = '[¼½¾⅓⅔⅛⅜⅝⅞]';
-const FRACTION = `\\s?${GLYPH}|[\\s-](?:1[/⁄][2348]|2[/⁄]3|3[/⁄][48]|[57][/⁄]8)(?![\\d/])`;
+const FRACTION = `\\s?${GLYPH}|[\\s-](?:1[/⁄][2348]|2[/⁄]3|3[/⁄][48]|[57][/⁄]8|1?[13579][/⁄]16)(?![\\d/])`;
 const NUMBER = `\\d+(?:st|nd|rd|th)\\b|\\d+(?:\\.\\d+|${FRACTION})?|\\.\\d+|${GLYPH}`;
-const WORD = `${CARDINAL}|${ORDINAL}|${MULTIPLE}|(?:next|alt|alternate|other)\\b`;
+const WORD = `${CARDINAL}|${ORDINAL}|${MULTIPLE}|(?:next|(?:foll |following )?alt(?:ernate)?|other)\\b`;
 const PLACEHOLDER = `--(?=\\s{0,3}[,;:|()[\\]{}])|${DASH}|n/a\\b|none\\b`;
 const UNIT = `["”″“]|''|’’|%|ins?\\.(?=\\s?[,;:()[\\]])|(?:inch(?:es)?|ins?|cms?|mm|m|g|oz|yds?|yards?|met(?:re|er)s?|sts?|stitches)\\b`;
 
@@ -100,7 +100,7 @@ function readRun(text: string, first: Atom): Run {
   const lead = text.slice(Math.max(0, first.start - 4), first.start);
   const opener = lead.trimEnd().slice(-1);
   if (PAIRS[opener]) {
-    const atoms = readAtoms(text, first, true);
+    const atoms = readAtoms(text, readAtom(text, first.start, null, true) ?? first, true);
     const closer = matchAt(CLOSER, text, lastOf(atoms).end);
     if (closer && closer[1] === PAIRS[opener]) {
       const start = first.start - lead.length + lead.lastIndexOf(opener);

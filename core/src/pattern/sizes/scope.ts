@@ -22,6 +22,8 @@ const TAIL = /(?:[\s,]{0,2}[-–—](?=[,)\]]))*[)\]]?( sizes?)?( only)?/iy;
 const TERMINATOR = /[)\]*_]{0,3}(?:\s?[:.,;]|\s[-–—]\s|\s*$)[*_]{0,2}\s*|[)\]]\s*/y;
 const ASIDE =
   /[([]((?:for |sizes? )[^()[\]]{1,80}|[^()[\]]{1,80} only)[)\]]|, ((?:for )?sizes? [^:.]{1,80} only)(?=[:.]|$)/i;
+/** A line that goes on to other sizes ("Size S: 10 sts; size M: 12 sts") is for all of them. */
+const OTHER_SIZES = /\bsizes\b|\bsize \S{1,12}(?: only|[:,])|\bonly:|[.;] for /i;
 const UNKNOWN =
   /^[^:.]{0,60}\bsizes?\b[^:.]{0,60}\bonly\W{0,3}$|^(?:for )?(?:all )?(?:the )?(?:other|remaining|larger|smaller) sizes\W{0,3}$/i;
 
@@ -127,11 +129,11 @@ function leadingScope(text: string, sizes: readonly string[]): Scope | null {
 export function readScope(text: string, sizes: readonly string[]): Scope | null {
   if (sizes.length < 2 || !/size|only|^\W{0,8}for /i.test(text)) return null;
   const leading = leadingScope(text, sizes);
-  // A line that goes on to other sizes ("Size S: 10 sts; size M: 12 sts") is for all of them.
-  if (leading)
-    return /\bsizes\b|\bsize \S{1,12}(?: only|[:,])|\bonly:|[.;] for /i.test(text.slice(leading.end))
-      ? null
-      : leading;
+  if (leading) return OTHER_SIZES.test(text.slice(leading.end)) ? null : leading;
+  const labelEnd = /^[^:.]{1,30}: (?=(?:for )?sizes? [^:]{1,60}:)/i.exec(text)?.[0].length;
+  const afterLabel = labelEnd === undefined ? null : leadingScope(text.slice(labelEnd), sizes);
+  if (afterLabel && !afterLabel.alone && !OTHER_SIZES.test(text.slice(labelEnd).slice(afterLabel.end)))
+    return { sizes: afterLabel.sizes, end: 0, alone: false };
   const aside = ASIDE.exec(text.slice(0, 160));
   // An aside governs the line only from its label or its end, with no instruction beside it that is for all.
   const governs =
@@ -141,4 +143,20 @@ export function readScope(text: string, sizes: readonly string[]): Scope | null 
   const inner = governs ? leadingScope(aside[1] ?? aside[2] ?? '', sizes) : null;
   if (inner?.alone) return { sizes: inner.sizes, end: 0, alone: false };
   return !aside && UNKNOWN.test(text) ? { sizes: null, end: text.length, alone: true } : null;
+}
+
+/** "M and L: Work 2 rows." One such line proves nothing, since "L" may be the left and "M" a marker. */
+export function readBareScope(text: string, sizes: readonly string[]): Scope | null {
+  if (/^\d+:/.test(text) || !sizes.some((size) => text.startsWith(size))) return null;
+  const { found, end } = readList(text, 0, sizes);
+  if (found.size === 0 || !text.startsWith(': ', end)) return null;
+  return { sizes: [...found].sort((a, b) => a - b), end: end + 2, alone: false };
+}
+
+/** "Sizes: S (M, L)." tells a maker who has chosen a size nothing. */
+export function isSizeList(text: string, sizes: readonly string[]): boolean {
+  if (!/^sizes?: /i.test(text)) return false;
+  const names = text.replace(/:/g, ',');
+  const { found, end } = readList(names, 0, sizes);
+  return found.size === sizes.length && /^\W{0,3}$/.test(names.slice(end));
 }

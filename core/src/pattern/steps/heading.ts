@@ -7,27 +7,35 @@ export interface Heading {
   count: number;
 }
 
+const HOW_MANY = `(\\d{1,3}\\b|${CARDINAL})`;
 const MAKE = new RegExp(
-  `[ ,:–—-]{0,3}[([]?\\b(?:(?:make|work|knit|crochet|weave) (\\d{1,3}\\b|${CARDINAL})(?: (?:alike|the same|identical|pieces|in [a-z]+|with [a-z]+)){0,2}|x ?(\\d{1,2})|(?:make |work )?both (?:alike|the same))(?:[)\\]]|(?=[.:]?$))`,
+  `[ ,:–—-]{0,3}(?:\\((?:make ${HOW_MANY}[a-z ,-]{0,40}|(\\d{1,3}) pieces)\\)|` +
+    `[([]?\\b(?:(?:make|work|knit|crochet|weave) ${HOW_MANY}(?: (?:alike|the same|identical|pieces|in [a-z]+|with [a-z]+)){0,2}|x ?(\\d{1,2})|(?:make |work )?both (?:alike|the same))(?:[)\\]]|(?=[.:]?$)))`,
   'i',
 );
+const MAY_GIVE_COUNT = /make|both|pieces|x ?\d|(?:work|knit|crochet|weave) (?!to )/i;
 const INSTRUCTION =
-  /^(?:(?:cast|bind|fasten) o(?:n|ff)\b(?!$)|fasten off|(?:change|switch|break|cut|place|put|slip|pick|sew|weave in|block the|work|knit|purl|repeat|rep|continue|cont|do|use|using|with|join (?:in|to|the|yarn|mc|cc)|rejoin|remove|leave|try|stuff|make an?|then|now|and|or|to|at|if|when|you|the|this|these|see|ch|sc|dc|k|p|co|bo|pm|turn(?! (?:the )?heel))\b)/i;
+  /^(?:(?:cast|bind|fasten) o(?:n|ff)\b(?!$)|fasten off|(?:change|switch|break|cut|place|put|slip|pick|sew|weave in|block the|work|knit|purl|repeat|rep|continue|cont|do|use|using|with|join (?:in|to|the|yarn|mc|cc)|rejoin|remove|leave|try|stuff|make an?|then|now|and|or|to|at|if|when|after|once|you|the|this|these|see|ch|sc|dc|k|p|co|bo|pm|turn(?! (?:the )?heel))\b)/i;
+const PIECE_NAME = /\b(?:back|front|body|sleeve|yoke|collar|hood|cuff|brim|pocket|strap|panel|piece)s?\b/i;
+const HAS_PARTS = /\b(?:sleeve|arm|leg|sock|stocking|slipper|boot|mitt|glove)|warmer/i;
 const PART_OF_PIECE =
-  /^(?:shape |turn |the )*(?:cuff|leg|heel|gusset|instep|foot|sole|toe|thumb|hand|wrist|palm|fingers?|forearm|upper arm|(?:sleeve )?(?:cap|top|head)$|sleeve (?:shaping|increases|decreases)|cap shaping)/i;
+  /^(?:shape |turn |the )*(?:(?:cuffs?|leg|heel|gusset|instep|foot|sole|toe|thumb|hand|wrist|palm|fingers?|forearm|upper arm)\b|(?:sleeve )?(?:cap|top)$|sleeve (?:head|shaping|increases|decreases)|cap shaping)/i;
 const ABOUT =
   /^(?:materials?|supplies|yarns?|needles?|hooks?|notions|tools|equipment|you will need|gauge|tension|sizes?|sizing|(?:finished )?(?:measurements|sizes?|dimensions)|(?:pattern )?notes?|about|introduction|skill level)(?: (?:and|&) \w+)?$/i;
-const GLOSSARY = /^(?:abbreviations|glossary|key|chart key)\b/i;
+const GLOSSARY = /^(?:abbreviations|notations?|legend|glossary|(?:chart |stitch )?key)\b/i;
 const STITCHES =
   /^(?:(?:special|pattern) (?:stitches|techniques)|stitch (?:patterns?|guide|dictionary)|stitches(?: used)?|techniques)\b/i;
+export const BEGINS_WORK =
+  /\b(?:cast on|CO) ?\d|^(?:(?:with|using) [^.]{1,40}, )?(?:ch|chain|wind) ?\d|\b(?:make|work) (?:\d+ ch|an? \w+ ring)/i;
 const STITCH_NAME = /\b(?:stitch|st|rib|ribbing|pattern|cable|lace|panel|bobble|cluster|shell)\b/i;
 
 /** The count in "Sleeves (make 2)", or in a line that says only "Make 2." */
 export function readMake(text: string): { count: number; rest: string } | null {
-  const match = text.length <= 100 ? MAKE.exec(text) : null;
-  if (!match) return null;
+  const match = text.length <= 100 && MAY_GIVE_COUNT.test(text) ? MAKE.exec(text) : null;
+  // By itself, "Knit 2." is two stitches.
+  if (!match || /^(?:work|knit|crochet|weave) \w+\W?$/i.test(text)) return null;
   const rest = (text.slice(0, match.index) + text.slice(match.index + match[0].length)).replace(/[.:]$/, '');
-  return { count: Math.max(1, numberOf(match[1] ?? match[2] ?? '2')), rest: rest.trim() };
+  return { count: Math.max(1, numberOf(match.slice(1).find(Boolean) ?? '2')), rest: rest.trim() };
 }
 
 const inCapitals = (text: string) => /[A-Z]{2}/.test(text) && !/[a-z]/.test(text);
@@ -43,6 +51,8 @@ function looksLikeHeading(title: string): boolean {
 export function readHeading(text: string, markedLevel: number | null): Heading | null {
   if (markedLevel === null && (text.length > 100 || (text.endsWith('.') && !/make/i.test(text)))) return null;
   const make = readMake(text);
+  // A count that cannot be read, as in "(make 2 in A and 1 in B)", makes the line an instruction.
+  if (!make && /\(make \d/i.test(text)) return null;
   const title = (make?.rest ?? text).replace(/:$/, '').replace(/ ?[([][^()[\]]{0,80}[)\]]$/, '');
   if (markedLevel === null && !looksLikeHeading(title)) return null;
   const capitals = inCapitals(title);
@@ -59,8 +69,18 @@ export function readHeading(text: string, markedLevel: number | null): Heading |
   };
 }
 
+/** A heading that runs into its first instruction: "Back: Cast on 80 sts." */
+export function readRunInHeading(text: string): Heading | null {
+  const colon = text.slice(0, 40).indexOf(': ');
+  const heading = colon > 0 ? readHeading(text.slice(0, colon), null) : null;
+  if (!heading) return null;
+  return heading.count > 1 || (PIECE_NAME.test(heading.title) && BEGINS_WORK.test(text.slice(colon + 2)))
+    ? heading
+    : null;
+}
+
 /** "Cuff" goes on with "Sleeves (make 2)" even where plain text gives both headings one rank. */
-export const isPartOfPiece = (title: string) => PART_OF_PIECE.test(title);
+export const isPartOf = (piece: string, title: string) => HAS_PARTS.test(piece) && PART_OF_PIECE.test(title);
 
 /** "Sleeves" as it reads in "Sleeve 1 of 2". */
 export const singular = (title: string) =>

@@ -1,17 +1,24 @@
-import { isOpen, newBlock, type Block, type Piece, type Plan } from '../plan';
-import type { LineKind, Side } from '../types';
-import { readAction, readActionAfterRow, readStitchCount, type Action } from './action';
-import { isPartOfPiece, singular, type Heading } from './heading';
-import type { Label } from './label';
-import { inWorkedOrder, type RowLine } from './order';
-import { cycleInLabelledRow, namedCycle, repeatBlock, Sources } from './repeats';
+import { newBlock, type Block, type Piece, type Plan } from '../plan';
+import type { LineKind } from '../types';
+import { readActionAfterRow, readActionBeyondLabel, type Action } from './action';
+import { isPartOf, singular, type Heading } from './heading';
+import { tellsOfOtherRows, type Label } from './label';
+import { inWorkedOrder, skipsAlternateRows, type RowLine } from './order';
+import { rowsIn } from './ranges';
+import {
+  cycleInLabelledRow,
+  HELD,
+  namedCycle,
+  repeatBlock,
+  shareOfCycle,
+  type Surroundings,
+} from './repeats';
+import { Sides } from './sides';
+import { Sources } from './sources';
+import { readStitchCount } from './stitchCount';
 import { Track } from './track';
 
 const MAX_ALONGSIDE = 8;
-/** After these, the next row may be on either side. */
-const BREAKS_ALTERNATION =
-  /\b(?:facing|(?:re)?join|break|cut|fasten|slide|do not turn|without turning|cast on)\b/i;
-
 const CHANGES_COLOR =
   /^(?:change|switch) (?:back )?to (?![^.]*(?:needle|hook|dpn|circular|\bmm\b))[^.,]{1,20}\.?$/i;
 
@@ -28,7 +35,7 @@ export class Planner {
   private fillers = 0;
   private pending: number[] = [];
   private alongside: readonly number[] = [];
-  private side: Side | null = null;
+  private readonly sides = new Sides();
 
   constructor(private readonly textOf: (line: number) => string) {}
 
@@ -39,7 +46,10 @@ export class Planner {
   heading(line: number, { title, level, count }: Heading, definesStitches: boolean): void {
     this.endSection();
     const { piece } = this;
-    if (piece && (count > 1 || level < piece.level || (level === piece.level && !isPartOfPiece(title))))
+    if (
+      piece &&
+      (count > 1 || level < piece.level || (level === piece.level && !isPartOf(piece.title, title)))
+    )
       this.endPiece(line);
     this.track = definesStitches ? this.definitions : this.worked;
     this.track.beginSection();
@@ -91,21 +101,21 @@ export class Planner {
   row(line: number, label: Label, undecided: boolean): LineKind {
     const first = label.ranges[0]?.from;
     const action = label.ranges.length < 2 ? readActionAfterRow(label.body) : null;
-    const whole = /^rep(?:eat)?\b.*\buntil\b/i.test(label.body) ? readAction(label.body) : null;
-    if (whole?.kind === 'repeat') return this.action(line, whole, undecided) ?? 'repeat';
+    const whole = readActionBeyondLabel(label.body, Math.max(label.length, rowsIn(label.ranges)));
+    if (whole) return this.action(line, whole, undecided) ?? 'repeat';
 
-    if (label.length === 1 && (first !== undefined || label.fills)) {
+    const fills = label.fillsTo !== null;
+    if (label.length === 1 && (first !== undefined || fills)) {
       // Numbered rows can share their gaps with one "all WS rows" line, but not with two.
-      const crowded =
-        this.fillers + Number(label.fills) > 1 && (first !== undefined || this.rowStarts.size > 0);
+      const crowded = this.fillers + Number(fills) > 1 && (first !== undefined || this.rowStarts.size > 0);
       if (crowded || (first !== undefined && this.rowStarts.has(first))) this.flushRows();
-      this.fillers += Number(label.fills);
+      this.fillers += Number(fills);
       label.ranges.forEach(({ from }) => this.rowStarts.add(from));
       this.rows.push({ index: line, label, before: this.takePending() });
     } else {
       this.flushRows();
       const { unit, name, length, side, body } = label;
-      const cycle = cycleInLabelledRow(body, this.track);
+      const cycle = cycleInLabelledRow(body, this.surroundings);
       const stitchCount = readStitchCount(body);
       if (length > 0) this.add(line, { unit, name, length, side, cycle, stitchCount, number: first ?? null });
     }
@@ -123,10 +133,7 @@ export class Planner {
     // With several sizes still on show, no number in the line can be trusted.
     const inDoubt = undecided && fields.length !== Infinity;
     if (fields.length === 0 && !inDoubt) return null;
-    const block = this.add(
-      line,
-      inDoubt ? { length: Infinity, unclear: true } : { ...fields, stitchCount: readStitchCount(text) },
-    );
+    const block = this.add(line, inDoubt ? HELD : { ...fields, stitchCount: readStitchCount(text) });
     if (block.unclear) return 'unclear';
     return action.kind === 'repeat' ? 'repeat' : 'row';
   }
@@ -145,11 +152,13 @@ export class Planner {
     return { blocks, blocksByLine };
   }
 
+  private get surroundings(): Surroundings {
+    return { track: this.track, sources: this.sources, section: this.section?.title ?? null };
+  }
+
   private blockFor(line: number, text: string, action: Action): Partial<Block> {
-    if (action.kind === 'unclear') return { length: Infinity, unclear: true };
-    if (action.kind === 'repeat') {
-      return repeatBlock(line, text, action, this.track, this.sources, this.section?.title ?? null);
-    }
+    if (action.kind === 'unclear') return HELD;
+    if (action.kind === 'repeat') return repeatBlock(line, text, action, this.surroundings);
     return {
       unit: action.unit,
       length: action.length,
@@ -163,24 +172,32 @@ export class Planner {
     return lines;
   }
 
+  /** Where every other row is left out, a sentence beside them such as "Purl all WS rows." fills the gaps. */
+  private fillFromNote({ label, before }: RowLine): void {
+    if (this.fillers > 0 || !skipsAlternateRows(this.rows)) return;
+    const index = [...before, ...this.pending].find((line) => tellsOfOtherRows(this.textOf(line)));
+    if (index === undefined) return;
+    this.rows.push({
+      index,
+      before: [],
+      label: { ...label, ranges: [], side: null, body: '', fillsTo: Infinity },
+    });
+    this.pending = this.pending.filter((line) => line !== index);
+  }
+
   private flushRows(lastRow?: number): void {
-    if (this.rows.length === 0) return;
+    if (!this.rows[0]) return;
+    this.fillFromNote(this.rows[0]);
     const stretches = inWorkedOrder(this.rows, lastRow);
     const lastStretches = new Map(stretches.map((stretch) => [stretch.line, stretch]));
     for (const stretch of stretches) {
-      const { line, from, length } = stretch;
-      const { unit, name, side, body } = line.label;
+      const { line, from: number, length, offset } = stretch;
+      const { unit, name, side, body, ranges } = line.label;
       const stitchCount = lastStretches.get(line) === stretch ? readStitchCount(body) : null;
-      const cycle = cycleInLabelledRow(body, this.track);
-      const fields = {
-        unit,
-        name: from === null ? name : null,
-        number: from,
-        length,
-        side,
-        cycle,
-        stitchCount,
-      };
+      let cycle = cycleInLabelledRow(body, this.surroundings);
+      if (cycle && cycle.length > 1 && ranges.length > 1)
+        cycle = length === 1 ? shareOfCycle(cycle, offset) : null;
+      const fields = { unit, name: number === null ? name : null, number, length, side, cycle, stitchCount };
       this.add(line.index, fields, line.before);
       line.before = [];
     }
@@ -201,11 +218,7 @@ export class Planner {
     if (block.cycle?.passesBefore)
       block.cycle.between = before.filter((other) => CHANGES_COLOR.test(this.textOf(other)));
     const text = this.textOf(line);
-    if (before.some((other) => BREAKS_ALTERNATION.test(this.textOf(other)))) this.side = null;
-    if (block.unit === 'Row') block.side ??= this.side;
-    const alternates = block.unit === 'Row' && !isOpen(block) && !BREAKS_ALTERNATION.test(text);
-    const flipped = block.side === 'RS' ? 'WS' : 'RS';
-    this.side = alternates && block.side ? (block.length % 2 === 0 ? block.side : flipped) : null;
+    block.side = this.sides.of(block, text, before.map(this.textOf));
     this.track.add(block, text.slice(0, Math.max(0, text.indexOf(':'))));
     return block;
   }
@@ -216,7 +229,7 @@ export class Planner {
     // A line that has had no rows to stand beside is meant for those under the next heading.
     const waiting = new Set(this.alongside.length > 0 ? this.pending.slice(-MAX_ALONGSIDE) : []);
     this.alongside = this.alongside.filter((line) => waiting.has(line));
-    this.side = null;
+    this.sides.forget();
   }
 
   private beginPiece(title: string, count: number, level: number, line: number): void {

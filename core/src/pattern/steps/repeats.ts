@@ -1,15 +1,15 @@
-import { newBlock, type Block, type Cycle, type Span } from '../plan';
+import { newBlock, rowInCycle, type Block, type Cycle, type Span } from '../plan';
 import { withDigits } from '../words';
-import { readReference, type Action, type Reference } from './action';
-import { Track } from './track';
+import type { Action } from './action';
+import { readReference, type Reference } from './reference';
+import type { Sources } from './sources';
+import type { Track } from './track';
 
-/** Names are looked for in every repeat, so only this many sections are remembered. */
-const MAX_NAMED_SECTIONS = 100;
-
-interface Source {
-  title: string;
+/** Where a line stands, which decides the rows that it can refer to. */
+export interface Surroundings {
   track: Track;
-  numbered: Block[];
+  sources: Sources;
+  section: string | null;
 }
 
 const cycleOf = (spans: Span[], passesBefore: number): Cycle => ({
@@ -18,29 +18,6 @@ const cycleOf = (spans: Span[], passesBefore: number): Cycle => ({
   passesBefore,
   between: [],
 });
-
-/** Sections whose rows can be called by name: "Work Rows 1-8 of Lace Panel", "Work in Seed Stitch". */
-export class Sources {
-  private readonly sources: Source[] = [];
-
-  remember(title: string | null, track: Track): void {
-    if (!title || track.numbered.length === 0) return;
-    this.sources.unshift({ title: title.toLowerCase(), track, numbered: track.numbered });
-    this.sources.length = Math.min(this.sources.length, MAX_NAMED_SECTIONS);
-  }
-
-  /** The one section that a line names. */
-  namedIn(text: string): Source | null {
-    const words = ` ${text
-      .slice(0, 300)
-      .toLowerCase()
-      .replace(/[.,;:()]/g, ' ')} `;
-    const named = this.sources.filter(({ title }) =>
-      [' of ', ' of the ', ' in ', ' from ', ' for '].some((lead) => words.includes(`${lead}${title} `)),
-    );
-    return named.length === 1 ? (named[0] ?? null) : null;
-  }
-}
 
 /** Rows that are not written out, such as a chart's, can still be counted. The line stands for each. */
 function unwritten(line: number, rows: Reference): Span[] | null {
@@ -51,33 +28,52 @@ function unwritten(line: number, rows: Reference): Span[] | null {
   });
 }
 
-const HELD = { length: Infinity, unclear: true };
+export const HELD = { length: Infinity, unclear: true };
 const OF_SOMETHING = /^ (?:of|from|as for) /i;
+
+/** The written rows that a reference means. `elsewhere` is true if it names another section or a chart. */
+function lookUp(rows: Reference, rest: string, text: string, { track, sources, section }: Surroundings) {
+  if (rows.by !== 'number') return { spans: track.find(rows), elsewhere: false };
+  const { series } = rows;
+  const title = section?.toLowerCase();
+  const labelled = series ? track.labelled(series) : undefined;
+  const namesThis =
+    title !== undefined && (series ? title.split(' ').includes(series) : rest.toLowerCase().includes(title));
+  const elsewhere =
+    !labelled && !namesThis && (series !== null || OF_SOMETHING.test(rest) || /\bchart\b/i.test(text));
+  const local = elsewhere ? null : track.find(rows, labelled);
+  const source = local ? null : sources.namedIn(series ? `of ${series}` : rest);
+  return { spans: local ?? source?.track.find(rows, source.numbered) ?? null, elsewhere };
+}
 
 /** The block for a repeat. Its length is 0 if this size has nothing to work. */
 export function repeatBlock(
   line: number,
   text: string,
   { rows, times, rest }: Extract<Action, { kind: 'repeat' }>,
-  track: Track,
-  sources: Sources,
-  section: string | null,
+  surroundings: Surroundings,
 ): Partial<Block> {
-  const ofThisSection = section !== null && rest.toLowerCase().includes(section.toLowerCase());
-  const elsewhere =
-    rows.by === 'number' && !ofThisSection && (OF_SOMETHING.test(rest) || /\bchart\b/i.test(text));
-  const local = elsewhere ? null : track.find(rows);
-  const source = local || rows.by !== 'number' ? null : sources.namedIn(rest);
-  const spans = local ?? source?.track.find(rows, source.numbered) ?? unwritten(line, rows);
+  const { track } = surroundings;
+  const { spans: written, elsewhere } = lookUp(rows, rest, text, surroundings);
+  const spans = written ?? unwritten(line, rows);
   if (!spans) return HELD;
 
-  const justWorked = track.endsWith(spans);
-  const cycle = cycleOf(spans, justWorked ? 1 : 0);
+  const cycle = cycleOf(spans, track.passesOf(spans));
   if (times === 'open') return { unit: rows.unit, cycle, length: Infinity };
-  // After rows that were just worked, designers mean "3 times" both ways. Elsewhere a total is in doubt.
-  const plainDoubt = times.sense === 'plain' && justWorked && !(times.count === 1 && /\brep/i.test(text));
-  const totalDoubt = times.sense === 'total' && !justWorked && (local !== null || !elsewhere);
-  if ((plainDoubt || totalDoubt) && times.count > 0) return { unit: rows.unit, cycle, ...HELD };
+  const justWorked = track.endsWith(spans);
+  const saysRepeat = /\brep/i.test(text);
+  // After rows that were just worked, designers mean "3 times" both ways, and by a bare "Repeat" they mean
+  // once or for ever. Elsewhere in the section, a total may or may not count the first pass.
+  const inDoubt = {
+    more: false,
+    plain: justWorked && !(times.count === 1 && saysRepeat),
+    unstated:
+      justWorked &&
+      /^rep/i.test(text) &&
+      !/^,? (?:with|in|using|for (?:the )?(?:other|second))\b/i.test(rest),
+    total: !justWorked && !elsewhere,
+  }[times.sense];
+  if (inDoubt && times.count > 0) return { unit: rows.unit, cycle, ...HELD };
   const passes = times.sense === 'total' ? Math.max(0, times.count - cycle.passesBefore) : times.count;
   return { unit: rows.unit, cycle, length: passes * cycle.length };
 }
@@ -95,19 +91,27 @@ export function namedCycle(text: string, sources: Sources, definitions: Track): 
   )
     return null;
   const ranges = [{ from: first.number ?? 0, to: (last.number ?? 0) + last.length - 1 }];
-  const spans = definitions.find({ by: 'number', unit: 'Row', ranges }, source.numbered);
+  const spans = definitions.find({ by: 'number', unit: 'Row', ranges, series: null }, source.numbered);
   return spans && cycleOf(spans, 0);
 }
 
-const ONLY_REFERS = /^(?:work |knit )?(?:as|same as|as for|rep\.?|repeat|work) (?:the )?$/i;
+const ONLY_REFERS = /^(?:work |knit )?(?:as|like|same as|as for|rep\.?|repeat|work) (?:the )?(?:[a-z-]+ )?$/i;
 const ONLY_COUNTS =
-  /^[ ,]*(?:\S+ (?:more )?times(?: more)?|(?:once|twice)(?: more)?)?[ .]*(?:[([][^()[\]]*[)\]]\.?)?$/i;
+  /^(?: of(?: [a-z]+){1,3}?)?[ ,]*(?:\S+ (?:more )?times(?: more)?|(?:once|twice)(?: more)?)?[ .]*(?:[([][^()[\]]*[)\]]\.?)?$/i;
 
 /** What "Rows 9-40: Repeat Rows 1-8" or "Rnd 6: As Rnd 4" works again, if it says nothing more. */
-export function cycleInLabelledRow(body: string, track: Track): Cycle | null {
+export function cycleInLabelledRow(body: string, surroundings: Surroundings): Cycle | null {
   const reference =
-    /^(?:work|knit|as|same|rep)/i.test(body) && body.length < 120 ? readReference(withDigits(body)) : null;
+    /^(?:work|knit|as|like|same|rep)/i.test(body) && body.length < 120
+      ? readReference(withDigits(body))
+      : null;
   if (!reference || !ONLY_REFERS.test(reference.lead) || !ONLY_COUNTS.test(reference.rest)) return null;
-  const spans = track.find(reference.rows);
-  return spans && cycleOf(spans, track.endsWith(spans) ? 1 : 0);
+  const { spans } = lookUp(reference.rows, reference.rest, body, surroundings);
+  return spans && cycleOf(spans, surroundings.track.passesOf(spans));
+}
+
+/** One row's share of "Rows 5 and 7: As Rows 1 and 3". */
+export function shareOfCycle(cycle: Cycle, offset: number): Cycle | null {
+  const row = rowInCycle(cycle, offset);
+  return row && cycleOf([{ blocks: [row.block], start: row.block.start + row.offset, length: 1 }], 0);
 }

@@ -1,0 +1,77 @@
+import { sizeLine } from './line';
+import { plainLine } from './markup';
+import { joinSegments, type Resolved } from './sizes/resolve';
+import { readBareScope, readScope, type Scope } from './sizes/scope';
+import { readHeading, readRunInHeading, type Heading } from './steps/heading';
+import { readLabel, type Label } from './steps/label';
+import type { Line, ReadLine } from './types';
+
+/** A line, read for one size, with what the planner needs to know of it. */
+export interface Entry {
+  line: ReadLine;
+  sized: Resolved;
+  scope: Scope | null;
+  /** The text after any words that restrict it to some sizes. */
+  body: string;
+  label: Label | null;
+  /** The section that the line opens. If the line's kind is not `heading`, it goes on to an instruction. */
+  heading: Heading | null;
+}
+
+/** Lines for some sizes only. It is `empty` until a line has followed the one that opened it. */
+interface Passage {
+  sizes: number[];
+  level: number;
+  empty: boolean;
+}
+
+/** A passage lasts to the next one, or to a heading that is not beneath the one it began with. */
+function passageAt(
+  passage: Passage | null,
+  scope: Scope | null,
+  heading: Heading | null,
+  markedLevel: number | null,
+): Passage | null {
+  if (scope && (scope.alone || heading))
+    return (
+      scope.sizes && { sizes: scope.sizes, level: heading?.level ?? markedLevel ?? Infinity, empty: !heading }
+    );
+  if (!passage) return null;
+  if (passage.empty)
+    return { ...passage, level: Math.min(passage.level, heading?.level ?? Infinity), empty: false };
+  return heading && heading.level <= passage.level ? null : passage;
+}
+
+/** Resolves each line's sizes and marks the passages that are for other sizes. */
+export function readEntries(source: readonly Line[], sizes: readonly string[], size: number): Entry[] {
+  const plain = source.map(({ id, text }) => ({ id, ...plainLine(text) }));
+  const bare = plain.map(({ text }) => readBareScope(text, sizes));
+  let passage: Passage | null = null;
+  return plain.map(({ id, text: written, markedLevel }, index) => {
+    const listed = bare[index - 1] ?? bare[index + 1];
+    const scope = readScope(written, sizes) ?? (listed && bare[index]) ?? null;
+    let sized = sizeLine(written, sizes, size, scope, passage?.sizes);
+    let text = joinSegments(sized.segments);
+    const bodyOf = (line: string) => line.slice(scope?.end ?? 0).trim();
+    const label = readLabel(bodyOf(text));
+    const mayHead = !label?.body && !scope?.end && !(label && markedLevel === null);
+    const title = mayHead ? readHeading(text, markedLevel) : null;
+    const heading = title ?? (mayHead ? readRunInHeading(text) : null);
+
+    const within = passage;
+    if (scope?.sizes?.length === sizes.length) passage = null;
+    else if (written) passage = passageAt(passage, scope, heading, markedLevel);
+    if (within && !passage) {
+      sized = sizeLine(written, sizes, size, scope);
+      text = joinSegments(sized.segments);
+    }
+
+    const only = scope?.sizes ?? passage?.sizes;
+    const skipped = size >= 0 && only !== undefined && !only.includes(size);
+    const kind = title ? 'heading' : label ? 'row' : 'note';
+    const { segments, misfits } = sized;
+    const line: ReadLine = { id, index, written, text, segments, kind, skipped, misfits };
+    const body = heading && !title ? text.slice(text.indexOf(': ') + 2) : bodyOf(text);
+    return { line, sized, scope, body, label: title ? null : label, heading };
+  });
+}

@@ -1,0 +1,173 @@
+import { DASH, ROW_WORD } from '../words';
+import { lastOf } from './runs';
+import {
+  amountOf,
+  firstOf,
+  isFalling,
+  isGraded,
+  isPlaceholder,
+  isRising,
+  textAfter,
+  textBefore,
+  unitOf,
+  type Group,
+  type Value,
+} from './values';
+
+/** Numbers that are written like a size group and mean something else. */
+
+/** A group and the words around it. */
+export interface Setting {
+  values: Value[];
+  amounts: number[];
+  written: string;
+  before: string;
+  after: string;
+  /** A unit, or a thing that is counted, follows. */
+  counted: boolean;
+  /** It follows a stitch, as in "k14, 16, 18". */
+  stitched: boolean;
+}
+
+type Lookalikes = Record<string, (setting: Setting) => boolean>;
+
+export const STITCH_BEFORE =
+  /(?:[a-z]|\b(?:ch|chain|sl|slip|k|p|sc|hdc|dc|tr|knit|purl|skip|miss|cast o(?:n|ff)|bind off|co|bo) )$/i;
+const LINE_END = /^[\s.]*$/;
+export const ROW_BEFORE = new RegExp(`\\b(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
+const PLURAL = '(?!(?:plus|minus|this|was|has|years|months)\\b)[a-z-]{2,20}[^\\Ws]s';
+const COUNTED = new RegExp(
+  `^\\s?(?:more )?(?:["”″]|(?:${PLURAL}|time|(?:\\w+ )?${ROW_WORD}|sts?|cm|inch|g|m|yds?|chs?|sc|hdc|dc|tr)\\b)`,
+  'i',
+);
+const PREPOSITION_GOES_ON = /^ (?!from|long|wide|deep|tall|past|more|before|above|below)[a-z]/;
+
+export function settingOf(text: string, { start, end, values }: Group): Setting {
+  const written = text.slice(start, end);
+  const before = textBefore(text, start);
+  const after = textAfter(text, end);
+  const isPreposition = written.endsWith(' in') && PREPOSITION_GOES_ON.test(after);
+  const counted = (unitOf(lastOf(values)) !== '' && !isPreposition) || COUNTED.test(after);
+  const stitched = STITCH_BEFORE.test(before);
+  return { values, amounts: values.map(amountOf), written, before, after, counted, stitched };
+}
+
+const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
+
+const SHARES_OUT = /\b(?:divid|arrang|distribut|split|shar)[^.;]*$/i;
+const NUMBERED_THINGS = /\b(?:rows|rounds|rnds|rds|picks|sizes?|numbers?|nos?\.|US|UK)\s?[(#]?$/i;
+const NAMED_THINGS =
+  /\b(?:shafts?|treadles?|harness(?:es)?|pedals?|needles?|hooks?|pages?|pp?\.|steps?|charts?|figures?|colou?rs?|shades?|lots?|markers?|squares|motifs|ages?)\s?[(#]?$|\b(?:sts|stitches) $/i;
+const NOT_A_QUANTITY =
+  /\b(?:ratio|revised|updated|published|dated?|version|copyright|call|phone|tel|isbn|sku|code|correct|errat|printed|released|since)[^.;]*$|©|https?:|www\./i;
+const DRAFT =
+  /\b(?:thread|treadl|tie-?up|lift|sley|dent|shaft|heddle|draw|weave\b)[^.;]*$|\bpicks? [\d-]+: $/i;
+const STITCH_NAME =
+  /^\s?(?:[LR][A-Z]{0,2}[CT]\b|[Cc]able|[Cc]ross|[Rr]ib|[Tt]will|[Tt]wist|[Pp]ly\b|[Rr]atio|[Tt]hreading|[Tt]readling|[Ss]tripe pat|X+[LS]\b)/;
+const IN_TURN = /\b(?:(?:sequence|order)(?::| of)|in (?:turn|order\b(?! to))|successive|respectively)/i;
+const [DAY, YEAR] = ['[0-3]?\\d', '(?:19|20)\\d\\d'];
+const DATE = new RegExp(
+  `^(?:${DAY}[-/]${DAY}[-/](?:\\d\\d|${YEAR})|${YEAR}(?:[-/]${DAY}[-/]${DAY}|(?:, ${YEAR})+))$`,
+);
+const CUT_SHORT = new RegExp(`^,?\\s?(?:etc|and so on|…|\\.\\.\\.)|^\\s?(?:[,/|]|${DASH})\\s*$`, 'i');
+const MAX_SHAFTS = 16;
+
+const ANY_GROUP: Lookalikes = {
+  phoneNumber: ({ written, after }) => /\(\d{3}\) ?\d{3}[ -]\d{4}\b/.test(written.slice(-20) + after),
+  code: ({ written }) => /(?:^|[^\d.,])0\d/.test(written),
+  totalAndShares: ({ before, amounts }) => SHARES_OUT.test(before) && amounts[0] === sum(amounts.slice(1)),
+};
+
+/** What a list with no brackets may be, even with a unit. */
+const BARE_LIST: Lookalikes = {
+  names: ({ before, after }) => NUMBERED_THINGS.test(before) && !/^ (?:more )?times/i.test(after),
+  tools: ({ written, before, after }) =>
+    written.endsWith('mm') ||
+    /\b(?:circulars?|needles|cables?) (?:of|in) $/i.test(before) ||
+    /^ (?:circular|needles|dpns)/i.test(after),
+  percentages: ({ written }) => written.endsWith('%'),
+  shares: ({ before, after }) =>
+    SHARES_OUT.test(before) && !before.endsWith('the ') && /needles|dpns/i.test(before + after),
+  sequence: ({ before, after }) => IN_TURN.test(before + after),
+  steppedBindOff: ({ before, values }) =>
+    /\b(?:(?:bind|cast) off|BO) $/i.test(before) && isFalling(values) && !isRising(values),
+  draft: ({ before, after, amounts }) =>
+    DRAFT.test(before) && /^ (?:ends|threads)/i.test(after) && firstOf(amounts) <= MAX_SHAFTS,
+  positions: ({ written, before }) =>
+    written.includes(', ') && /\b(?:marker|buttonhole|pin)s (?:at|after) $/i.test(before),
+  longerList: ({ written, after, amounts }) => {
+    const next = Number(/^,?\s?(?:and|or|&)\s(\d+)/i.exec(after)?.[1]);
+    return (
+      CUT_SHORT.test(after) ||
+      (!/[-–/|]/.test(written) && next >= Math.min(firstOf(amounts), lastOf(amounts) / 2))
+    );
+  },
+};
+
+/** What it may also be when nothing says that it is a quantity. */
+const UNCOUNTED_LIST: Lookalikes = {
+  names: ({ before }) => NAMED_THINGS.test(before),
+  draft: ({ before, amounts, stitched }) =>
+    amounts.every((amount) => amount <= MAX_SHAFTS) &&
+    (DRAFT.test(before) || (!stitched && amounts.every((amount, index) => amount === index + 1))),
+  stitchName: ({ after }) => STITCH_NAME.test(after),
+  rowNumbers: ({ written, before, after }) =>
+    ROW_BEFORE.test(before) && (written.includes(',') || /^\s?[:(]/.test(after)),
+  reference: ({ before }) => NOT_A_QUANTITY.test(before),
+  date: ({ written, stitched, before, values }) =>
+    !stitched &&
+    DATE.test(written) &&
+    (/\d{4}/.test(written) || /\b(?:on|by|until) $/i.test(before) || !isGraded(values, 1.4, 2)),
+  ratioOrTime: ({ written, stitched }) => !stitched && written.includes(':'),
+  blend: ({ written, stitched, amounts }) => !stitched && written.includes('/') && sum(amounts) === 100,
+};
+
+const ROW_LABEL = new RegExp(`^\\W{0,6}(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
+const LENGTH_UNIT = /^\s?(?:["”″]|(?:cm|mm|m|in|inch|inches)\b)/i;
+const TWO_UNITS =
+  /^\s?(?:in(?:ch(?:es)?)?\.?|["”]|cm|yds?|yards|m|g|oz)\s?[([/]\s?(?:cm|in|m\b|met|y|g\b|oz|["”])/i;
+
+/** What "54 (62)" may be. */
+const PAIR: Lookalikes = {
+  name: ({ before }) => /(?:\b(?:US|UK|size|no\.|page|figure|fig\.|issue)|#)\s?$/i.test(before),
+  tool: ({ after }) => /^\s?(?:needles?|hooks?)/i.test(after),
+  rowAndCount: ({ before }) => ROW_LABEL.test(before),
+  conversion: ({ after }) => TWO_UNITS.test(after),
+  unrelated: ({ values, counted, after }) =>
+    !counted && !(LINE_END.test(after) ? isGraded(values, 1.9, 3) : isGraded(values, 4, 6)),
+  spelledTwice: ({ values: [a, b], amounts }) => a?.[0]?.kind !== b?.[0]?.kind && amounts[0] === amounts[1],
+  // "20 (22-24)" and "80 (88,96) sts" are not a range or a decimal for the second of two.
+  threeSizes: ({ values: [a, b = []], after }) => {
+    const tie = b[1]?.joint?.mark;
+    const thousands = tie === ',' && amountOf(b) >= 1000;
+    return tie !== undefined && a?.length === 1 && !thousands && (tie === '-' || !LENGTH_UNIT.test(after));
+  },
+  stitchCount: ({ values, amounts, before, after, counted }) => {
+    if (unitOf(firstOf(values)) === 'sts') return true;
+    if (counted) return false;
+    if (/(?:\bx|[×*])\s?$/i.test(before)) return LINE_END.test(after) || !isGraded(values, 1.9, 0);
+    if (/\b(?:sc|hdc|dc|inc|dec) ?$/i.test(before) && amounts[0] === amounts[1]) return true;
+    return LINE_END.test(after) && isPlaceholder(firstOf(values));
+  },
+};
+
+const isAny = (kinds: Lookalikes, setting: Setting) => Object.values(kinds).some((is) => is(setting));
+
+export const isBareLookalike = (setting: Setting) =>
+  isAny(ANY_GROUP, setting) ||
+  isAny(BARE_LIST, setting) ||
+  (!setting.counted && isAny(UNCOUNTED_LIST, setting));
+
+export const isBracketedLookalike = (setting: Setting) =>
+  isAny(ANY_GROUP, setting) || (setting.values.length === 2 && isAny(PAIR, setting));
+
+/** Whether the bracket that ends a row may be its stitch count, as in "k2tog, k20 (21)" or "k2 (24, 30)". */
+export function mayCloseRow({ values, before, after }: Setting): boolean {
+  if (!LINE_END.test(after)) return false;
+  if (!isGraded(values.slice(0, 2), 2.5, 6)) return true;
+  if (values.length > 2 || unitOf(firstOf(values)) !== '') return false;
+  if (/\b(?:last|rem|remaining) $/i.test(before)) return false;
+  // It cannot be one if nothing else is worked, and a row that has sizes elsewhere would give a count for each.
+  const ruledOut = /:[^,;]*$|\d ?[([]\d+[)\]]/.test(before);
+  return !(ruledOut && after.includes('.') && isGraded(values, 1.9, 0));
+}
