@@ -27,6 +27,19 @@ describe('cleanPatternText', () => {
         .replace('Body', '**Body**')
         .replace(/^(Row.*?:)/gm, '* **$1**'),
     ],
+    ['front matter and pictures', `---\ntitle: Hat\n---\n${clean.join('\n![Row 1](one.jpg)\n')}`],
+    [
+      'links and tags',
+      clean
+        .join('<br>')
+        .replace('Cast on', '[Cast on](https://example.com/a)')
+        .replace('Row 2:', '<b>Row 2:</b>'),
+    ],
+    [
+      'labels on lines of their own',
+      clean.join('\n').replace('(RS): ', '(RS):\n').replace('Row 2: ', '### Row 2\n'),
+    ],
+    ['table rows', clean.join('\n').replace(/^(Row.*?): (.*)/gm, '| $1 | $2 |\n|---|---|')],
     ['escaped asterisks', clean.join('\n').replaceAll('*', '\\*')],
   ])('%s make no difference', (_, text) => expect(cleanPatternText(text)).toEqual(clean));
 
@@ -48,6 +61,13 @@ describe('cleanPatternText', () => {
       expect(cleanPatternText(`${wrapped}\nRow 9: Knit.`)).toEqual([line, 'Row 9: Knit.']);
     }
   });
+
+  test.each([
+    'Work in rib, ending with\nRow 4.',
+    'Repeat Rows 1-4\n3 more times.',
+    'Row 1: *K2, p2; rep from\n* to end.',
+    'Row 1: Knit.\n[80 (88, 96) sts]',
+  ])('%j is one line', (text) => expect(cleanPatternText(text)).toEqual([text.replace('\n', ' ')]));
 
   test('a list wrapped at a dash gains no space', () => {
     expect(cleanPatternText('Set up 102-114-\n126-138 sts.')).toEqual(['Set up 102-114-126-138 sts.']);

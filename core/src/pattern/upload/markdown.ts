@@ -1,0 +1,43 @@
+import { withoutMarkup } from '../markup';
+
+const RULE = /^(?:[-*_=] ?){3,}$|^```/;
+const FRONT_MATTER_FIELD = /^[a-z_]+:(?: |$)/;
+const LINK = /(!?)\[([^[\]]{0,200})\]\((?=https?:|#|[^()\s]{1,200}\.[a-z]{2,4}\))[^()\s]{1,500}\)/g;
+// Only known tags, since "<36 sts>" is a stitch count.
+const TAG = /<\/?(?:b|i|u|em|strong|p|div|span|img|table|tr|td|th)(?: [a-z-]+=[^<>]{0,500})?>/gi;
+const TABLE_ROW = /^\| ?([^|]+?) ?\| ?(.+?) ?\|$/;
+
+/** Pictures go, links leave their words, and a table's row becomes "first cell: the rest". */
+export const withoutEmbeds = (line: string) =>
+  line
+    .replace(LINK, (_, picture: string, words: string) => (picture ? '' : words))
+    .replace(/<\/t[dh]>/gi, ' ')
+    .replace(TAG, '')
+    .replace(/&nbsp;/g, ' ')
+    .replace(/&amp;/g, '&')
+    .replace(/^\|[ |:-]+$|\\$/, '')
+    .replace(TABLE_ROW, '$1: $2');
+
+/** Leaves out the fields that a blog keeps between two rules at the top of a file. */
+export function withoutFrontMatter(lines: string[]): string[] {
+  const end = lines[0] === '---' && FRONT_MATTER_FIELD.test(lines[1] ?? '') ? lines.indexOf('---', 1) : -1;
+  return lines.slice(end + 1);
+}
+
+/** Markdown's underlined headings become "#" ones, and its rules go. */
+export function withoutRules(lines: string[]): string[] {
+  return lines.flatMap((line, index) => {
+    if (line === '' || RULE.test(line)) return [];
+    const underline = /^(?:={3,}|-{3,})$/.exec(lines[index + 1] ?? '')?.[0];
+    const isTitle =
+      underline && line.length <= 60 && !/^#|[.:)]$|: /.test(line.replace(/\(make \w+\)$/i, ''));
+    return isTitle ? `${underline.startsWith('=') ? '#' : '##'} ${line}` : line;
+  });
+}
+
+/** An escaped asterisk marks a repeat, so it is hidden while the emphasis is taken out. */
+export const unescaped = (line: string) =>
+  withoutMarkup(line.replace(/\\\*/g, '\u0001'))
+    .split('\u0001')
+    .join('*')
+    .replace(/\\([_[\]().#-])/g, '$1');
