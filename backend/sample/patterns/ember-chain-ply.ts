@@ -86,6 +86,7 @@ export const emberChainPly: SamplePattern = {
     Turning the wheel S, reach through the loop and draw out a new one about 12 in long.
     Let the twist into the 3 strands until it lies at ${TWIST_DEGREES} degrees, feed the yarn on, and draw the next loop.
     As a new colour comes near, shorten or lengthen the loop so that the change falls at its tip.
+    Repeat these steps, loop after loop, until all the singles are plied.
     At the end, pass the tail through the last loop and knot it.
 
     Finishing

@@ -122,7 +122,7 @@ const increases = (first: number, every: number) => {
     Sizes ${pair('size').join(' and ')} only:
     Rnd 1 (increase): K1, m1L, knit to last st, m1R, k1. [2 sts increased]
     Rnds 2-${every}: Knit.
-    Work Rnds 1-${every} ${pair('sleeveIncs')} times in total. [${pair('armSts')} sts]
+    Work Rnds 1-${every} a total of ${pair('sleeveIncs')} times. [${pair('armSts')} sts]
   `.join('\n');
 };
 
@@ -153,7 +153,7 @@ const sleeves = (band: string) => text`
   ${increases(2, 5)}
   ${increases(4, 4)}
   All sizes:
-  Next rnd: Knit.
+  Plain rnd: Knit.
   Repeat the last rnd until sleeve measures ${n('sleeve')} in / ${n('sleeveCm')} cm from cast-on edge.
 
   Sleeve cap

@@ -35,7 +35,7 @@ export const hearthsideBlanket: SamplePattern = {
   gauge: '2 ripples (24 sts) = 5 in / 12.5 cm and 8 rows = 4 in / 10 cm',
   tools: ['4 mm crochet hook', '4.5 mm crochet hook, for the foundation chain'],
   abbreviations: {
-    ...abbreviations('CC', 'ch', 'MC', 'rep', 'RS', 'sts', 'WS'),
+    ...abbreviations('CC', 'ch', 'MC', 'rep', 'sts'),
     dc: 'double crochet (US single crochet)',
     tr: 'treble (US double crochet)',
     tr2tog:
@@ -54,16 +54,17 @@ export const hearthsideBlanket: SamplePattern = {
     Length: sizes.map(({ mainLength, contrastLength }) => measure(mainLength + contrastLength)),
   },
   lines: writtenWith(brackets)`
-    Sizes: ${n('size')}. This pattern uses UK crochet terms.
+    Sizes: ${n('size')}.
+    This pattern uses UK crochet terms.
     The turning chain does not count as a stitch. Change colour on the last step of the row before.
 
     Foundation
     With the 4.5 mm hook and MC, make ${plus(n('sts'), 1)} ch. A marker in every 24th ch saves counting twice.
     Change to the 4 mm hook.
-    1st row (WS): Miss first ch, 1 dc in each ch to end, turn. ${n('sts')} sts.
+    1st row: Miss first ch, 1 dc in each ch to end, turn. ${n('sts')} sts.
 
     Ripples
-    1st row (RS): ${RIPPLE} ${n('sts')} sts.
+    1st row: ${RIPPLE} ${n('sts')} sts.
     2nd, 3rd and 4th rows: As 1st row.
     Change to CC.
     5th and 6th rows: As 1st row.
@@ -71,7 +72,7 @@ export const hearthsideBlanket: SamplePattern = {
     Rep the last 6 rows ${n('moreStripes')} times more.
 
     Last stripe
-    1st row (RS): ${RIPPLE}
+    1st row: ${RIPPLE}
     2nd, 3rd and 4th rows: As 1st row.
     5th row: 1 ch, 1 dc in each st to end. ${n('sts')} sts.
     Fasten off.

@@ -59,7 +59,8 @@ export const marketDayTote: SamplePattern = {
     },
   },
   lines: writtenWith(parentheses)`
-    Sizes: ${n('size')}. This pattern uses US crochet terms.
+    Sizes: ${n('size')}.
+    This pattern uses US crochet terms.
     The chain that starts a round never counts as a stitch. To join, sl st in the first stitch; do not turn.
 
     BASE
@@ -70,8 +71,8 @@ export const marketDayTote: SamplePattern = {
     Size Large only:
     ${circleRounds('dc', STS_PER_RND, 9, 10)}
     All sizes:
-    Next rnd: Ch 2, dc in back loop of each st around, join. (${n('sts')} sts)
-    Next rnd: Ch 2, dc in each st around, join.
+    Ridge rnd: Ch 2, dc in back loop of each st around, join. (${n('sts')} sts)
+    Plain rnd: Ch 2, dc in each st around, join.
 
     MESH
     From here on, each chain inside a round counts as a stitch.

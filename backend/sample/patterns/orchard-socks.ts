@@ -74,7 +74,7 @@ export const orchardSocks: SamplePattern = {
     Place the last ${n('half')} sts of the round on hold for the instep. [${n('half')} sts]
     Row 1 (RS): *Sl 1, k1; rep from * to end.
     Row 2 (WS): Sl 1, purl to end.
-    Repeat Rows 1 and 2 ${n('moreFlapPairs')} more times.
+    Repeat Rows 1 and 2 another ${n('moreFlapPairs')} times.
     Next row (RS): *Sl 1, k1; rep from * to end.
 
     Heel turn
@@ -82,14 +82,14 @@ export const orchardSocks: SamplePattern = {
     Row 2 (RS): Sl 1, k3, ssk, k1, turn.
     Row 3: Sl 1, purl to 1 st before gap, p2tog, p1, turn.
     Row 4: Sl 1, knit to 1 st before gap, ssk, k1, turn.
-    Repeat Rows 3 and 4 ${n('moreTurnPairs')} more times. [${n('heelSts')} sts]
+    Repeat Rows 3 and 4 another ${n('moreTurnPairs')} times. [${n('heelSts')} sts]
 
     Gusset
     Set-up rnd: Pick up and knit ${n('pickUp')} sts along the flap, pm, k${n('half')} held instep sts, pm, pick up and knit ${n('pickUp')} sts along the flap, k${n('halfHeel')} heel sts. [${n('gussetSts')} sts]
     The round now begins here, at the middle of the heel.
     Rnd 1 (decrease): Knit to 3 sts before marker, k2tog, k1, sm, knit to marker, sm, k1, ssk, knit to end. [2 sts decreased]
     Rnd 2: Knit.
-    Work Rnds 1 and 2 ${n('gussetDecs')} times in total. [${n('sts')} sts]
+    Work Rnds 1 and 2 a total of ${n('gussetDecs')} times. [${n('sts')} sts]
 
     Foot
     Rnd 1: Knit.
@@ -98,7 +98,7 @@ export const orchardSocks: SamplePattern = {
     Toe
     Rnd 1 (decrease): *Knit to 3 sts before marker, k2tog, k1, sm, k1, ssk; rep from * once more, knit to end. [4 sts decreased]
     Rnd 2: Knit.
-    Work Rnds 1 and 2 ${n('toeDecs')} times in total. [${n('toeSts')} sts]
+    Work Rnds 1 and 2 a total of ${n('toeDecs')} times. [${n('toeSts')} sts]
     Knit on to the first marker, cut the yarn with a 16 in tail and graft the remaining ${n('toeSts')} sts, sole to instep.
 
     FINISHING

@@ -44,7 +44,8 @@ export const pebbleBeanie: SamplePattern = {
     'Crown to brim edge': sizes.map(({ height }) => measure(height)),
   },
   lines: writtenWith(parentheses)`
-    Sizes: ${n('size')}. This pattern uses US crochet terms.
+    Sizes: ${n('size')}.
+    This pattern uses US crochet terms.
     A starting chain is not a stitch. Join each round with a sl st in its first stitch, and do not turn.
 
     CROWN
@@ -57,7 +58,7 @@ export const pebbleBeanie: SamplePattern = {
     Size L only:
     ${circleRounds('hdc', STS_PER_RND, 10, 10)}
     All sizes:
-    Next rnd: Ch 2, hdc in each st around, join. (${n('sts')} sts)
+    Plain rnd: Ch 2, hdc in each st around, join. (${n('sts')} sts)
 
     PEBBLES
     Rnd 1: Ch 1, *sc in next st, dc in next st; rep from * around, join.

@@ -61,13 +61,13 @@ export const wrenwoodMitts: SamplePattern = {
     Round 4: *K1, p1; rep from * to marker, sm, knit to end.
     Round 5: Knit.
     Round 6: As Round 4.
-    Work Rounds 3 to 6 ${n('thumbIncs')} times in all. ${n('widest')} sts.
+    Work the last four rounds ${n('thumbIncs')} times in all. ${n('widest')} sts.
 
     Hand
     Place the last ${n('thumbSts')} sts on hold for the thumb and remove the gusset marker. ${n('sts')} sts.
     Round 1: Knit.
     Round 2: *K1, p1; rep from * to end.
-    Work Rounds 1 and 2 ${n('handPairs')} times in all.
+    Work the last two rounds ${n('handPairs')} times in all.
     Rounds 3 to 7: *K1, p1; rep from * to end.
     Cast off all sts in rib.
 

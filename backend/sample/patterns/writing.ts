@@ -49,11 +49,9 @@ export function chartRounds(
   return chart.rows
     .toReversed()
     .map((row, index) => {
-      const runs =
-        [...row]
-          .reverse()
-          .join('')
-          .match(/(.)\1*/g) ?? [];
+      const worked = [...row].reverse().join('');
+      const shortestRepeat = worked.slice(0, (worked + worked).indexOf(worked, 1));
+      const runs = shortestRepeat.match(/(.)\1*/g) ?? [];
       const words = runs.map((like) => run(like.charAt(0), like.length)).join(', ');
       const repeat = `*${words.charAt(0).toUpperCase()}${words.slice(1)}; rep from * to end.`;
       return `Rnd ${index + 1}: ${runs.length === 1 ? plain(row.charAt(0)) : repeat}`;

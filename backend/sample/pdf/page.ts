@@ -72,7 +72,7 @@ export function paragraph(doc: Doc, text: string, options: PDFKit.Mixins.TextOpt
 
 /** A serif heading over a short gold rule, kept with the first lines under it and listed in the bookmarks. */
 export function heading(doc: Doc, title: string): void {
-  keepRoom(doc, 100);
+  keepRoom(doc, 75);
   if (doc.y > PAGE.margin) doc.y += 12;
   doc.outline.addItem(title);
   paragraph(style(doc, 'serif', 20), title, { features: ['lnum'] });

@@ -18,9 +18,12 @@ import {
 /** In the sample patterns only a heading is without a full stop or a colon. */
 const HEADING = /^[^.:]+$/;
 const PIECE = /^[A-Z]{2}[^.:]*$/;
+/** It is kept on one line. */
+const CLOSING_COUNT = /(?<=\. )[([]\d.*$/;
 const LABEL = /^([^.:]{1,40}:|AT THE SAME TIME,)( .+)$/;
 
-function instruction(doc: Doc, line: string): void {
+function instruction(doc: Doc, written: string): void {
+  const line = written.replace(CLOSING_COUNT, (count) => count.replaceAll(' ', '\u00a0'));
   const opensPassage = line.endsWith(':');
   const height = style(doc, 'regular', 10).heightOfString(line, { width: PAGE.column, lineGap: 2.5 });
   keepRoom(doc, opensPassage ? height * 3 : height);

@@ -10,7 +10,7 @@ type SizedLine = { line: number; text: string };
 const VALUE = '[\\w.]+';
 const GROUP = new RegExp(`(\\d[\\d.]*) [([](\\d[\\d.]*(?:(?:, |:)${VALUE})*)[)\\]]`, 'g');
 const ROW =
-  /^(?:(?:Rows?|Rnds?|Rounds?|Picks?) ([\d\- andto]+)|(\d.*?) rows?|(?:Next|Set-up) (?:row|rnd))(?: \(\w+\))?: (.+)$/;
+  /^(?:(?:Rows?|Rnds?|Rounds?|Picks?) ([\d\- andto]+)|(\d.*?) rows?|(?:Next|Set-up|Plain|Ridge) (?:row|rnd))(?: \(\w+\))?: (.+)$/;
 const CLAIM = /(?:\. [([]?| – )(\d+ sts(?: (?:in|de)creased)?)[)\].]$/;
 const REPEAT =
   /^(?:Rep|Repeat|Work|Weave) (?:the last (\w+ )?(?:row|rnd|round)s?|(?:Row|Rnd|Round|Pick)s? (\d+)(?:(?:-| and | to )(\d+))?) (.+)$/;
