@@ -1,5 +1,5 @@
 import { type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native';
-import { createURL, parse } from 'expo-linking';
+import { createURL, getInitialURL, parse } from 'expo-linking';
 import { Platform } from 'react-native';
 import { usePreferences } from '../stores/preferences';
 import { getProject } from '../stores/projects';
@@ -14,6 +14,8 @@ const paths = Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) =
 
 export const linking: LinkingOptions<Root> = {
   prefixes: [createURL('/')],
+  // The default gives up after 150 ms, which loses the link on a slow cold start.
+  getInitialURL,
   config: { path: BASE || undefined, screens: { Main: { screens: paths } } },
 };
 
@@ -24,12 +26,17 @@ function namesScreen(url: string): boolean {
   return `${first ?? ''}${path ?? ''}`.replace(/\/$/, '') !== BASE;
 }
 
-/** The stack to launch into when no link names a screen: the project that the app was closed in. */
-export function resumedState(launchUrl: string | null) {
+/** The project that the app was closed in, unless the link that opened the app names a screen. */
+export function projectToResume(link: string | null) {
   const open = usePreferences.getState().openProject;
-  if (!open || open.userId !== useSession.getState().user?.id || !getProject(open.projectId))
+  if (!open || open.userId !== useSession.getState().user?.id || (link && namesScreen(link)))
     return undefined;
-  if (launchUrl && namesScreen(launchUrl)) return undefined;
-  const routes = [{ name: 'Projects' }, { name: 'Workspace', params: { projectId: open.projectId } }];
+  const project = getProject(open.projectId);
+  return project && { ...open, patternId: project.patternId };
+}
+
+/** A workspace, with the list of projects under it for Back. */
+export function workspaceState(projectId: string) {
+  const routes = [{ name: 'Projects' }, { name: 'Workspace', params: { projectId } }];
   return { routes: [{ name: 'Main', state: { index: 1, routes } }] };
 }

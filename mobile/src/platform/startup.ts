@@ -1,10 +1,11 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { loadFonts } from '../theme/fonts';
 
-void preventAutoHideAsync();
-
 /** Text drawn before its font has loaded would keep the system's, so the splash waits. If they fail, the system's will do. */
-export const prepareFirstScreen = (): Promise<void> => loadFonts().catch(() => {});
+export function prepareFirstScreen(): Promise<void> {
+  void preventAutoHideAsync();
+  return loadFonts().catch(() => {});
+}
 
 export function afterFirstScreen(): void {
   hide();

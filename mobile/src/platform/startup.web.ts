@@ -1,5 +1,7 @@
 import { loadAllScreens } from '../navigation/screens';
 import { loadFonts } from '../theme/fonts';
+// It has to see the click that leads to the first screen with keys.
+import './keys';
 
 /** Long enough for the first screen's own requests to go first. */
 const SETTLE_MS = 2_000;

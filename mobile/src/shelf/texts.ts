@@ -99,6 +99,14 @@ export const forgetCorrection = (userId: string, patternId: string) =>
     linesBefore: undefined,
   }));
 
+/** Puts the device's copy, if there is one, where a screen finds it on its first render. */
+export async function restorePattern(userId: string, patternId: string): Promise<void> {
+  const held = await read(await shelfOf(userId), patternId);
+  queryClient.setQueryData(patternQuery(userId, patternId).queryKey, (shown) => shown ?? held, {
+    updatedAt: 1,
+  });
+}
+
 /** Answers from the device when it can, and then asks the shop in the background. */
 export const patternQuery = (userId: string, patternId: string) =>
   queryOptions({
