@@ -1,18 +1,30 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { API_URL } from '../config';
 
 /** `useOnline()` in a component; `useOnline.getState()` and `useOnline.subscribe()` elsewhere. */
 export const useOnline = create<boolean>(() => true);
 
-export function watchNetwork(): () => void {
+/**
+ * Android calls a network unreachable whenever it cannot reach Google. NetInfo passes that on, and then
+ * says nothing of a probe that succeeds as the last one did, so the probe's answer is taken here.
+ */
+async function shopAnswers({ ok }: Response): Promise<boolean> {
+  useOnline.setState(ok, true);
+  return ok;
+}
+
+export function watchNetwork(): void {
   // NetInfo would probe a Google address, so this comes before anything subscribes.
   NetInfo.configure({
     reachabilityUrl: `${API_URL}/health`,
-    reachabilityTest: async (response) => response.ok,
+    reachabilityTest: shopAnswers,
     useNativeReachability: false,
   });
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
     useOnline.setState(isConnected !== false && isInternetReachable !== false, true),
   );
+  // iOS reports no change of network to an app in the background.
+  AppState.addEventListener('change', (state) => state === 'active' && void NetInfo.refresh());
 }
