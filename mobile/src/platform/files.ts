@@ -5,10 +5,12 @@ import { ApiError, unreachable } from '../services/http';
 import { tokenRefused, useSession } from '../stores/session';
 import { FOLDER_FORMAT, incomplete, type Folder } from './files.types';
 
+const NO_ROOM = 'There is no room for this file. Free some space on this device.';
+
 /** These downloads bypass axios. Both systems report a refusal as "response has status 401". */
-function downloadError(error: unknown, token: string | null): ApiError {
+function downloadError(error: unknown, token: string | null, bytes = 0): Error {
   const status = Number(/response has status:? (\d{3})/.exec(String(error))?.[1]);
-  if (!status) return unreachable();
+  if (!status) return Paths.availableDiskSpace < bytes ? new Error(NO_ROOM) : unreachable();
   if (status === 401 && token) tokenRefused(token);
   return new ApiError(
     status,
@@ -48,7 +50,7 @@ export function folderOf(userId: string): Folder {
         await File.downloadFileAsync(API_URL + path, part, {
           headers: { Authorization: `Bearer ${token}` },
           onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-        }).catch((error: unknown) => Promise.reject(downloadError(error, token)));
+        }).catch((error: unknown) => Promise.reject(downloadError(error, token, bytes)));
         if (bytes !== undefined && part.size !== bytes) throw incomplete();
       }),
     copyAsset: (name, asset) =>

@@ -1,4 +1,4 @@
-export type DownloadOptions = {
+type DownloadOptions = {
   /** The size that a whole file has. A shorter or longer one is thrown away. */
   bytes?: number;
   onProgress?: (bytesReceived: number) => void;

@@ -5,7 +5,7 @@
  *   picture.<media name>.webp
  */
 
-export type TextFile = { name: string; patternId: string; version: number; copy: number };
+type TextFile = { name: string; patternId: string; version: number; copy: number };
 
 export const textName = (patternId: string, version: number, copy: number) =>
   `${patternId}.${version}.${copy}.json`;

@@ -3,22 +3,14 @@ import { create } from 'zustand';
 import { VIEWER_ASSET, VIEWER_NAME } from '../../assets/generated/pdfViewer';
 import { pdfPath } from '../services/library';
 import { filesOfPattern, pdfName } from './names';
+import { shared } from './shared';
 import { assertSignedIn, shelfOf, type Shelf } from './shelf';
 import { refreshPattern } from './texts';
 
 /** Percent received, by pattern id, of the PDFs on their way. */
 export const usePdfProgress = create<Record<string, number | undefined>>(() => ({}));
 
-const running = new Map<string, Promise<void>>();
-
-/** A second call for work that is under way joins it. */
-function shared(key: string, work: () => Promise<void>): Promise<void> {
-  const job = running.get(key) ?? work().finally(() => running.delete(key));
-  running.set(key, job);
-  return job;
-}
-
-/** The viewer page lies beside the PDFs, as the web view may read that one folder only. */
+/** The viewer page lies beside the PDFs, as on iOS the web view may read that one folder only. */
 function saveViewer(shelf: Shelf): Promise<void> {
   return shared(`${shelf.userId}/${VIEWER_NAME}`, async () => {
     if (shelf.names().includes(VIEWER_NAME)) return;

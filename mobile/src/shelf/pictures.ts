@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useUserId } from '../stores/session';
 import { pictureName } from './names';
+import { shared } from './shared';
 import { shelfOf, useShelfFiles } from './shelf';
 
 /** Keeps a pattern's cover and its yarns' pictures, which an image cache might drop. */
@@ -17,8 +18,9 @@ export async function savePictures(
   );
   for (const path of [coverUrl, ...yarnPictures]) {
     if (!path || shelf.names().includes(pictureName(path))) continue;
+    const download = () => shelf.change(shelf.download(pictureName(path), `${path}?w=480`));
     // A picture that fails is tried again when the pattern is next opened.
-    await shelf.change(shelf.download(pictureName(path), `${path}?w=480`)).catch(() => {});
+    await shared(`${userId}/${path}`, download).catch(() => {});
   }
 }
 

@@ -49,6 +49,20 @@ test('a download that is cut short leaves no file, and one refused with a 401 le
   await app.screen.findByText(/You were signed out/);
 });
 
+test('a download that fills the disk says so, and not that the shop is out of reach', async () => {
+  const app = await openPdf();
+  const { File, Paths } = require('expo-file-system');
+  const space = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(0);
+  File.downloadFileAsync = async (_url, file) => {
+    file.write(PDF.slice(0, 5));
+    throw new Error('write failed: ENOSPC (No space left on device)');
+  };
+  await app.press('read-pdf');
+  await app.screen.findByText(/no room for this file/);
+  expect(pdfNames()).toEqual([]);
+  space.mockRestore();
+});
+
 test('a correction replaces the PDF, and a refund removes text and PDF but keeps the count', async () => {
   let app = await openPdf();
   await app.press('read-pdf');

@@ -15,7 +15,7 @@ export type NotePart = {
 export type SyncPart = { part: 'sync'; cursor?: string; clockOffset: number };
 export type Part = ProjectPart | NotePart | SyncPart;
 
-export type Migration = (stored: Record<string, unknown>) => Record<string, unknown>;
+type Migration = (stored: Record<string, unknown>) => Record<string, unknown>;
 
 /** To change the format, append a step. The first takes a value of format 1 to format 2, and so on. */
 export const MIGRATIONS: readonly Migration[] = [];
