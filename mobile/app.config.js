@@ -2,6 +2,7 @@ const PAGE_DAY = '#FAF7F2';
 const PAGE_NIGHT = '#1C1815';
 
 const APP_ID = process.env.APP_ID || 'com.example.yarnshop';
+const APP_BUILD = process.env.APP_BUILD || '1';
 const WEB_BASE_PATH = process.env.WEB_BASE_PATH;
 const IS_RELEASE = process.env.NODE_ENV === 'production';
 
@@ -18,6 +19,7 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: APP_BUILD,
     supportsTablet: true,
     infoPlist: {
       NSAppTransportSecurity: {
@@ -28,6 +30,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    versionCode: Number(APP_BUILD),
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: PAGE_DAY },
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -17,6 +17,8 @@ function prebuild(apiUrl) {
     EXPO_PUBLIC_API_URL: apiUrl,
     EXPO_PUBLIC_SHOP_NAME: 'Woolroom',
     APP_ID: 'com.example.woolroom',
+    APP_SCHEME: 'woolroom',
+    APP_BUILD: '7',
   };
   return spawnSync(process.execPath, [join(root, 'node_modules/expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: app,
@@ -46,8 +48,15 @@ const permissions = [
 assert.deepEqual(permissions.sort(), ['INTERNET', 'VIBRATE']);
 assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
 assert.match(read('android/app/build.gradle'), /applicationId 'com\.example\.woolroom'/);
+assert.match(read('android/app/build.gradle'), /versionCode 7\b/);
+assert.match(manifest, /android:scheme="woolroom"/);
+// A restored token could not be decrypted, since its key never leaves the device.
+assert.match(manifest, /fullBackupContent="@xml\/secure_store_backup_rules"/);
+assert.match(manifest, /dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
 
 const plist = read('ios/Woolroom/Info.plist');
+assert.match(plist, /CFBundleVersion<\/key>\s*<string>7</);
+assert.match(plist, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>woolroom</);
 assert.doesNotMatch(plist, /UsageDescription/);
 assert.doesNotMatch(plist, /<key>NSAllows\w+<\/key>\s*<true\/>/);
 assert.match(
