@@ -1,7 +1,7 @@
 // Installs the package outside the checkout and runs its demo: from `npm pack`'s tarball, or with
 // `--git` from this repository's last commit.
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -10,6 +10,8 @@ import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
 import { npm, root, run } from './lib/run.mjs';
 import { main } from './lib/setup.mjs';
+
+const commandIn = (folder) => join(folder, 'node_modules', '.bin', 'yarn-shop');
 
 async function packageSource(folder) {
   if (process.argv.includes('--git')) return `git+${pathToFileURL(root)}`;
@@ -55,7 +57,7 @@ async function checkServed(url) {
 async function checkInstalled(cwd) {
   const useExport = "import { processorContract } from 'yarn-shop/processor'; processorContract({});";
   await run(process.execPath, ['--input-type=module', '--eval', useExport], { cwd });
-  const demo = spawn(join(cwd, 'node_modules', '.bin', 'yarn-shop'), ['demo'], {
+  const demo = spawn(commandIn(cwd), ['demo'], {
     cwd,
     env: { PATH: process.env.PATH, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -69,6 +71,15 @@ async function checkInstalled(cwd) {
   }
 }
 
+/** Without settings `serve` names what it needs, which it can do only once all of its code has loaded. */
+async function checkWithoutDemo(cwd) {
+  for (const path of ['yarn-shop/dist/demo', '@electric-sql/pglite', 'pdfkit']) {
+    await rm(join(cwd, 'node_modules', path), { recursive: true });
+  }
+  const { stderr } = spawnSync(commandIn(cwd), ['serve'], { cwd, env: { PATH: process.env.PATH } });
+  assert.match(String(stderr), /DATABASE_URL is missing/);
+}
+
 await main(async () => {
   const folder = await mkdtemp(join(tmpdir(), 'yarn-shop-package-'));
   try {
@@ -78,6 +89,7 @@ await main(async () => {
       cwd: folder,
     });
     await checkInstalled(folder);
+    await checkWithoutDemo(folder);
     console.log('The installed package serves the API and the app.');
   } finally {
     await rm(folder, { recursive: true, force: true });

@@ -12,6 +12,7 @@ export function pageHeaders(directives: Record<string, string[]>) {
 
 export const SELF_ONLY = {
   defaultSrc: ["'self'"],
+  scriptSrc: ["'self'"],
   styleSrc: ["'self'", "'unsafe-inline'"],
   imgSrc: ["'self'", 'data:', 'blob:'],
   fontSrc: ["'self'", 'data:', 'blob:'],

@@ -4,8 +4,11 @@ export const id = z
   .string()
   .regex(/^[\w-]{1,80}$/, 'An id is 1 to 80 letters, digits, dashes or underscores.');
 export const idParams = z.object({ id });
-export const cents = z.int().min(0).max(100_000_000);
-export const instant = z.iso.datetime({ offset: true });
+export const cents = z.int('Give the amount in whole cents, such as 1250.').min(0).max(100_000_000);
+export const instant = z.iso.datetime({
+  offset: true,
+  error: 'Give a time with its zone, such as 2027-01-31T18:30:00Z.',
+});
 
 /** Typed text, trimmed, of 1 to `max` characters. */
 export function requiredText(what: string, max: number) {

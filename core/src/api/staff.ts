@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FACET_VOCABULARY, type Vocabulary } from '../catalog/filters';
+import { FACET_VOCABULARY, vocabulary, type Vocabulary } from '../catalog/filters';
 import { SKILL_LEVELS } from '../catalog/terms';
 import { patternInfo, product, sizeRow, variant } from './catalog';
 import { cents, id, requiredText } from './common';
@@ -12,25 +12,31 @@ function term<Term extends string>({ terms, read }: Vocabulary<Term>) {
   return z.preprocess(asTerm, z.enum(terms, `Use one of: ${terms.join(', ')}.`));
 }
 
-const optionalText = (max: number) => requiredText('some text, or null', max).nullish();
+/** A spreadsheet exports an empty cell as blank text. */
+function blankable<Schema extends z.ZodType>(schema: Schema) {
+  const blankAsNull = (typed: unknown) => (typeof typed === 'string' && !typed.trim() ? null : typed);
+  return z.preprocess(blankAsNull, schema.nullable()).optional();
+}
+
+const optionalText = (max: number) => blankable(requiredText('some text, or null', max));
 const description = z.string().trim().max(10_000);
 const amount = z.int().min(1).max(1_000_000);
 const stock = z.int().min(0).max(1_000_000);
 const imageUrl = z
   .string()
   .regex(/^\/media\/\w[\w.-]{0,200}$/, 'Use an address that POST /admin/images gave.');
+const colorHex = z
+  .string()
+  .trim()
+  .regex(/^#[0-9a-f]{6}$/i, 'Write a colour as #RRGGBB.');
 const retired = z.boolean().optional();
 const sizeName = requiredText('a size', 30);
 
 const variantFields = z.strictObject({
   sku: requiredText('a SKU', 80).optional(),
   colorName: optionalText(60),
-  colorFamily: term(FACET_VOCABULARY.colorFamily).nullish(),
-  colorHex: z
-    .string()
-    .trim()
-    .regex(/^#[0-9a-f]{6}$/i, 'Write a colour as #RRGGBB.')
-    .nullish(),
+  colorFamily: blankable(term(FACET_VOCABULARY.colorFamily)),
+  colorHex: blankable(colorHex),
   stock: stock.optional(),
   imageUrl: imageUrl.nullish(),
 });
@@ -63,7 +69,7 @@ const productFields = z.strictObject({
   isHouseBrand: z.boolean().optional(),
   imageUrls: z.array(imageUrl).max(12).optional(),
   description: description.optional(),
-  weight: term(FACET_VOCABULARY.weight).nullish(),
+  weight: blankable(term(FACET_VOCABULARY.weight)),
   yardsPerUnit: amount.nullish(),
   gramsPerUnit: amount.nullish(),
   fiber: optionalText(200),
@@ -115,8 +121,8 @@ export const patternDetails = z.strictObject({
       'Name each size once.',
     )
     .optional(),
-  skillLevel: z.enum(SKILL_LEVELS).optional(),
-  crochetTerms: z.enum(['US', 'UK']).nullish(),
+  skillLevel: term(vocabulary(SKILL_LEVELS)).optional(),
+  crochetTerms: blankable(term(vocabulary(patternInfo.shape.crochetTerms.unwrap().options))),
   tools: z.array(requiredText('a tool', 200)).max(30).optional(),
   abbreviations: z.record(requiredText('an abbreviation', 30), requiredText('its meaning', 500)).optional(),
 });

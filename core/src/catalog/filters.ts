@@ -31,7 +31,7 @@ export type ProductFilters = { [F in Facet]: FacetTerms[F][] } & {
 /** A closed list of terms, and how to read one as people write it. */
 export type Vocabulary<Term> = { terms: readonly Term[]; read: (typed: string) => Term | undefined };
 
-function vocabulary<Term extends string>(
+export function vocabulary<Term extends string>(
   terms: readonly Term[],
   spellings: Record<string, NoInfer<Term>> = {},
 ): Vocabulary<Term> {

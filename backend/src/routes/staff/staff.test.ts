@@ -39,14 +39,14 @@ test('every staff call refuses guests and customers', async () => {
 });
 
 test('a product is read as people write it, and is in the shop at once', async () => {
-  const { body } = await yarn([{ colorName: 'Ash', colorFamily: 'Gray', stock: 3 }], {
+  const { body } = await yarn([{ colorName: 'Ash', colorFamily: 'Gray', colorHex: '', stock: 3 }], {
     weight: '8 ply',
     crafts: ['Knitting'],
   });
   expect((await guest.get(`/products/${body.id}`)).body).toMatchObject({
     weight: 'dk',
     crafts: ['knitting'],
-    variants: [{ colorFamily: 'grey', stock: 3 }],
+    variants: [{ colorFamily: 'grey', colorHex: null, stock: 3 }],
   });
   await staff.delete(`/admin/products/${body.id}`);
   expect((await guest.get(`/products/${body.id}`)).status).toBe(404);
@@ -95,6 +95,13 @@ test('a pattern is not on sale until it is loaded, and a preview stores nothing'
   expect((await guest.get(`/products/${id}`)).status).toBe(404);
   await load(id, files);
   expect((await guest.get(`/products/${id}`)).body.variants).toMatchObject([{ stock: null }]);
+});
+
+test('details are read as people write them, and those left out stay', async () => {
+  const { id, read } = await ownedPattern();
+  await load(id, { details: { skillLevel: ' Easy ', crochetTerms: 'uk' } });
+  await load(id, { details: { tools: ['4 mm hook'] } });
+  expect(await read()).toMatchObject({ skillLevel: 'easy', crochetTerms: 'UK', tools: ['4 mm hook'] });
 });
 
 test('the same text as Windows saves it is no correction', async () => {
