@@ -1,10 +1,11 @@
-import type { PatternInfo, Product, Variant } from '@yarn-shop/core/api/catalog';
-import type { patterns, products, variants } from '../db/schema/catalog';
+import type { PatternInfo, Product, SizeRow, Variant } from '@yarn-shop/core/api/catalog';
+import type { bundles, patterns, products, variants } from '../db/schema/catalog';
 
 // Replies are built field by field, so that a new column never becomes public by accident.
 
 export type ProductRow = typeof products.$inferSelect;
 export type VariantRow = typeof variants.$inferSelect;
+export type BundleRow = typeof bundles.$inferSelect;
 export type PatternFactsRow = Pick<
   typeof patterns.$inferSelect,
   'productId' | 'sizeTable' | 'tools' | 'skillLevel' | 'crochetTerms' | 'version'
@@ -81,6 +82,6 @@ export function toPatternInfo(product: ProductRow, facts: PatternFactsRow): Patt
 }
 
 /** Every variant that a size table names, once each. */
-export function yarnVariantIds(facts: Pick<PatternFactsRow, 'sizeTable'>): string[] {
+export function yarnVariantIds(facts: { sizeTable: Pick<SizeRow, 'yarns'>[] }): string[] {
   return [...new Set(facts.sizeTable.flatMap(({ yarns }) => yarns.map(({ variantId }) => variantId)))];
 }

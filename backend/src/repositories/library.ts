@@ -5,6 +5,8 @@ import type { Db } from '../db/open';
 import { libraryEntries, patterns, products, variants } from '../db/schema/catalog';
 import { toCover, toPatternInfo, toProduct, yarnVariantIds } from './catalog-views';
 
+export const sizeNames = sql<string[]>`jsonb_path_query_array(${patterns.sizeTable}, '$[*].size')`;
+
 /** A user's patterns, newest first. Retired patterns stay with those who own them. */
 export async function listLibrary(db: Db, userId: string): Promise<LibraryItem[]> {
   const { id, title, designer, brand, crafts, imageUrls } = products;
@@ -12,7 +14,7 @@ export async function listLibrary(db: Db, userId: string): Promise<LibraryItem[]
     .select({
       entry: libraryEntries,
       product: { id, title, designer, brand, crafts, imageUrls },
-      sizes: sql<string[]>`jsonb_path_query_array(${patterns.sizeTable}, '$[*].size')`,
+      sizes: sizeNames,
       version: patterns.version,
     })
     .from(libraryEntries)

@@ -4,6 +4,7 @@ import type { Db } from '../db/open';
 import { libraryEntries, patterns, products } from '../db/schema/catalog';
 import { orders } from '../db/schema/commerce';
 import { projects } from '../db/schema/projects';
+import { sizeNames } from './library';
 
 export type ProjectRow = Omit<typeof projects.$inferSelect, 'bytes'>;
 
@@ -75,7 +76,7 @@ export function projectStore(db: Db) {
       const [pattern] = await db
         .select({
           title: products.title,
-          sizes: sql<string[]>`jsonb_path_query_array(${patterns.sizeTable}, '$[*].size')`,
+          sizes: sizeNames,
           lineIds: sql<string[]>`jsonb_path_query_array(${patterns.lines}, '$[*].id')`,
           bought: sql<boolean>`exists (select from ${libraryEntries} where ${owned})
             or exists (select from ${orders} where ${ordered})`,

@@ -1,12 +1,12 @@
 import { and, between, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../db/open';
 import { bundles, patterns, products, variants } from '../db/schema/catalog';
+import type { BundleRow } from './catalog-views';
 import { paged } from './paging';
 
 // Staff see and write the catalogue as it is stored, retired rows included.
 
 export type PatternRow = typeof patterns.$inferSelect;
-export type BundleRow = typeof bundles.$inferSelect;
 type Change<Table extends { $inferInsert: object }> = Partial<Table['$inferInsert']>;
 
 const MAX_STOCK = 1_000_000;

@@ -9,7 +9,7 @@ type Parsed<S extends Schema> = S extends z.ZodType ? z.output<S> : undefined;
 /** `optional` serves guests too, and gives the user's id when a token comes with the call. */
 export type Access = 'public' | 'optional' | 'user' | 'staff';
 
-export type RouteSpec<
+type RouteSpec<
   A extends Access = Access,
   P extends Schema = Schema,
   Q extends Schema = Schema,

@@ -6,6 +6,7 @@ import { itemsOf } from '@yarn-shop/core/commerce/cart-merge';
 import type { Db } from '../db/open';
 import { HttpError, invalidField } from '../errors';
 import { readCart, writeCart } from '../repositories/carts';
+import { yarnVariantIds } from '../repositories/catalog-views';
 import { findBundles, findGoods, type StoredBundle } from '../repositories/goods';
 
 function variantIdsIn(item: SentItem): string[] {
@@ -16,11 +17,10 @@ function variantIdsIn(item: SentItem): string[] {
 async function lookUp(db: Db, items: SentItem[]) {
   const bundleIds = items.flatMap((item) => ('bundleId' in item ? item.bundleId : []));
   const bundles = await findBundles(db, bundleIds);
-  const yarns = bundles.flatMap(({ sizeTable }) => sizeTable).flatMap((row) => row.yarns);
   const variantIds = new Set([
     ...items.flatMap(variantIdsIn),
     ...bundles.flatMap(({ notionVariantIds }) => notionVariantIds),
-    ...yarns.map(({ variantId }) => variantId),
+    ...bundles.flatMap(yarnVariantIds),
   ]);
   const patternIds = bundles.map(({ patternId }) => patternId);
   return { bundles, catalogue: await findGoods(db, [...variantIds], patternIds) };

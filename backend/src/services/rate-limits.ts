@@ -3,7 +3,7 @@ import { HttpError } from '../errors';
 import { raiseCounts, readCounts, type RateCount } from '../repositories/rate-counts';
 import { hashToken } from './sessions';
 
-export type Limit = { keyHash: string; max: number; minutes: number };
+type Limit = { keyHash: string; max: number; minutes: number };
 
 /** At most `max` in `minutes` for one key. Keys hold addresses, so only their hashes are stored. */
 export const limit = (max: number, minutes: number, ...key: string[]): Limit => ({

@@ -26,7 +26,6 @@ function checkZone(place: { state: string; zip?: string }, context: z.Refinement
 
 /** As much of an address as a price depends on. */
 export const destination = z.object({ state, zip: zip.optional() }).superRefine(checkZone);
-export type Destination = z.output<typeof destination>;
 
 export const addressBody = z
   .object({

@@ -18,7 +18,7 @@ export const email = z
   .max(254, 'That e-mail address is too long.')
   .pipe(z.email('Enter an e-mail address such as name@example.com.'));
 
-export const typedPassword = z
+const typedPassword = z
   .string('Enter your password.')
   .min(1, { error: 'Enter your password.', abort: true })
   .refine(
@@ -26,7 +26,7 @@ export const typedPassword = z
     'That password is too long. The limit is 72 plain letters, or fewer with accents or emoji.',
   );
 
-export const newPassword = typedPassword.min(8, 'Use 8 characters or more.');
+const newPassword = typedPassword.min(8, 'Use 8 characters or more.');
 export const displayName = requiredText('your name', 60);
 
 export const user = z.object({

@@ -53,8 +53,7 @@ export const sizeRow = z.object({ size: z.string(), yarns: z.array(yarnNeed), no
 export type SizeRow = z.infer<typeof sizeRow>;
 
 /** `yarnVariantId` and `units` repeat the first of `yarns`. */
-export const sizeMaterials = sizeRow.extend({ yarnVariantId: id.optional(), units: z.int() });
-export type SizeMaterials = z.infer<typeof sizeMaterials>;
+const sizeMaterials = sizeRow.extend({ yarnVariantId: id.optional(), units: z.int() });
 
 /** What anyone may know about a pattern. Its id is its product's id. */
 export const patternInfo = z.object({

@@ -1,14 +1,8 @@
 import type { LibraryItem } from '../api/library';
+import { fold } from './fold';
 import type { Craft } from './terms';
 
 export type LibrarySort = 'recent' | 'title' | 'designer';
-
-/** Lower case with no accents or apostrophes, so that "Crème" and "creme" are one word. */
-const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
 
 const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 

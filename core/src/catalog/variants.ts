@@ -1,5 +1,6 @@
 import type { Product, Variant } from '../api/catalog';
 import type { ProductFilters } from './filters';
+import { fold } from './fold';
 
 export const isAvailable = ({ stock }: Variant) => stock !== 0;
 
@@ -9,10 +10,7 @@ const firstAvailable = (variants: Variant[]) => variants.find(isAvailable) ?? va
 export const defaultVariant = ({ variants }: Product) => firstAvailable(variants);
 
 const wordsOf = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
+  fold(text)
     .replace(/\bgray\b/g, 'grey')
     .split(/[\s,-]+/);
 

@@ -13,7 +13,7 @@ export type BundleTerms = {
   sizeTable: Pick<SizeRow, 'size' | 'yarns'>[];
 };
 
-export type BundleChoice = Omit<BundleItem, 'bundleId' | 'qty'> & { qty?: number };
+type BundleChoice = Omit<BundleItem, 'bundleId' | 'qty'> & { qty?: number };
 
 export const goodsIn = (products: Product[]): Goods[] =>
   products.flatMap((product) => product.variants.map((variant) => goodsOf(product, variant)));

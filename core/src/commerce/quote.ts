@@ -3,7 +3,7 @@ import { pointsFor } from './points';
 import { shippingOptions, type ShippingMethod, type ShippingRates } from './shipping';
 
 /** Per cent by state code, with up to four decimals. A state that is not listed pays none. */
-export type TaxRates = Record<string, number>;
+type TaxRates = Record<string, number>;
 export type Rates = { shipping: ShippingRates; tax: TaxRates };
 
 /** Rounded to the nearest cent, halves up. */

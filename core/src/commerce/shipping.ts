@@ -7,7 +7,7 @@ export type ShippingMethod = (typeof SHIPPING_METHODS)[number];
 
 /** Every zone has a standard rate. Express is null where the shop does not offer it. */
 export type ShippingRates = Record<ShippingZone, { standard: number; express: number | null }>;
-export type ShippingOption = { method: ShippingMethod; cents: number };
+type ShippingOption = { method: ShippingMethod; cents: number };
 
 export const centsToFreeShipping = (subtotalCents: number) =>
   Math.max(0, FREE_SHIPPING_CENTS - subtotalCents);

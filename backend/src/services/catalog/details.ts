@@ -3,8 +3,8 @@ import type { BundleDetail, BundleSummary, ProductDetail } from '@yarn-shop/core
 import { bundleEntry, goodsIn } from '@yarn-shop/core/commerce/bundle';
 import { costOf, savingOf } from '@yarn-shop/core/commerce/cart';
 import { notFound } from '../../errors';
-import { yarnVariantIds } from '../../repositories/catalog-views';
-import type { BundleRow, CatalogSnapshot } from './snapshot';
+import { yarnVariantIds, type BundleRow } from '../../repositories/catalog-views';
+import type { CatalogSnapshot } from './snapshot';
 
 const MAX_RELATED_PATTERNS = 12;
 

@@ -22,7 +22,7 @@ export function listingRecord({ id, type, crafts, weight, variants, priceCents, 
   };
   return { id, type, priceCents, isHouseBrand, terms };
 }
-export type ListingRecord = ReturnType<typeof listingRecord>;
+type ListingRecord = ReturnType<typeof listingRecord>;
 
 /** Lists run by rank and then id. That order is total, so pages never overlap. `bit` is the product's place in every set. */
 type Ranked = { rank: number; id: string; bit: number };

@@ -1,4 +1,5 @@
 import type { Product } from '@yarn-shop/core/api/catalog';
+import { fold } from '@yarn-shop/core/catalog/fold';
 import { squeezed, termLabel } from '@yarn-shop/core/catalog/terms';
 import { parseWeight } from '@yarn-shop/core/catalog/weights';
 import { LRUCache } from 'lru-cache';
@@ -11,14 +12,8 @@ const SHOP_SPELLING = new Map(
   Object.entries({ gray: 'grey', fiber: 'fibre', color: 'colour', woolen: 'woollen', supplie: 'supply' }),
 );
 
-/** Lower-case words without accents. A number keeps its decimal point and parts from its unit: "3.5mm". */
-function wordsOf(text: string): string[] {
-  const plain = text
-    .normalize('NFKD')
-    .replace(/[\p{M}'’]/gu, '')
-    .toLowerCase();
-  return plain.match(/\p{L}+|\d+(?:\.\d+)?/gu) ?? [];
-}
+/** A number keeps its decimal point and parts from its unit: "3.5mm". */
+const wordsOf = (text: string): string[] => fold(text).match(/\p{L}+|\d+(?:\.\d+)?/gu) ?? [];
 
 const singular = (word: string) => word.replace(/(?<=\p{L}{2}[^s])s$/u, '');
 const respelt = (word: string) => SHOP_SPELLING.get(singular(word)) ?? singular(word);
@@ -37,7 +32,7 @@ export function searchRecord(product: Product) {
     weight: squeezed(product.weight ?? ''),
   };
 }
-export type SearchRecord = ReturnType<typeof searchRecord>;
+type SearchRecord = ReturnType<typeof searchRecord>;
 
 /** The longest weight name that `words` start with. A bare number is more often a needle size. */
 function leadingWeight(words: string[]) {

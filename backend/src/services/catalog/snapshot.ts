@@ -6,14 +6,13 @@ import {
   toPatternInfo,
   toProduct,
   yarnVariantIds,
+  type BundleRow,
   type PatternFactsRow,
   type ProductRow,
   type VariantRow,
 } from '../../repositories/catalog-views';
 import { Listing, listingRecord } from './listing';
 import { ProductSearch, searchRecord } from './search';
-
-export type BundleRow = CatalogChanges['bundles'][number];
 
 /** `json` is the product already serialised, after a comma, ready to be joined into a page. */
 type OnSale = { product: Product; json: Buffer };

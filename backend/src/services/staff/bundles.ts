@@ -4,13 +4,14 @@ import type { BundleChange, NewBundle, StaffBundle } from '@yarn-shop/core/api/s
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import { HttpError, invalidField, notFound, taken } from '../../errors';
+import type { BundleRow } from '../../repositories/catalog-views';
 import * as catalog from '../../repositories/staff-catalog';
 import { requireGoods } from './products';
 import { requireUploaded } from './uploads';
 
 type Terms = Pick<NewBundle, 'title' | 'items' | 'sizePrices' | 'notionVariantIds' | 'imageUrl'>;
 
-export const toStaffBundle = ({ writtenBy: _writtenBy, ...bundle }: catalog.BundleRow): StaffBundle => bundle;
+export const toStaffBundle = ({ writtenBy: _writtenBy, ...bundle }: BundleRow): StaffBundle => bundle;
 
 /** The same yarns give the same words, in whatever order and over however many lines they come. */
 function inWords(yarns: { variantId: string; units: number }[]): string {
