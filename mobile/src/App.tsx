@@ -8,6 +8,7 @@ import { launch, type Launched } from './launch';
 import { Navigation } from './navigation/Navigation';
 import { afterFirstScreen } from './platform/startup';
 import { persistOptions, queryClient } from './services/queryClient';
+import { SchemeProvider } from './theme';
 
 export function App() {
   const [launched, setLaunched] = useState<Launched>();
@@ -19,10 +20,12 @@ export function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-        <ErrorBoundary onReset={() => setLaunched({})}>
-          {launched && <Navigation initialState={launched.resumed} />}
-        </ErrorBoundary>
-        <ToastHost />
+        <SchemeProvider>
+          <ErrorBoundary onReset={() => setLaunched({})}>
+            {launched && <Navigation initialState={launched.resumed} />}
+          </ErrorBoundary>
+          <ToastHost />
+        </SchemeProvider>
         <StatusBar style="auto" />
       </PersistQueryClientProvider>
     </SafeAreaProvider>

@@ -1,9 +1,18 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 
-export function Badge({ label, icon, tone = 'bronze' }: { label: string; icon?: IconName; tone?: Tone }) {
+export const Badge = memo(function Badge({
+  label,
+  icon,
+  tone = 'bronze',
+}: {
+  label: string;
+  icon?: IconName;
+  tone?: Tone;
+}) {
   const styles = useStyles();
   return (
     <View style={styles.badge}>
@@ -13,7 +22,7 @@ export function Badge({ label, icon, tone = 'bronze' }: { label: string; icon?: 
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   badge: {

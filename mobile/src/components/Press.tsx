@@ -3,6 +3,7 @@ import {
   Animated,
   Platform,
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -19,36 +20,50 @@ export type PressProps = Omit<PressableProps, 'style' | 'children' | 'onPressIn'
   quiet?: boolean;
 };
 
-/** The base of everything tappable. It is a button unless given another role. */
-export function Press({ style, quiet, disabled, onPress, ...rest }: PressProps) {
-  const [pressed] = useState(() => new Animated.Value(0));
-  const still = useReducedMotion() || quiet;
-  const springTo = (toValue: number) =>
+function createSpring() {
+  const pressed = new Animated.Value(0);
+  const upTo = (down: number) => pressed.interpolate({ inputRange: [0, 1], outputRange: [1, down] });
+  const springTo = (toValue: number) => () =>
     Animated.spring(pressed, {
       toValue,
       speed: 40,
       bounciness: 0,
       useNativeDriver: Platform.OS !== 'web',
     }).start();
-  const between = (idle: number, down: number) =>
-    pressed.interpolate({ inputRange: [0, 1], outputRange: [idle, down] });
+  return {
+    handlers: { onPressIn: springTo(1), onPressOut: springTo(0) },
+    fade: { opacity: upTo(styles.pressed.opacity) },
+    shrink: { transform: [{ scale: upTo(0.96) }] },
+  };
+}
 
+function SpringPress({ style, onPress, ...rest }: PressProps) {
+  const [{ handlers, fade, shrink }] = useState(createSpring);
+  const still = useReducedMotion();
   return (
     <SpringPressable
       role="button"
       {...rest}
-      disabled={disabled}
-      onPressIn={() => springTo(1)}
-      onPressOut={() => springTo(0)}
+      {...handlers}
       onPress={(event) => {
-        if (!quiet) haptic('press');
+        haptic('press');
         onPress?.(event);
       }}
-      style={[
-        style,
-        { opacity: disabled ? 0.45 : between(1, 0.75) },
-        !still && { transform: [{ scale: between(1, 0.96) }] },
-      ]}
+      style={[style, rest.disabled ? styles.disabled : fade, !still && shrink]}
     />
   );
 }
+
+/** The base of everything tappable. It is a button unless given another role. */
+export function Press({ quiet, ...props }: PressProps) {
+  if (!quiet) return <SpringPress {...props} />;
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [props.style, props.disabled ? styles.disabled : pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.45 } });

@@ -1,6 +1,6 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { scaledText } from '../platform/textScale';
-import { typography, useColors, type Colors } from '../theme';
+import { themedStyles, typography, type Colors } from '../theme';
 
 export type Tone = keyof Pick<
   Colors,
@@ -24,13 +24,19 @@ const MOST_GROWTH: Partial<Record<keyof typeof typography, number>> = {
 };
 
 export function Text({ variant = 'body', tone = 'ink', center, level, style, ...rest }: Props) {
-  const color = useColors()[tone];
+  const color = useTones()[tone];
   const props = { maxFontSizeMultiplier: MOST_GROWTH[variant], ...rest };
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={scaledText([typography[variant], { color }, center && { textAlign: 'center' }, style], props)}
+      style={scaledText([typography[variant], color, center && styles.centred, style], props)}
     />
   );
 }
+
+const useTones = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

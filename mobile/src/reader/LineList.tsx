@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReadLine } from '@yarn-shop/core/pattern/types';
 import { findLine } from '@yarn-shop/core/project/follow';
 import type { Note } from '@yarn-shop/core/project/project';
@@ -6,13 +5,13 @@ import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } f
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { haptic } from '../platform/haptics';
 import { useTextScale } from '../platform/textScale';
-import { space } from '../theme';
 import { FloatingButton } from './FloatingButton';
-import { LineRow, type RowActions } from './LineRow';
+import type { RowActions, RowProps } from './LineRow';
 import { LineSheet } from './LineSheet';
+import { RowContext, Rows } from './Rows';
 import { useSheets } from './sheets';
 import { useAnchoredScroll, type Side } from './useAnchoredScroll';
-import type { ReaderGuide } from './useGuide';
+import type { ReaderGuide } from './guide';
 import type { ReaderView } from './view';
 
 export type LineListHandle = { show: (index: number, atEyeLevel: boolean) => void };
@@ -33,11 +32,6 @@ export type Lines = {
 
 type Props = Lines & { search: RegExp | null; ref: Ref<LineListHandle> };
 
-/** How many lines show above the highlighter when the list opens at it. */
-const LEAD_IN = 2;
-
-const idOf = (line: ReadLine) => line.id;
-
 /** Runs when `value` changes, and not for its first. */
 function useChange(value: unknown, react: () => void) {
   const last = useRef(value);
@@ -55,11 +49,7 @@ export function LineList({ guide, view, onView, current, related, pinned, search
   const textScale = useTextScale();
   const [away, setAway] = useState<Side>(null);
   const [dragged, setDragged] = useState<number | null>(null);
-  const [start] = useState(() => {
-    const top = findLine(guide, view.readAnchorLineId)?.index;
-    return { top, index: top ?? Math.max(0, (current?.index ?? 0) - LEAD_IN) };
-  });
-  const [scroller, attach] = useAnchoredScroll(start.top, {
+  const scroller = useAnchoredScroll(findLine(guide, view.readAnchorLineId)?.index, {
     current: current?.index,
     onAway: setAway,
     onLeave: () => onView({ readAnchorLineId: null }),
@@ -95,35 +85,26 @@ export function LineList({ guide, view, onView, current, related, pinned, search
     [onHighlight, onOpenNote, onPin, show, guide, lines, scroller],
   );
 
+  const { textSize: size, showAllSizes: allSizes } = view;
+  const layoutKey = useMemo(() => [size, allSizes, pinned], [size, allSizes, pinned]);
+  const propsFor = (line: ReadLine): RowProps => ({
+    line,
+    size,
+    allSizes,
+    glossary: guide.glossary,
+    search,
+    current: line === current,
+    lit: line.index === (dragged ?? current?.index),
+    marked: related?.includes(line) ?? false,
+    notes: pinned?.get(line.id),
+    actions,
+  });
+
   return (
     <View style={styles.fill} onLayout={scroller.resized}>
-      <FlashList
-        ref={attach}
-        testID="pattern-text"
-        data={lines}
-        keyExtractor={idOf}
-        initialScrollIndex={start.index}
-        scrollEnabled={dragged === null}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        onLoad={scroller.opened}
-        onScroll={scroller.scrolled}
-        onScrollBeginDrag={scroller.yieldToMaker}
-        renderItem={({ item: line }) => (
-          <LineRow
-            line={line}
-            size={view.textSize}
-            allSizes={view.showAllSizes}
-            glossary={guide.glossary}
-            search={search}
-            current={line === current}
-            lit={line.index === (dragged ?? current?.index)}
-            marked={related?.includes(line) ?? false}
-            notes={pinned?.get(line.id)}
-            actions={actions}
-          />
-        )}
-      />
+      <RowContext value={propsFor}>
+        <Rows lines={lines} scroller={scroller} scrollEnabled={dragged === null} layoutKey={layoutKey} />
+      </RowContext>
       {away && (
         <FloatingButton
           icon={away === 'above' ? 'arrow-up' : 'arrow-down'}
@@ -135,4 +116,4 @@ export function LineList({ guide, view, onView, current, related, pinned, search
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, content: { paddingBottom: 3 * space.xxxl } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

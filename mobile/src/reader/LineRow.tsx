@@ -19,7 +19,7 @@ export type RowActions = {
   drop: (keep: boolean) => void;
 };
 
-type Props = {
+export type RowProps = {
   line: ReadLine;
   size: number;
   allSizes: boolean;
@@ -35,7 +35,7 @@ type Props = {
   actions: RowActions;
 };
 
-function Grip({ line, actions, lit }: Pick<Props, 'line' | 'actions' | 'lit'>) {
+function Grip({ line, actions, lit }: Pick<RowProps, 'line' | 'actions' | 'lit'>) {
   const takenAt = useRef(0);
   return (
     <View
@@ -60,7 +60,7 @@ function Grip({ line, actions, lit }: Pick<Props, 'line' | 'actions' | 'lit'>) {
 }
 
 /** A tap highlights a line. On the highlighted line, a tap explains an abbreviation. */
-export const LineRow = memo(function LineRow(props: Props) {
+export const LineRow = memo(function LineRow(props: RowProps) {
   const { line, size, allSizes, glossary, search, current, lit, marked, notes, actions } = props;
   const styles = useStyles();
   const heading = line.kind === 'heading';

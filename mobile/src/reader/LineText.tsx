@@ -1,6 +1,6 @@
 import type { Glossary } from '@yarn-shop/core/pattern/glossary';
 import type { ReadLine } from '@yarn-shop/core/pattern/types';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { Text as Span } from 'react-native';
 import { Text } from '../components/Text';
 import { fonts, themedStyles } from '../theme';
@@ -20,7 +20,15 @@ type Props = ComponentProps<typeof Text> & {
 export const lineHeightFor = (size: number) => Math.round(size * 1.42);
 
 /** A line of a pattern, with the chosen size's numbers in bold. */
-export function LineText({ line, allSizes, size, glossary, search = null, style, ...rest }: Props) {
+export const LineText = memo(function LineText({
+  line,
+  allSizes,
+  size,
+  glossary,
+  search = null,
+  style,
+  ...rest
+}: Props) {
   const styles = useStyles();
   const sheets = useSheets();
   const text = shownText(line, allSizes);
@@ -43,7 +51,7 @@ export function LineText({ line, allSizes, size, glossary, search = null, style,
       })}
     </Text>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   sized: { fontFamily: fonts.bold },

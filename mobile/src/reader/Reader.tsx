@@ -1,25 +1,16 @@
 import type { OwnedPattern } from '@yarn-shop/core/api/library';
 import type { ReadLine } from '@yarn-shop/core/pattern/types';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../components/Button';
-import type { IconName } from '../components/Icon';
-import { Segmented } from '../components/Segmented';
 import { Text } from '../components/Text';
 import { PdfPane } from '../pdf/PdfPane';
-import { radius, space, themedStyles } from '../theme';
+import { space, themedStyles } from '../theme';
 import { Finder } from './Finder';
 import { LineList, type LineListHandle, type Lines } from './LineList';
 import { SectionsSheet } from './SectionsSheet';
-import { useSheets } from './sheets';
 import { TextSize } from './TextSize';
+import { Toolbar, type Tool } from './Toolbar';
 
-const FORMATS = [
-  { value: 'text', label: 'Text', testID: 'read-text' },
-  { value: 'pdf', label: 'PDF', testID: 'read-pdf' },
-] as const;
-
-type Tool = 'size' | 'find';
 type Found = { search: RegExp | null; line?: ReadLine };
 
 type Props = Lines & {
@@ -32,33 +23,14 @@ type Props = Lines & {
 export function Reader({ pattern, sizeControl, ...lines }: Props) {
   const { guide, view, onView, current, related = [] } = lines;
   const styles = useStyles();
-  const { show } = useSheets();
   const list = useRef<LineListHandle>(null);
   const [tool, setTool] = useState<Tool>();
   const [found, setFound] = useState<Found>();
 
-  const choose = (chosen: Tool | undefined) => {
+  const choose = useCallback((chosen?: Tool) => {
     setTool(chosen);
     setFound(undefined);
-  };
-  const toolButton = (name: Tool, icon: IconName, label: string) => (
-    <IconButton
-      icon={icon}
-      label={label}
-      aria-expanded={tool === name}
-      tone={tool === name ? 'onBronze' : 'ink'}
-      onPress={() => choose(tool === name ? undefined : name)}
-      style={tool === name && styles.open}
-    />
-  );
-  const showSections = () =>
-    show(
-      <SectionsSheet
-        sections={guide.reading.sections}
-        current={current}
-        onChoose={({ index }) => list.current?.show(index, false)}
-      />,
-    );
+  }, []);
   const find = (search: RegExp | null, line: ReadLine | undefined) => {
     setFound({ search, line });
     if (line) list.current?.show(line.index, true);
@@ -67,25 +39,13 @@ export function Reader({ pattern, sizeControl, ...lines }: Props) {
   return (
     <View style={styles.fill}>
       <View style={styles.tools}>
-        <View style={styles.toolbar}>
-          <Segmented
-            label="Format"
-            options={FORMATS}
-            value={view.showPdf ? 'pdf' : 'text'}
-            onChange={(format) => {
-              choose(undefined);
-              onView({ showPdf: format === 'pdf' });
-            }}
-          />
-          {!view.showPdf && (
-            <>
-              <View style={styles.size}>{sizeControl}</View>
-              <IconButton icon="list" label="Sections" onPress={showSections} />
-              {toolButton('find', 'search', 'Find')}
-              {toolButton('size', 'type', 'Text size')}
-            </>
-          )}
-        </View>
+        <Toolbar
+          showPdf={view.showPdf}
+          onView={onView}
+          sizeControl={sizeControl}
+          tool={tool}
+          onTool={choose}
+        />
         {pattern.crochetTerms && !tool && (
           <Text variant="small" tone="muted" center>
             Written in {pattern.crochetTerms} terms
@@ -101,6 +61,14 @@ export function Reader({ pattern, sizeControl, ...lines }: Props) {
           />
         )}
       </View>
+      {tool === 'sections' && (
+        <SectionsSheet
+          sections={guide.reading.sections}
+          current={current}
+          onChoose={({ index }) => list.current?.show(index, false)}
+          onClose={() => choose()}
+        />
+      )}
       {view.showPdf ? (
         <View style={styles.fill}>
           <PdfPane
@@ -132,7 +100,4 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  size: { flex: 1, minWidth: 56, alignItems: 'flex-start', paddingLeft: space.xs },
-  open: { borderRadius: radius.button, backgroundColor: colors.bronze },
 }));

@@ -5,24 +5,23 @@ import { Press } from '../components/Press';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { space, TARGET, themedStyles } from '../theme';
-import { useSheets } from './sheets';
 
 type Props = {
   sections: Section[];
   current: ReadLine | null;
   onChoose: (section: Section) => void;
+  onClose: () => void;
 };
 
-export function SectionsSheet({ sections, current, onChoose }: Props) {
+export function SectionsSheet({ sections, current, onChoose, onClose }: Props) {
   const styles = useStyles();
-  const { close } = useSheets();
   const here = sections.filter(({ index }) => index <= (current?.index ?? -1)).pop();
   const choose = (section: Section) => {
-    close();
+    onClose();
     onChoose(section);
   };
   return (
-    <Sheet title="Sections" onClose={close}>
+    <Sheet title="Sections" onClose={onClose}>
       {sections.length === 0 && (
         <Text tone="muted">This pattern has no headings. Use Find to move around it.</Text>
       )}

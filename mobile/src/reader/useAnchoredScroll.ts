@@ -7,6 +7,8 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 const REST_MS = 150;
 /** How far down the view the highlighter is put, which leaves the lines that lead up to it on show. */
 const EYE_LEVEL = 0.3;
+/** How many lines show above the highlighter when the list opens at it. */
+const LEAD_IN = 2;
 
 const roomAbove = ({ view, height }: { view: number; height: number }) =>
   Math.max(0, Math.min(view * EYE_LEVEL, view - height));
@@ -91,6 +93,7 @@ function createScroller(startTop: number | undefined, first: Inputs) {
   }
 
   return {
+    firstIndex: startTop ?? Math.max(0, (first.current ?? 0) - LEAD_IN),
     attach: (attached: List | null) => void (list = attached),
     update: (latest: Inputs) => void (inputs = latest),
     reveal,
@@ -152,10 +155,12 @@ function createScroller(startTop: number | undefined, first: Inputs) {
   };
 }
 
+export type Scroller = ReturnType<typeof createScroller>;
+
 /** `startTop` is the line to open at. Without one, the list opens at the highlighter. */
 export function useAnchoredScroll(startTop: number | undefined, inputs: Inputs) {
   const [scroller] = useState(() => createScroller(startTop, inputs));
   useLayoutEffect(() => scroller.update(inputs));
   useEffect(() => scroller.flush, [scroller]);
-  return [scroller, scroller.attach] as const;
+  return scroller;
 }

@@ -60,8 +60,7 @@ export function useCountHistory(id: string) {
   return useMemo(() => countHistory(events ?? [], conflicts ?? []), [events, conflicts]);
 }
 
-/** The event that `undoCount` would take back. */
-export const useUndoable = (id: string) => useActive((state) => state.records[id]?.events[0]);
+export const useUndoable = (id: string) => useActive((state) => Boolean(state.records[id]?.events.length));
 
 export const useCountConflict = (id: string) => useProject(id, openConflict);
 

@@ -1,9 +1,10 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { useScheme } from './scheme';
 import { fonts, palettes, type Colors } from './tokens';
 
+export * from './scheme';
 export * from './tokens';
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'night' : 'day');
 export const useColors = (): Colors => palettes[useScheme()];
 
 /** Returns a hook that gives the sheet for the system's day or night setting. */

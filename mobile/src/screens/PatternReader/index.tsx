@@ -16,7 +16,7 @@ import { PatternMissing } from '../../reader/PatternMissing';
 import { Reader } from '../../reader/Reader';
 import { SheetHost, useSheets } from '../../reader/sheets';
 import { SizeButton } from '../../reader/SizeButton';
-import { useGuide } from '../../reader/useGuide';
+import { guideFor } from '../../reader/guide';
 import { FIRST_VIEW, type ReaderView } from '../../reader/view';
 import { useKept } from '../../stores/kept';
 import { space } from '../../theme';
@@ -57,7 +57,7 @@ function OpenPattern({ pattern }: { pattern: OwnedPattern }) {
   const [stored, store] = useKept<Partial<Bookmark>>(`reading:${patternId}`);
   const bookmark = { ...UNREAD, ...stored };
   const size = sizes.find((known) => known === bookmark.size) ?? null;
-  const guide = useGuide(pattern, size);
+  const guide = guideFor(pattern, size);
   const change = useCallback((patch: Partial<Bookmark>) => store((last) => ({ ...last, ...patch })), [store]);
   const onHighlight = useCallback((line: ReadLine) => change({ lineId: line.id }), [change]);
   if (!guide || stored === undefined) return <PatternMissing patternId={patternId} />;

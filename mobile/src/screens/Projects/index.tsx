@@ -1,20 +1,33 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import type { Project } from '@yarn-shop/core/project/project';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Notice, SkeletonRows, StateCard } from '../../components/States';
 import { useLibrary } from '../../hooks/useLibrary';
+import { usePattern } from '../../hooks/usePattern';
 import { useAppNavigation } from '../../navigation/routes';
+import { guideFor } from '../../reader/guide';
 import {
   dismissStorageProblem,
   useProjects,
   useProjectsLoaded,
   useStorageProblem,
 } from '../../stores/projects';
-import { COLUMN, space, themedStyles } from '../../theme';
+import { COLUMN, motion, space, themedStyles } from '../../theme';
 import { ProjectCard } from './ProjectCard';
 import { ProjectMenu } from './ProjectMenu';
+
+/** The latest project is nearly always the one opened next, so its pattern is read while the maker looks. */
+function ReadAhead({ project: { patternId, size } }: { project: Project }) {
+  const { pattern } = usePattern(patternId);
+  useEffect(() => {
+    const timer = setTimeout(() => guideFor(pattern, size), motion.steady);
+    return () => clearTimeout(timer);
+  }, [pattern, size]);
+  return null;
+}
 
 function ProjectList() {
   const styles = useStyles();
@@ -57,6 +70,7 @@ function ProjectList() {
           </View>
         )}
       />
+      {projects[0] && <ReadAhead project={projects[0]} />}
       {menuFor && <ProjectMenu projectId={menuFor} onClose={() => setMenuFor(undefined)} />}
     </>
   );

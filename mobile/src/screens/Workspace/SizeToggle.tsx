@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { SizeButton } from '../../reader/SizeButton';
 import { updateProject } from '../../stores/projects';
 import { useField, useWorkspace } from './context';
 
-export function SizeToggle() {
+export const SizeToggle = memo(function SizeToggle() {
   const { projectId, pattern } = useWorkspace();
   const size = useField('size');
   const all = useField('showAllSizes');
@@ -15,4 +16,4 @@ export function SizeToggle() {
       onPress={() => updateProject(projectId, { showAllSizes: !all })}
     />
   );
-}
+});

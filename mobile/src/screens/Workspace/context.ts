@@ -2,7 +2,7 @@ import { locate, notesByLine } from '@yarn-shop/core/project/follow';
 import type { Project } from '@yarn-shop/core/project/project';
 import { createContext, useContext, useMemo } from 'react';
 import type { usePattern } from '../../hooks/usePattern';
-import type { ReaderGuide } from '../../reader/useGuide';
+import type { ReaderGuide } from '../../reader/guide';
 import { useProject } from '../../stores/projects';
 import type { Moves } from './moves';
 

@@ -10,7 +10,7 @@ import { useAppNavigation, useParams } from '../../navigation/routes';
 import { keepAwake } from '../../platform/keepAwake';
 import { PatternMissing } from '../../reader/PatternMissing';
 import { SheetHost, useSheets } from '../../reader/sheets';
-import { useGuide } from '../../reader/useGuide';
+import { guideFor } from '../../reader/guide';
 import {
   markOpened,
   SYNC_LABELS,
@@ -98,7 +98,7 @@ function Frame() {
 
 function OpenProject({ projectId, patternId }: { projectId: string; patternId: string }) {
   const { pattern, locked, linesBefore, error } = usePattern(patternId);
-  const guide = useGuide(pattern, useProject(projectId, ({ size }) => size) ?? null);
+  const guide = guideFor(pattern, useProject(projectId, ({ size }) => size) ?? null);
   const [moves] = useState(() => createMoves(projectId));
   useLayoutEffect(() => moves.follow(guide), [moves, guide]);
   useFocusEffect(

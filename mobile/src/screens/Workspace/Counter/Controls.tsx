@@ -1,4 +1,5 @@
 import { counted } from '@yarn-shop/core/wording';
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -8,7 +9,7 @@ import { useUndoable } from '../../../stores/projects';
 import { radius, space, TARGET, themedStyles } from '../../../theme';
 import { useField, useSpot, useUnit, useWorkspace } from '../context';
 
-export function SubtractButton({ style }: { style?: StyleProp<ViewStyle> }) {
+export const SubtractButton = memo(function SubtractButton({ style }: { style?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   const { moves } = useWorkspace();
   const stepSize = useField('stepSize');
@@ -25,7 +26,7 @@ export function SubtractButton({ style }: { style?: StyleProp<ViewStyle> }) {
       </Text>
     </Press>
   );
-}
+});
 
 export function MoveOnButton({ style }: { style?: StyleProp<ViewStyle> }) {
   const { moves } = useWorkspace();
@@ -34,7 +35,7 @@ export function MoveOnButton({ style }: { style?: StyleProp<ViewStyle> }) {
   return <Button quiet compact label="Move on" testID="move-on" onPress={moves.moveOn} style={style} />;
 }
 
-export function UndoButton({ labelled }: { labelled?: boolean }) {
+export const UndoButton = memo(function UndoButton({ labelled }: { labelled?: boolean }) {
   const styles = useStyles();
   const { projectId, moves } = useWorkspace();
   const undoable = useUndoable(projectId);
@@ -55,7 +56,7 @@ export function UndoButton({ labelled }: { labelled?: boolean }) {
       )}
     </Press>
   );
-}
+});
 
 /** Under the pad and apart from it, so "Move on" never appears where a thumb has been counting. */
 export function Controls() {

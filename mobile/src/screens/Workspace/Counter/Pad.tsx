@@ -1,5 +1,5 @@
 import { counted, plural } from '@yarn-shop/core/wording';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -17,7 +17,7 @@ const DIGIT_WIDTH = 0.66;
 /** A pad lower than this has room for the number and its caption only. */
 const ROOMY = 300;
 
-function LastTap() {
+const LastTap = memo(function LastTap() {
   const lastTapAt = useField('lastTapAt');
   const locked = useField('locked');
   const [now, setNow] = useState(Date.now);
@@ -31,7 +31,7 @@ function LastTap() {
       {locked ? `Locked${lastTapAt ? ` · ${hint}` : ''}` : hint}
     </Text>
   );
-}
+});
 
 function Target({ target }: { target: number }) {
   const percent = useField('progressPct');
@@ -46,7 +46,7 @@ function Target({ target }: { target: number }) {
   );
 }
 
-function Next() {
+const Next = memo(function Next() {
   const styles = useStyles();
   const { next, line } = useSpot()?.step ?? {};
   const allSizes = useField('showAllSizes');
@@ -70,9 +70,9 @@ function Next() {
       )}
     </View>
   );
-}
+});
 
-function Corners() {
+const Corners = memo(function Corners() {
   const styles = useStyles();
   const { projectId } = useWorkspace();
   const { show } = useSheets();
@@ -95,9 +95,9 @@ function Corners() {
       />
     </>
   );
-}
+});
 
-function Count({ width, height }: { width: number; height: number }) {
+const Count = memo(function Count({ width, height }: { width: number; height: number }) {
   const styles = useStyles();
   const count = useField('counterValue');
   const stepSize = useField('stepSize');
@@ -122,7 +122,7 @@ function Count({ width, height }: { width: number; height: number }) {
       </Text>
     </>
   );
-}
+});
 
 /** The whole rectangle counts, though it is drawn as an arch. */
 export function Pad() {

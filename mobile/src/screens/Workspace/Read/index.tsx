@@ -18,6 +18,8 @@ import { SizeToggle } from '../SizeToggle';
 import { useShape } from '../useShape';
 import { SmallCounter } from './SmallCounter';
 
+const SIZE_TOGGLE = <SizeToggle />;
+
 function useView(): ReaderView {
   return {
     readScroll: useField('readScroll'),
@@ -41,6 +43,7 @@ export function ReadTab() {
   const view = useView();
   const spot = useSpot();
   const pinned = usePinnedNotes();
+  const onView = useCallback((change: Partial<ReaderView>) => updateProject(projectId, change), [projectId]);
   const onPin = useCallback((line: ReadLine) => show(newNote(line.id)), [show]);
   const onOpenNote = useCallback((note: Note) => show(editNote(note)), [show]);
   useKeys(useMemo(() => ({ ' ': moves.add, ArrowRight: moves.add, ArrowLeft: moves.subtract }), [moves]));
@@ -55,11 +58,11 @@ export function ReadTab() {
           {...lines}
           pattern={pattern}
           view={view}
-          onView={(change) => updateProject(projectId, change)}
+          onView={onView}
           related={following ? [...step.before, ...step.alongside, step.repeatLine] : []}
           pinned={pinned}
           onOpenNote={onOpenNote}
-          sizeControl={<SizeToggle />}
+          sizeControl={SIZE_TOGGLE}
         />
         {shape === 'tablet' && !view.showPdf && (
           <Dock>
