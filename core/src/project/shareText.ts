@@ -1,9 +1,11 @@
 import type { OwnedPattern } from '../api/library';
 import { readPattern } from '../pattern/reading';
 import { stepAt } from '../pattern/step';
+import { capital } from '../wording';
 import { readExtraCounter } from './counter';
 import { materialsFor, yarnName } from './materials';
 import type { Project } from './project';
+import { unitOf } from './unit';
 
 function placeLines(project: Project, pattern: OwnedPattern) {
   const reading = readPattern(
@@ -30,7 +32,7 @@ export function shareText(project: Project, pattern: OwnedPattern | undefined): 
   const summary = [
     project.name,
     pattern ? `${pattern.title}, size ${project.size}` : `Size ${project.size}`,
-    `${project.counterLabel === 'row' ? 'Rows' : 'Rounds'} done: ${counterValue}${counterTarget ? ` of ${counterTarget}` : ''}`,
+    `${capital(unitOf(project.counterLabel, pattern?.crafts))}s done: ${counterValue}${counterTarget ? ` of ${counterTarget}` : ''}`,
     ...project.counters.map((counter) => {
       const { shown, repeat } = readExtraCounter(counter, counterValue);
       return `${counter.name}: ${shown}${repeat ? ` (repeat ${repeat})` : ''}`;

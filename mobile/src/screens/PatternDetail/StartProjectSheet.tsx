@@ -1,6 +1,7 @@
 import type { OwnedPattern } from '@yarn-shop/core/api/library';
 import { MAX_NAME_LENGTH, nameProblem } from '@yarn-shop/core/project/limits';
 import { materialsFor, unitCount, yarnName } from '@yarn-shop/core/project/materials';
+import { firstLabel } from '@yarn-shop/core/project/unit';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
@@ -8,7 +9,8 @@ import { SizeChips } from '../../components/SizeChips';
 import { Notice } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/routes';
-import { createProject } from '../../stores/projects';
+import { guideFor } from '../../reader/guide';
+import { createProject, updateProject } from '../../stores/projects';
 import { messageOf } from '../../stores/toast';
 import { NameField } from '../Projects/NameField';
 
@@ -24,6 +26,8 @@ export function StartProjectSheet({ pattern, onClose }: { pattern: OwnedPattern;
     if (!size) return;
     try {
       const projectId = createProject({ patternId: pattern.patternId, name, size });
+      const guide = guideFor(pattern, size);
+      if (guide) updateProject(projectId, { counterLabel: firstLabel(guide.reading) });
       onClose();
       navigation.reset({
         index: 1,

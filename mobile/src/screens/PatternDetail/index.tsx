@@ -29,7 +29,7 @@ function ProjectsFrom({ pattern }: { pattern: OwnedPattern }) {
         Your projects
       </Text>
       {projects.map((project) => (
-        <ProjectCard key={project.id} project={project} coverUrl={pattern.coverUrl} onMenu={setMenuFor} />
+        <ProjectCard key={project.id} project={project} pattern={pattern} onMenu={setMenuFor} />
       ))}
       {menuFor && <ProjectMenu projectId={menuFor} onClose={() => setMenuFor(undefined)} />}
     </Column>

@@ -1,4 +1,6 @@
+import type { LibraryItem } from '@yarn-shop/core/api/library';
 import type { Project } from '@yarn-shop/core/project/project';
+import { unitOf } from '@yarn-shop/core/project/unit';
 import { counted, sizeName } from '@yarn-shop/core/wording';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -20,9 +22,13 @@ function openedWhen(instant: string): string {
   return days < 14 ? `${days} days ago` : opened.toLocaleDateString('en-US', { dateStyle: 'medium' });
 }
 
-type Props = { project: Project; coverUrl: string | null | undefined; onMenu: (projectId: string) => void };
+type Props = {
+  project: Project;
+  pattern: Pick<LibraryItem, 'coverUrl' | 'crafts'> | undefined;
+  onMenu: (projectId: string) => void;
+};
 
-export const ProjectCard = memo(function ProjectCard({ project, coverUrl, onMenu }: Props) {
+export const ProjectCard = memo(function ProjectCard({ project, pattern, onMenu }: Props) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { id, name, size, counterValue, counterLabel, progressPct } = project;
@@ -34,13 +40,13 @@ export const ProjectCard = memo(function ProjectCard({ project, coverUrl, onMenu
         onPress={() => navigation.navigate('Workspace', { projectId: id })}
         style={styles.card}
       >
-        <SavedPicture path={coverUrl} width={84} />
+        <SavedPicture path={pattern?.coverUrl} width={84} />
         <View style={styles.words}>
           <Text variant="heading" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
           <Text variant="small" tone="muted">
-            {sizeName(size)} · {counted(counterValue, counterLabel)}
+            {sizeName(size)} · {counted(counterValue, unitOf(counterLabel, pattern?.crafts))}
           </Text>
           {project.status === 'finished' && <Badge icon="check" tone="success" label="Finished" />}
           <View aria-hidden style={styles.bar}>

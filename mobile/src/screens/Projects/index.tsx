@@ -35,10 +35,7 @@ function ProjectList() {
   const projects = useProjects();
   const loaded = useProjectsLoaded();
   const library = useLibrary().data;
-  const covers = useMemo(
-    () => new Map(library?.map(({ patternId, coverUrl }) => [patternId, coverUrl])),
-    [library],
-  );
+  const patterns = useMemo(() => new Map(library?.map((item) => [item.patternId, item])), [library]);
   const [menuFor, setMenuFor] = useState<string>();
 
   if (projects.length === 0) {
@@ -66,7 +63,7 @@ function ProjectList() {
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <ProjectCard project={item} coverUrl={covers.get(item.patternId)} onMenu={setMenuFor} />
+            <ProjectCard project={item} pattern={patterns.get(item.patternId)} onMenu={setMenuFor} />
           </View>
         )}
       />

@@ -1,4 +1,5 @@
 import { WORKSPACE_TABS, type WorkspaceTab } from '@yarn-shop/core/project/project';
+import { capital } from '@yarn-shop/core/wording';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Press } from '../../components/Press';
@@ -6,7 +7,6 @@ import { Text } from '../../components/Text';
 import { updateProject } from '../../stores/projects';
 import { COLUMN, space, TARGET, themedStyles } from '../../theme';
 import { useField, useWorkspace } from './context';
-import { capital } from './wording';
 
 const ICONS: Record<WorkspaceTab, IconName> = {
   materials: 'package',

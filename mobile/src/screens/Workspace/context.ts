@@ -1,5 +1,6 @@
 import { locate, notesByLine } from '@yarn-shop/core/project/follow';
 import type { Project } from '@yarn-shop/core/project/project';
+import { unitOf } from '@yarn-shop/core/project/unit';
 import { createContext, useContext, useMemo } from 'react';
 import type { usePattern } from '../../hooks/usePattern';
 import type { ReaderGuide } from '../../reader/guide';
@@ -34,10 +35,4 @@ export function usePinnedNotes() {
   return useMemo(() => guide && notesByLine(guide, notes), [guide, notes]);
 }
 
-/** What one tap counts. A weaver's row is a pick. */
-export function useUnit(label?: Project['counterLabel']): string {
-  const weaving = useWorkspace().pattern?.crafts[0] === 'weaving';
-  const chosen = useField('counterLabel');
-  const unit = label ?? chosen;
-  return weaving && unit === 'row' ? 'pick' : unit;
-}
+export const useUnit = () => unitOf(useField('counterLabel'), useWorkspace().pattern?.crafts);

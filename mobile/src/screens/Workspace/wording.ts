@@ -9,7 +9,6 @@ const calendar = new Intl.DateTimeFormat(undefined, {
   minute: '2-digit',
 });
 
-export const capital = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
 export const stepLabel = (label: readonly string[]) => label.join(' · ');
 
 export const dayAndTime = (instant: string) => calendar.format(new Date(instant));

@@ -54,7 +54,7 @@ test('a screen reader hears the count, the lines between rows and the instructio
   const announce = jest.spyOn(require('react-native').AccessibilityInfo, 'announceForAccessibility');
   await tap(app, 12);
   expect(announce).toHaveBeenLastCalledWith(
-    expect.stringMatching(/^12 rows done.*larger needles.*K9, k2tog/),
+    expect.stringMatching(/^12 rounds done.*larger needles.*K9, k2tog/),
   );
 });
 

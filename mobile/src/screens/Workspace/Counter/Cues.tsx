@@ -8,7 +8,7 @@ import { LineText } from '../../../reader/LineText';
 import { radius, space, themedStyles } from '../../../theme';
 import { useField, useWorkspace } from '../context';
 
-export const ENDINGS = { repeat: 'Repeat complete', piece: 'Piece complete', pattern: 'Last row done' };
+export const ENDINGS = { repeat: 'Repeat complete', piece: 'Piece complete', pattern: 'End of the pattern' };
 
 export const useReminders = () =>
   remindersDue(useField('reminders'), useField('counterValue'), useField('stepSize'));

@@ -1,12 +1,13 @@
 import { stepAt } from '@yarn-shop/core/pattern/step';
 import { walked } from '@yarn-shop/core/project/follow';
 import { MAX_STEP } from '@yarn-shop/core/project/limits';
+import { capital } from '@yarn-shop/core/wording';
 import { useState } from 'react';
 import { Field } from '../../../components/Field';
 import { CheckRow } from '../../../components/Rows';
 import { updateProject } from '../../../stores/projects';
 import { useField, useUnit, useWorkspace } from '../context';
-import { capital, stepLabel } from '../wording';
+import { stepLabel } from '../wording';
 import { FormSheet, NUMBER_PAD, useOptionalWhole, useWhole } from './form';
 
 /** Names the row that a new count would lead to. */

@@ -1,4 +1,5 @@
-import { counted } from '@yarn-shop/core/wording';
+import { unitOf } from '@yarn-shop/core/project/unit';
+import { capital, counted } from '@yarn-shop/core/wording';
 import { Column, Divider } from '../../../components/Layout';
 import { CheckRow, MenuRow } from '../../../components/Rows';
 import { Segmented } from '../../../components/Segmented';
@@ -6,21 +7,20 @@ import { Sheet } from '../../../components/Sheet';
 import { useSheets } from '../../../reader/sheets';
 import { updateProject } from '../../../stores/projects';
 import { useField, useUnit, useWorkspace } from '../context';
-import { capital } from '../wording';
 import { ExtraCounterSheet } from './ExtraCounterSheet';
 import { HistorySheet } from './HistorySheet';
 import { SetCountSheet, StepSizeSheet, TargetSheet } from './NumberSheets';
 import { RemindersSheet } from './RemindersSheet';
 
 export function OptionsSheet() {
-  const { projectId } = useWorkspace();
+  const { projectId, pattern } = useWorkspace();
   const { show, close } = useSheets();
   const unit = useUnit();
   const locked = useField('locked');
   const target = useField('counterTarget');
   const reminders = useField('reminders').length;
   const labels = [
-    { value: 'row', label: `${capital(useUnit('row'))}s` },
+    { value: 'row', label: `${capital(unitOf('row', pattern?.crafts))}s` },
     { value: 'round', label: 'Rounds' },
   ] as const;
   return (

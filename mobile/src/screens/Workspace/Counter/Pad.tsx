@@ -132,8 +132,8 @@ export function Pad() {
   const target = useField('counterTarget');
   const label = `Add ${counted(useField('stepSize'), useUnit())}`;
   const locked = useField('locked');
-  const curve = Math.min(size.width / 2, size.height * 0.42);
   const roomy = size.height >= ROOMY;
+  const curve = Math.min(size.width / 2, size.height * (roomy ? 0.42 : 0.65));
   return (
     <>
       <Pressable
