@@ -5,7 +5,7 @@ import type { Context } from '../src/context';
 import { users } from '../src/db/schema/accounts';
 import { bundles, libraryEntries, patterns, products, variants } from '../src/db/schema/catalog';
 import { StartupError } from '../src/errors';
-import { isSampleShop, supportDetails } from '../src/repositories/settings';
+import { isSampleShop, shopNotices, supportDetails } from '../src/repositories/settings';
 import { hashPassword } from '../src/services/passwords';
 import { digest, picture } from './art/svg';
 import { buildCatalog } from './catalog/build';
@@ -31,6 +31,11 @@ const SUPPORT = {
   hours: 'Monday to Friday, 9 am to 5 pm Eastern',
   phone: '+1 802-555-0142',
   email: 'help@example.com',
+};
+
+const NOTICES = {
+  general: 'This is a sample shop. Nothing is charged or shipped, and nobody answers.',
+  payment: 'This is a sample shop. Pay with 4242 4242 4242 4242, any future date and any code.',
 };
 
 /** Typesets a pattern into `folder` and returns its row. */
@@ -82,6 +87,7 @@ export async function loadSampleShop({ db, config }: Context): Promise<void> {
     await tx.insert(patterns).values(patternRows);
     await tx.insert(bundles).values(catalog.bundles);
     await supportDetails.write(tx, SUPPORT);
+    await shopNotices.write(tx, NOTICES);
     await isSampleShop.write(tx, true);
     const userId = crypto.randomUUID();
     await tx

@@ -109,7 +109,7 @@ test.skipIf(!postgresUrl)(
       .poll(async () => (await guest.get('/bundles/brook-cowl-bundle')).status, { timeout: 30_000 })
       .toBe(200);
     expect((await guest.get('/config')).body).toMatchObject({
-      isSample: false,
+      notices: { general: 'Orders ship on Mondays.' },
       support: { email: 'help@example.com' },
     });
 

@@ -1,4 +1,4 @@
-import type { Support } from '@yarn-shop/core/api/config';
+import type { Notices, Support } from '@yarn-shop/core/api/config';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../db/open';
 import { settings } from '../db/schema/settings';
@@ -20,6 +20,7 @@ export function setting<Value>(key: string, initial: Value) {
 }
 
 export const supportDetails = setting<Support | null>('support', null);
+export const shopNotices = setting<Notices>('notices', {});
 
 /** Keeps sample data and real customers in separate databases. Null while the database holds neither. */
 export const isSampleShop = setting<boolean | null>('isSample', null);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { databaseAnswers } from '../db/health';
 import { unavailable } from '../errors';
-import { isSampleShop, supportDetails } from '../repositories/settings';
+import { shopNotices, supportDetails } from '../repositories/settings';
 import { route, type Route } from './route';
 
 const health = z.object({ status: z.literal('ok') });
@@ -26,12 +26,12 @@ export function statusRoutes({ db }: Context): Route[] {
       {
         ...get,
         path: '/config',
-        summary: 'Support hours, phone number and e-mail address',
+        summary: 'Support hours, phone number, e-mail address and notices',
         reply: shopConfig,
       },
       async () => ({
         support: await supportDetails.read(db),
-        isSample: (await isSampleShop.read(db)) ?? false,
+        notices: await shopNotices.read(db),
       }),
     ),
   ];

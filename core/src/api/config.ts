@@ -9,10 +9,16 @@ export const support = z.object({
 });
 export type Support = z.infer<typeof support>;
 
+/** Short messages from the shop: one for its home and Help screens, and one above the card fields. */
+export const notices = z.strictObject({
+  general: requiredText('the notice', 300).optional(),
+  payment: requiredText('the notice', 300).optional(),
+});
+export type Notices = z.infer<typeof notices>;
+
 export const shopConfig = z.object({
   /** Null until staff have set it. */
   support: support.nullable(),
-  /** True when the shop holds the sample catalogue and takes only test cards. */
-  isSample: z.boolean(),
+  notices,
 });
 export type ShopConfig = z.infer<typeof shopConfig>;

@@ -1,3 +1,5 @@
+import { capital } from '../wording';
+
 /** The shop's vocabulary. Free of zod, so that the app's first screen can load it cheaply. */
 
 export const CRAFTS = ['knitting', 'crochet', 'weaving', 'spinning'] as const;
@@ -53,7 +55,7 @@ const IRREGULAR_LABELS: Record<string, string> = { dk: 'DK', 'super-bulky': 'Sup
 
 /** How a craft, type, colour family, weight or level is written on screen. */
 export function termLabel(term: string): string {
-  return IRREGULAR_LABELS[term] ?? term.charAt(0).toUpperCase() + term.slice(1);
+  return IRREGULAR_LABELS[term] ?? capital(term);
 }
 
 /** A term without its case, spaces and dashes, for comparing what people type. */

@@ -86,7 +86,7 @@ export function standIn() {
   });
   shop.on('POST /auth/signout', () => {});
   shop.on('GET /config', () => ({
-    isSample: false,
+    notices: {},
     support: { hours: 'Weekdays, 9 to 5', phone: '(555) 555-0100', email: 'help@example.com' },
   }));
   shop.on('GET /library', () => ({

@@ -1,7 +1,7 @@
-import { support } from '@yarn-shop/core/api/config';
+import { notices, support } from '@yarn-shop/core/api/config';
 import type { Metrics } from '../../config/metrics';
 import type { Context } from '../../context';
-import { supportDetails } from '../../repositories/settings';
+import { shopNotices, supportDetails } from '../../repositories/settings';
 import { route, type Route } from '../route';
 import { bundleRoutes } from './bundles';
 import { productRoutes, variantRoutes } from './products';
@@ -9,6 +9,7 @@ import { imageRoute, patternRoutes } from './uploads';
 
 export function staffRoutes(context: Context, { registry }: Metrics): Route[] {
   const access = 'staff';
+  const put = { method: 'put', access } as const;
   return [
     ...productRoutes(context),
     ...variantRoutes(context),
@@ -16,18 +17,12 @@ export function staffRoutes(context: Context, { registry }: Metrics): Route[] {
     ...patternRoutes(context),
     ...bundleRoutes(context),
     route(
-      {
-        method: 'put',
-        path: '/admin/support',
-        summary: 'Set the support details',
-        access,
-        body: support,
-        reply: support,
-      },
-      async ({ body }) => {
-        await supportDetails.write(context.db, body);
-        return body;
-      },
+      { ...put, path: '/admin/support', summary: 'Set the support details', body: support, reply: support },
+      ({ body }) => supportDetails.write(context.db, body).then(() => body),
+    ),
+    route(
+      { ...put, path: '/admin/notices', summary: 'Set or clear the notices', body: notices, reply: notices },
+      ({ body }) => shopNotices.write(context.db, body).then(() => body),
     ),
     route(
       { method: 'get', path: '/admin/metrics', summary: 'Prometheus metrics of this process', access },

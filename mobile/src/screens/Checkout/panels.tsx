@@ -68,13 +68,11 @@ export function MethodPanel({ checkout, quote }: Props) {
 }
 
 export function CardPanel({ checkout: { cardForm } }: Props) {
-  const isSample = useConfig().data?.isSample;
+  const notice = useConfig().data?.notices.payment;
   const digits = { control: cardForm.control, inputMode: 'numeric', autoCorrect: false } as const;
   return (
     <Panel title="Card">
-      {isSample && (
-        <Notice message="This is a sample shop. Pay with 4242 4242 4242 4242, any future date and any code." />
-      )}
+      {!!notice && <Notice message={notice} />}
       <FormField {...digits} name="number" label="Card number" autoComplete="cc-number" />
       <Row wrap gap="md" style={fieldPair.row}>
         <FormField

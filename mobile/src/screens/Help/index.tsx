@@ -85,9 +85,7 @@ export function HelpScreen() {
             />
           </>
         )}
-        {data?.isSample && (
-          <Notice message="This is a sample shop. Nobody answers these, and nothing is charged or shipped." />
-        )}
+        {!!data?.notices.general && <Notice message={data.notices.general} />}
       </ScrollBody>
     </Screen>
   );

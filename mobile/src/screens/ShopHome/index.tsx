@@ -36,7 +36,7 @@ function ShopSearch() {
 
 export function ShopHomeScreen() {
   const project = useProjects().find(({ status }) => status === 'active');
-  const isSample = useConfig().data?.isSample;
+  const notice = useConfig().data?.notices.general;
   const bundles = useBundles();
   const showsSaved = useShowsSaved(!!bundles.data, bundles);
 
@@ -55,9 +55,9 @@ export function ShopHomeScreen() {
         <CraftTiles />
         <BundleShelf />
         <HouseShelf />
-        {isSample && (
+        {!!notice && (
           <Text variant="small" tone="muted" center>
-            This is a sample shop. Nothing is charged or shipped.
+            {notice}
           </Text>
         )}
       </ScrollBody>
