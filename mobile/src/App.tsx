@@ -1,4 +1,4 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import { ToastHost } from './components/ToastHost';
 import { launch, type Launched } from './launch';
 import { Navigation } from './navigation/Navigation';
 import { afterFirstScreen } from './platform/startup';
-import { persistOptions, queryClient } from './services/queryClient';
+import { queryClient } from './services/queryClient';
 import { SchemeProvider } from './theme';
 
 export function App() {
@@ -19,15 +19,15 @@ export function App() {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <QueryClientProvider client={queryClient}>
         <SchemeProvider>
           <ErrorBoundary onReset={() => setLaunched({})}>
-            {launched && <Navigation initialState={launched.resumed} />}
+            {launched && <Navigation {...launched} />}
           </ErrorBoundary>
           <ToastHost />
         </SchemeProvider>
         <StatusBar style="auto" />
-      </PersistQueryClientProvider>
+      </QueryClientProvider>
     </SafeAreaProvider>
   );
 }

@@ -4,23 +4,24 @@ import { watchReducedMotion } from './hooks/useReducedMotion';
 import { projectToResume, workspaceState } from './navigation/linking';
 import { loadMakerScreens } from './navigation/screens';
 import { prepareFirstScreen } from './platform/startup';
-import { connectQueries } from './services/queryClient';
+import { connectQueries, restoreQueries } from './services/queryClient';
 import { restorePattern } from './shelf/texts';
 import { startShelfUpkeep } from './shelf/upkeep';
 import { startCartSync } from './stores/cart';
 import { watchNetwork } from './stores/network';
-import { restorePreferences } from './stores/preferences';
+import { restorePreferences, usePreferences } from './stores/preferences';
 import { restoreSession } from './stores/session';
 import { startProjectSync } from './sync/start';
 
-export type Launched = { resumed?: InitialState };
+export type Launched = { link?: string | null; resumed?: InitialState };
 
 async function startStores(): Promise<void> {
   const prepared = prepareFirstScreen();
   watchNetwork();
   watchReducedMotion();
   connectQueries();
-  await Promise.all([restoreSession(), restorePreferences()]);
+  await Promise.all([restoreSession(), restorePreferences(), restoreQueries()]);
+  if (usePreferences.getState().openProject) void loadMakerScreens();
   startCartSync();
   startShelfUpkeep();
   await Promise.all([prepared, startProjectSync()]);
@@ -35,7 +36,7 @@ export const start = () => (started ??= startStores());
 export async function launch(): Promise<Launched> {
   const [link] = await Promise.all([getInitialURL(), start()]);
   const open = projectToResume(link);
-  if (!open) return {};
+  if (!open) return { link };
   await Promise.all([loadMakerScreens(), restorePattern(open.userId, open.patternId)]);
   return { resumed: workspaceState(open.projectId) };
 }

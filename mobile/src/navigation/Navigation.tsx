@@ -4,12 +4,12 @@ import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
   NavigationContainer,
-  type InitialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SHOP_NAME } from '../config';
+import type { Launched } from '../launch';
 import { setPreferences, usePreferences } from '../stores/preferences';
 import { useSession } from '../stores/session';
 import { useColors, useScheme } from '../theme';
@@ -52,7 +52,7 @@ function signInWhenExpired() {
   if (route && !ROUTES[route.name].needsUser) container.navigate('Main', { screen: 'SignIn' });
 }
 
-export function Navigation({ initialState }: { initialState?: InitialState }) {
+export function Navigation({ link, resumed }: Launched) {
   const colors = useColors();
   const { width } = useWindowDimensions();
   const expired = useSession((session) => session.status === 'expired');
@@ -69,8 +69,9 @@ export function Navigation({ initialState }: { initialState?: InitialState }) {
     <NavigationContainer
       ref={container}
       theme={theme}
-      linking={linking}
-      initialState={initialState}
+      // Left to ask for the link itself, it draws nothing meanwhile and gives up after 150 ms.
+      linking={{ ...linking, getInitialURL: () => link }}
+      initialState={resumed}
       documentTitle={{ formatter: () => SHOP_NAME }}
       onReady={rememberOpenProject}
       onStateChange={rememberOpenProject}

@@ -1,5 +1,5 @@
 import { type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native';
-import { createURL, getInitialURL, parse } from 'expo-linking';
+import { createURL, parse } from 'expo-linking';
 import { Platform } from 'react-native';
 import { usePreferences } from '../stores/preferences';
 import { getProject } from '../stores/projects';
@@ -14,8 +14,6 @@ const paths = Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) =
 
 export const linking: LinkingOptions<Root> = {
   prefixes: [createURL('/')],
-  // The default gives up after 150 ms, which loses the link on a slow cold start.
-  getInitialURL,
   config: { path: BASE || undefined, screens: { Main: { screens: paths } } },
 };
 

@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { deviceKey } from '../storage/keys';
 import { useOnline } from '../stores/network';
@@ -50,7 +55,8 @@ function firstPage(data: unknown): unknown {
   return pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : data;
 }
 
-export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+const persistOptions: PersistQueryClientOptions = {
+  queryClient,
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: deviceKey('queries'),
@@ -63,6 +69,13 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
   },
 };
+
+/** Reads the saved answers, so that the first render shows them, and saves later ones. */
+export async function restoreQueries(): Promise<void> {
+  // A cache that cannot be read has been dropped, and is fetched again.
+  await persistQueryClientRestore(persistOptions).catch(() => {});
+  persistQueryClientSubscribe(persistOptions);
+}
 
 /** Refetches on reconnect and focus, and drops an account's answers when it signs out. */
 export function connectQueries(): void {
