@@ -55,6 +55,8 @@ await main(async () => {
     env: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // Every screen comes with the first bundle, so the app can be tried with no connection.
+      EXPO_NO_METRO_LAZY: '1',
       ...env,
       EXPO_PUBLIC_API_URL: apiUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: address,
