@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, byId, byText, expectAccessible, signIn } from './support/steps';
+import { button, byId, byText, expectAccessible, signIn, startProject } from './support/steps';
 import { beginProject, expectCount, highlight, lineReading, setTextSize, tap } from './support/workspace';
 
 const WHOLLY = { ratio: 0.99 };
@@ -30,8 +30,11 @@ test('Acceptance 8: reader state', async ({ page, newMaker }) => {
   await expect(highlighted(page)).toBeInViewport(WHOLLY);
   await expect(highlighted(page).locator('div').first()).toHaveCSS('font-size', '24px');
   await expectCount(page, 0);
+
+  await startProject(page);
+  await byId(page, 'tab-read').click();
   await button(page, 'Text size').click();
-  await expectAccessible(page);
+  await expect(byId(page, 'text-size')).toHaveText('24 pt');
 });
 
 test('from 12 to 32 pt, rotated and on another device, the line stays in view', async ({

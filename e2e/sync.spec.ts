@@ -10,18 +10,13 @@ import {
   submitSignIn,
   untilInstalled,
 } from './support/steps';
+import { expectCount, tap } from './support/workspace';
 
 const TABLET = { viewport: { width: 820, height: 1180 } };
 
-const expectCount = (page, count) => expect(byId(page, 'counter-value').first()).toHaveText(String(count));
 const expectStatus = (page, status) => expect(byText(page, new RegExp(`· ${status}$`))).toBeVisible();
 const setOffline = (page, offline) => page.context().setOffline(offline);
 const comeToFront = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-
-async function press(page, testId, times) {
-  const { x, y, width, height } = await byId(page, testId).boundingBox();
-  for (let presses = 0; presses < times; presses++) await page.mouse.click(x + width / 2, y + height / 2);
-}
 
 async function reconnect(page) {
   await setOffline(page, false);
@@ -67,7 +62,7 @@ async function begin(page, newMaker) {
 
 test('50 fast taps, killed inside the sync delay, reopen at 50', async ({ page, newMaker }) => {
   const { path, onServer } = await begin(page, newMaker);
-  await press(page, 'counter-add', 50);
+  await tap(page, 50);
   const reopened = await killAndOpen(page, path);
   await expectCount(reopened, 50);
   await expectStatus(reopened, 'Saved on this device');
@@ -80,7 +75,7 @@ test('rows counted offline upload after a restart, without the project being ope
 }) => {
   const { onServer } = await begin(page, newMaker);
   await setOffline(page, true);
-  await press(page, 'counter-add', 12);
+  await tap(page, 12);
   const reopened = await killAndOpen(page, '/app/library');
   await expect(byId(reopened, 'library-item')).toBeVisible();
   await setOffline(reopened, false);
@@ -93,13 +88,13 @@ test('a stale tablet that only scrolls erases nothing, and ripping back syncs', 
   newDevice,
 }) => {
   const { openOn, onServer } = await begin(phone, newMaker);
-  await press(phone, 'counter-add', 40);
+  await tap(phone, 40);
   await expectStatus(phone, 'Synced');
   const tablet = await openOn(await newDevice(TABLET));
   await expectCount(tablet, 40);
   await setOffline(tablet, true);
 
-  await press(phone, 'counter-add', 20);
+  await tap(phone, 20);
   await expectStatus(phone, 'Synced');
   await byId(tablet, 'tab-read').click();
   await tablet.mouse.move(600, 600);
@@ -110,7 +105,7 @@ test('a stale tablet that only scrolls erases nothing, and ripping back syncs', 
   await expect.poll(async () => (await onServer()).readScroll).toBeGreaterThan(0);
   expect(await onServer()).toMatchObject({ counterValue: 60, lastTab: 'read', conflicts: [] });
 
-  await press(phone, 'counter-subtract', 8);
+  await tap(phone, 8, 'counter-subtract');
   await expect.poll(onServer).toMatchObject({ counterValue: 52 });
   await comeToFront(tablet);
   await expectCount(tablet, 52);
@@ -124,8 +119,8 @@ test('when both devices count, the newer wins and one tap takes the other', asyn
   const { openOn } = await begin(phone, newMaker);
   const tablet = await openOn(await newDevice(TABLET));
   await Promise.all([setOffline(phone, true), setOffline(tablet, true)]);
-  await press(phone, 'counter-add', 9);
-  await press(tablet, 'counter-add', 4);
+  await tap(phone, 9);
+  await tap(tablet, 4);
   await reconnect(tablet);
   await reconnect(phone);
 
@@ -168,7 +163,7 @@ test('a 401 keeps counts, notes and the PDF', async ({ page, newMaker }) => {
   await byId(page, 'tab-notes').click();
   await writeNote(page, 'note-add', 'Unsent note');
   await byId(page, 'tab-counter').click();
-  await press(page, 'counter-add', 7);
+  await tap(page, 7);
 
   // A change of password ends every other session.
   const password = 'a-new-password';
@@ -196,7 +191,7 @@ test('signing out with unsent work says so, hides it from the next user, and kee
     .route('**/projects/*', (route) =>
       route.request().method() === 'PUT' ? route.abort() : route.continue(),
     );
-  await press(page, 'counter-add', 5);
+  await tap(page, 5);
 
   async function signOut(warning) {
     await page.goto('/app/account');
@@ -226,9 +221,9 @@ test('two tabs of one browser share their unsent rows', async ({ page, newMaker,
   await second.goto(path);
   await expectStatus(second, 'Synced');
   await setOffline(page, true);
-  await press(page, 'counter-add', 3);
+  await tap(page, 3);
   await expectCount(second, 3);
-  await press(second, 'counter-add', 2);
+  await tap(second, 2);
   await expectCount(page, 5);
   await reconnect(page);
   expect(await onServer()).toMatchObject({ counterValue: 5, conflicts: [] });

@@ -10,9 +10,9 @@ export async function beginProject(page, newMaker, { patternId = 'fernhill-sweat
   return { maker, projectId };
 }
 
-export async function tap(page, times = 1) {
-  await byId(page, 'counter-add').click({ trial: true });
-  const { x, y, width, height } = await byId(page, 'counter-add').boundingBox();
+export async function tap(page, times = 1, testId = 'counter-add') {
+  await byId(page, testId).click({ trial: true });
+  const { x, y, width, height } = await byId(page, testId).boundingBox();
   for (let done = 0; done < times; done += 1) await page.mouse.click(x + width / 2, y + height / 2);
 }
 

@@ -134,7 +134,7 @@ export function wound(look: Look, rx: number, ry: number, shoulders = 0): string
 export const bareBall = (look: Look, radius: number) =>
   pool(radius * 0.14, radius * 0.5, radius * 1.2, radius * 0.8) + wound(look, radius, radius);
 
-export const ball = (look: Look) =>
+const ball = (look: Look) =>
   place(
     0,
     -40,
@@ -143,7 +143,7 @@ export const ball = (look: Look) =>
       wound(look, 325, 315),
   );
 
-export const skein = (look: Look, label: Label) =>
+const skein = (look: Look, label: Label) =>
   pool(40, 40, 340, 510) + wound(look, 245, 440, 0.42) + band(label, 252, 190);
 
 /** The side of a cake or cone: turns that cross in a lattice. */
@@ -197,7 +197,7 @@ function crown(look: Look, radius: number, hole: number): string {
   );
 }
 
-export const cake = (look: Look, label: Label) =>
+const cake = (look: Look, label: Label) =>
   tail(look, [250, 250, 520, 400, 0, 400, -220, 470]) +
   crossWound(look, 305, 305, 420, 420) +
   place(0, -210, crown(look, 305, 56)) +

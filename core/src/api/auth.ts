@@ -27,7 +27,7 @@ const typedPassword = z
   );
 
 const newPassword = typedPassword.min(8, 'Use 8 characters or more.');
-export const displayName = requiredText('your name', 60);
+const displayName = requiredText('your name', 60);
 
 export const user = z.object({
   id: z.uuid(),

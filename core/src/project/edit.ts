@@ -25,7 +25,7 @@ export type Edit = Change & Stamp;
 export const stampKey = ({ kind, id }: Pick<Change, 'kind' | 'id'>) =>
   kind === 'fields' ? id : `${kind}:${id}`;
 
-export const covers = (marks: readonly Mark[], [writer, revision]: Mark) =>
+const covers = (marks: readonly Mark[], [writer, revision]: Mark) =>
   marks.some((mark) => mark[0] === writer && mark[1] >= revision);
 
 /** Whether an edit was made in knowledge of the value that it replaces. If so, no clock is consulted. */

@@ -14,8 +14,7 @@ export type Place = {
 /** All that a tap moves, and an undo takes back. */
 export type Position = Place & { counterValue: number };
 
-export type View = {
-  lastTab: WorkspaceTab;
+export type ReaderView = {
   readScroll: number;
   /** The line at the top of the reader, which outlasts a change of text size or device. */
   readAnchorLineId: string | null;
@@ -26,21 +25,22 @@ export type View = {
   pdfZoom: number;
   /** The ruler's place as a fraction of the height, or null when it is put away. */
   pdfRuler: number | null;
-  lastOpenedAt: string;
 };
 
-export const VIEW_FIELDS: readonly (keyof View)[] = [
-  'lastTab',
-  'readScroll',
-  'readAnchorLineId',
-  'textSize',
-  'showAllSizes',
-  'showPdf',
-  'pdfPage',
-  'pdfZoom',
-  'pdfRuler',
-  'lastOpenedAt',
-];
+export const FIRST_VIEW: ReaderView = {
+  readScroll: 0,
+  readAnchorLineId: null,
+  textSize: DEFAULT_TEXT_SIZE,
+  showAllSizes: false,
+  showPdf: false,
+  pdfPage: 1,
+  pdfZoom: 1,
+  pdfRuler: null,
+};
+
+export type View = ReaderView & { lastTab: WorkspaceTab; lastOpenedAt: string };
+
+export const VIEW_FIELDS = ['lastTab', ...Object.keys(FIRST_VIEW), 'lastOpenedAt'] as readonly (keyof View)[];
 
 export type Settings = {
   name: string;
@@ -119,14 +119,7 @@ export function blankProject(start: ProjectStart): Project {
     linePct: 0,
     progressPct: 0,
     lastTab: 'counter',
-    readScroll: 0,
-    readAnchorLineId: null,
-    textSize: DEFAULT_TEXT_SIZE,
-    showAllSizes: false,
-    showPdf: false,
-    pdfPage: 1,
-    pdfZoom: 1,
-    pdfRuler: null,
+    ...FIRST_VIEW,
     lastOpenedAt: start.createdAt,
     counterTarget: null,
     counterLabel: 'row',

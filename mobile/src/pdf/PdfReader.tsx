@@ -8,13 +8,13 @@ import { MAX_ZOOM, MIN_ZOOM, type FromViewer, type PdfView, type ToViewer } from
 import { Ruler } from './Ruler';
 import { ViewerFrame } from './ViewerFrame';
 
-export type ReaderView = PdfView & { ruler: number | null };
+type RuledView = PdfView & { ruler: number | null };
 
 type Props = {
   viewer: string;
   file: string;
-  view: ReaderView;
-  onViewChange: (view: ReaderView) => void;
+  view: RuledView;
+  onViewChange: (view: RuledView) => void;
   onFailure: (failure: 'damaged' | 'crashed') => void;
 };
 

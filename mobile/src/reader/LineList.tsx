@@ -1,6 +1,6 @@
 import type { ReadLine } from '@yarn-shop/core/pattern/types';
 import { findLine } from '@yarn-shop/core/project/follow';
-import type { Note } from '@yarn-shop/core/project/project';
+import type { Note, ReaderView } from '@yarn-shop/core/project/project';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { haptic } from '../platform/haptics';
@@ -12,7 +12,6 @@ import { RowContext, Rows } from './Rows';
 import { useSheets } from './sheets';
 import { useAnchoredScroll, type Side } from './useAnchoredScroll';
 import type { ReaderGuide } from './guide';
-import type { ReaderView } from './view';
 
 export type LineListHandle = { show: (index: number, atEyeLevel: boolean) => void };
 

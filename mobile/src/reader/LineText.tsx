@@ -17,7 +17,7 @@ type Props = ComponentProps<typeof Text> & {
   search?: RegExp | null;
 };
 
-export const lineHeightFor = (size: number) => Math.round(size * 1.42);
+const lineHeightFor = (size: number) => Math.round(size * 1.42);
 
 /** A line of a pattern, with the chosen size's numbers in bold. */
 export const LineText = memo(function LineText({

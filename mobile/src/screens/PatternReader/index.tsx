@@ -1,6 +1,7 @@
 import type { OwnedPattern } from '@yarn-shop/core/api/library';
 import type { ReadLine } from '@yarn-shop/core/pattern/types';
 import { findLine } from '@yarn-shop/core/project/follow';
+import { FIRST_VIEW, type ReaderView } from '@yarn-shop/core/project/project';
 import { useCallback } from 'react';
 import { Announcer } from '../../components/Announcer';
 import { Button } from '../../components/Button';
@@ -17,7 +18,6 @@ import { Reader } from '../../reader/Reader';
 import { SheetHost, useSheets } from '../../reader/sheets';
 import { SizeButton } from '../../reader/SizeButton';
 import { guideFor } from '../../reader/guide';
-import { FIRST_VIEW, type ReaderView } from '../../reader/view';
 import { useKept } from '../../stores/kept';
 import { space } from '../../theme';
 

@@ -4,20 +4,16 @@ import type { Project } from '@yarn-shop/core/project/project';
 import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Screen, ScrollBody } from '../../components/Screen';
-import { Notice, SkeletonRows, StateCard } from '../../components/States';
+import { SkeletonRows, StateCard } from '../../components/States';
 import { useLibrary } from '../../hooks/useLibrary';
 import { usePattern } from '../../hooks/usePattern';
 import { useAppNavigation } from '../../navigation/routes';
 import { guideFor } from '../../reader/guide';
-import {
-  dismissStorageProblem,
-  useProjects,
-  useProjectsLoaded,
-  useStorageProblem,
-} from '../../stores/projects';
+import { useProjects, useProjectsLoaded, useStorageProblem } from '../../stores/projects';
 import { COLUMN, motion, space, themedStyles } from '../../theme';
 import { ProjectCard } from './ProjectCard';
 import { ProjectMenu } from './ProjectMenu';
+import { StorageNotice } from './StorageNotice';
 
 /** The latest project is nearly always the one opened next, so its pattern is read while the maker looks. */
 function ReadAhead({ project: { patternId, size } }: { project: Project }) {
@@ -82,11 +78,7 @@ export function ProjectsScreen() {
     <Screen title="Projects">
       {problem && (
         <View style={styles.item}>
-          <Notice
-            tone="error"
-            message={problem}
-            actions={[{ label: 'Dismiss', onPress: dismissStorageProblem }]}
-          />
+          <StorageNotice problem={problem} />
         </View>
       )}
       {focused && <ProjectList />}

@@ -5,12 +5,12 @@ import { CorrectionNotice } from '../../reader/Correction';
 import {
   changeCount,
   dismissConflict,
-  dismissStorageProblem,
   takeOtherCount,
   useCountConflict,
   useStorageProblem,
 } from '../../stores/projects';
 import { space, themedStyles } from '../../theme';
+import { StorageNotice } from '../Projects/StorageNotice';
 import { useField, useSpot, useWorkspace } from './context';
 import { timeOf } from './wording';
 
@@ -56,13 +56,7 @@ export function Notices() {
   const conflict = useCountConflict(projectId);
   const displaced = useSpot()?.displaced;
   const notice =
-    (problem && (
-      <Notice
-        tone="error"
-        message={problem}
-        actions={[{ label: 'Dismiss', onPress: dismissStorageProblem }]}
-      />
-    )) ||
+    (problem && <StorageNotice problem={problem} />) ||
     (conflict && <ConflictNotice />) ||
     (displaced && <DisplacedNotice />) ||
     (pattern && linesBefore && <CorrectionNotice pattern={pattern} linesBefore={linesBefore} />);

@@ -1,5 +1,5 @@
 import type { ReadLine } from '@yarn-shop/core/pattern/types';
-import type { Note } from '@yarn-shop/core/project/project';
+import type { Note, ReaderView } from '@yarn-shop/core/project/project';
 import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { Row } from '../../../components/Layout';
@@ -8,7 +8,6 @@ import { PatternMissing } from '../../../reader/PatternMissing';
 import { Reader } from '../../../reader/Reader';
 import { useSheets } from '../../../reader/sheets';
 import { useKeys } from '../../../reader/useKeys';
-import type { ReaderView } from '../../../reader/view';
 import { updateProject } from '../../../stores/projects';
 import { themedStyles } from '../../../theme';
 import { useField, usePinnedNotes, useSpot, useWorkspace } from '../context';

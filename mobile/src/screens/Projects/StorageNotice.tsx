@@ -1,0 +1,8 @@
+import { Notice } from '../../components/States';
+import { dismissStorageProblem } from '../../stores/projects';
+
+export function StorageNotice({ problem }: { problem: string }) {
+  return (
+    <Notice tone="error" message={problem} actions={[{ label: 'Dismiss', onPress: dismissStorageProblem }]} />
+  );
+}
