@@ -1,22 +1,24 @@
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 
-const clock = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', second: '2-digit' });
-const calendar = new Intl.DateTimeFormat(undefined, {
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-});
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+
+/** The first formatter is slow to make, and a launch into the counter needs none. */
+function formatter(options: Intl.DateTimeFormatOptions) {
+  let made: Intl.DateTimeFormat | undefined;
+  return (instant: string) =>
+    (made ??= new Intl.DateTimeFormat(undefined, options)).format(new Date(instant));
+}
+
+const clockTime = formatter({ ...TIME, second: '2-digit' });
+export const dayAndTime = formatter({ ...TIME, month: 'short', day: 'numeric' });
 
 export const stepLabel = (label: readonly string[]) => label.join(' · ');
 
-export const dayAndTime = (instant: string) => calendar.format(new Date(instant));
-
 /** Today's times have seconds, which tell a row from a slip of the thumb. */
 export function timeOf(instant: string): string {
-  const date = new Date(instant);
-  return (date.toDateString() === new Date().toDateString() ? clock : calendar).format(date);
+  const isToday = new Date(instant).toDateString() === new Date().toDateString();
+  return (isToday ? clockTime : dayAndTime)(instant);
 }
 
 export function timeSince(instant: string, now: number): string {
