@@ -35,7 +35,7 @@ const SUPPORT = {
 
 const NOTICES = {
   general: 'This is a sample shop. Nothing is charged or shipped, and nobody answers.',
-  payment: 'This is a sample shop. Pay with 4242 4242 4242 4242, any future date and any code.',
+  payment: 'This is a sample shop. For the card, type 4242 four times, any future date and any code.',
 };
 
 /** Typesets a pattern into `folder` and returns its row. */
