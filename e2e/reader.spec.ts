@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
-import { button, byId, byText, expectAccessible, signIn, startProject } from './support/steps';
+import { button, byId, byText, expectAccessible, signIn, startProject, untilStill } from './support/steps';
 import { beginProject, expectCount, highlight, lineReading, setTextSize, tap } from './support/workspace';
 
 const WHOLLY = { ratio: 0.99 };
@@ -60,6 +61,30 @@ test('from 12 to 32 pt, rotated and on another device, the line stays in view', 
   await expect(highlighted(tablet)).toBeInViewport({ ratio: 0.9 });
   await expect(byId(tablet, 'instruction')).toContainText('Set-up rnd');
   await expectAccessible(tablet);
+});
+
+test('the reader opens at a line deep in the pattern, at any text size', async ({ page, newMaker }) => {
+  const maker = await newMaker();
+  await signIn(page, maker);
+  for (const [textSize, line] of [
+    [12, 201],
+    [18, 100],
+    [32, 166],
+    [32, 187],
+  ]) {
+    const id = randomUUID();
+    const saved = {
+      highlightLineId: `l${line}`,
+      textSize,
+      lastTab: 'read',
+      updatedAt: new Date().toISOString(),
+    };
+    await maker.api.put(`/projects/${id}`, { patternId: 'fernhill-sweater', size: 'M', ...saved });
+    await page.goto(`/app/projects/${id}`);
+    await expect(byId(page, 'line-number')).toContainText(`Line ${line} of`);
+    await untilStill(page);
+    await expect(highlighted(page)).toBeInViewport({ ratio: 0.9 });
+  }
 });
 
 test('the scroll is kept by its line, until counting moves the highlighter', async ({ page, newMaker }) => {

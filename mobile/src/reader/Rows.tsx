@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReadLine } from '@yarn-shop/core/pattern/types';
-import { createContext, memo, useContext } from 'react';
+import { createContext, memo, useContext, useEffect, useMemo, useState } from 'react';
 import { space } from '../theme';
 import { LineRow, type RowProps } from './LineRow';
 import type { Scroller } from './useAnchoredScroll';
@@ -13,6 +13,7 @@ function Row({ line }: { line: ReadLine }) {
   return propsFor && <LineRow {...propsFor(line)} />;
 }
 
+const afterPaint = (run: () => void) => requestAnimationFrame(() => setTimeout(run));
 const idOf = (line: ReadLine) => line.id;
 const renderRow = ({ item }: { item: ReadLine }) => <Row line={item} />;
 const PADDING = { paddingBottom: 3 * space.xxxl };
@@ -29,20 +30,27 @@ type Props = {
 
 export const Rows = memo(function Rows({ lines, scroller, scrollEnabled, layoutKey }: Props) {
   const { attach, opened, scrolled, yieldToMaker } = scroller;
+  // FlashList finds an initial index by guessed heights, and draws many wrong lines on the way. So the
+  // list begins at its first line on show, and those above are added once that has been painted.
+  const [from, setFrom] = useState<number | null>(scroller.firstIndex);
+  const data = useMemo(() => (from ? lines.slice(from) : lines), [lines, from]);
+  useEffect(() => {
+    if (from === null) void opened();
+  }, [from, opened]);
   return (
     <FlashList
       ref={attach}
       testID="pattern-text"
-      data={lines}
+      data={data}
       extraData={layoutKey}
       keyExtractor={idOf}
       renderItem={renderRow}
-      initialScrollIndex={scroller.firstIndex}
+      drawDistance={from === null ? 250 : 0}
       overrideProps={FIRST_DRAW}
       scrollEnabled={scrollEnabled}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={PADDING}
-      onLoad={opened}
+      onLoad={() => afterPaint(() => setFrom(null))}
       onScroll={scrolled}
       onScrollBeginDrag={yieldToMaker}
     />

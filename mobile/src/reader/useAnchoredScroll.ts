@@ -8,7 +8,7 @@ const REST_MS = 150;
 /** How far down the view the highlighter is put, which leaves the lines that lead up to it on show. */
 const EYE_LEVEL = 0.3;
 /** How many lines show above the highlighter when the list opens at it. */
-const LEAD_IN = 2;
+const LEAD_IN = 1;
 
 const roomAbove = ({ view, height }: { view: number; height: number }) =>
   Math.max(0, Math.min(view * EYE_LEVEL, view - height));
@@ -31,9 +31,13 @@ type Inputs = {
  * stays in view if it was, and otherwise the top line stays at the top.
  */
 function createScroller(startTop: number | undefined, first: Inputs) {
+  const firstIndex = startTop ?? Math.max(0, (first.current ?? 0) - LEAD_IN);
+  let mounted: List | null = null;
+  let isOpen = false;
+  /** Set once the list holds every line, since its indexes differ until then. */
   let list: List | null = null;
   let inputs = first;
-  let rest = { top: startTop ?? 0, following: startTop === undefined };
+  let rest = { top: firstIndex, following: startTop === undefined };
   let pending: { timer: ReturnType<typeof setTimeout>; commit: () => void } | undefined;
   /** The jump under way. What it scrolls past says nothing of where the maker wants to be. */
   let jumping: object | undefined;
@@ -51,8 +55,8 @@ function createScroller(startTop: number | undefined, first: Inputs) {
     return frame.bottom <= 1 ? 'above' : frame.top >= frame.view - 1 ? 'below' : null;
   }
 
-  /** Lines far away have guessed heights, so the jump is made again once those on show are measured. */
-  async function jump(index: number, atEyeLevel: boolean) {
+  /** Made twice, since lines far away have guessed heights. False if something else took over. */
+  async function jump(index: number, atEyeLevel: boolean): Promise<boolean> {
     const mine = (jumping = {});
     for (let pass = 0; pass < 2 && mine === jumping; pass += 1) {
       const frame = frameOf(index);
@@ -63,11 +67,12 @@ function createScroller(startTop: number | undefined, first: Inputs) {
       if (pass > 0 && (distance < 1 || distance > frame.view)) break;
       await list?.scrollToIndex({ index, viewOffset: -room, animated: false });
     }
-    if (mine !== jumping) return;
+    if (mine !== jumping) return false;
     jumping = undefined;
     const away = sideOf(inputs.current);
     rest.following = inputs.current !== undefined && !away;
     inputs.onAway(away);
+    return true;
   }
 
   function reveal(animated: boolean) {
@@ -93,8 +98,11 @@ function createScroller(startTop: number | undefined, first: Inputs) {
   }
 
   return {
-    firstIndex: startTop ?? Math.max(0, (first.current ?? 0) - LEAD_IN),
-    attach: (attached: List | null) => void (list = attached),
+    firstIndex,
+    attach(attached: List | null) {
+      mounted = attached;
+      list = isOpen ? attached : null;
+    },
     update: (latest: Inputs) => void (inputs = latest),
     reveal,
     yieldToMaker: () => void (jumping = undefined),
@@ -125,9 +133,11 @@ function createScroller(startTop: number | undefined, first: Inputs) {
       else void jump(rest.top, false);
     },
 
-    opened() {
-      if (rest.following) reveal(false);
-      else void jump(rest.top, false);
+    async opened() {
+      isOpen = true;
+      list = mounted;
+      const { top, following } = rest;
+      if ((await jump(top, false)) && following) reveal(false);
     },
 
     /** The view has grown or shrunk, and the lines are as they were. */

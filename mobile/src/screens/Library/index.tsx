@@ -3,6 +3,7 @@ import { librarySearch } from '@yarn-shop/core/catalog/librarySearch';
 import type { Craft } from '@yarn-shop/core/catalog/terms';
 import { counted } from '@yarn-shop/core/wording';
 import { useMemo, useState } from 'react';
+import { Announcer } from '../../components/Announcer';
 import { SearchField } from '../../components/Field';
 import { Column, Row } from '../../components/Layout';
 import { Screen, ScrollBody } from '../../components/Screen';
@@ -40,6 +41,7 @@ function SearchableLibrary({ items }: { items: LibraryItem[] }) {
         </Row>
         <LibraryChips craft={craft} onCraft={setCraft} />
       </Column>
+      <Announcer message={counted(found.length, 'pattern')} />
       {found.length > 0 ? (
         <LibraryList items={found} />
       ) : (
