@@ -63,7 +63,7 @@ export function ScrollBody({ children, onRefresh, refreshing = false }: BodyProp
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useStyles().body}
+      contentContainerStyle={BODY}
       refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
     >
       {children}
@@ -82,11 +82,13 @@ export function ActionBar({ children }: { children: ReactNode }) {
 
 const column = { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: space.lg } as const;
 
+/** The content of a `ScrollBody`, or of a list that takes its place. */
+export const BODY = { ...column, gap: space.lg, paddingTop: space.lg, paddingBottom: space.xxl };
+
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   offline: { padding: 6, backgroundColor: colors.ink },
-  body: { ...column, gap: space.lg, paddingTop: space.lg, paddingBottom: space.xxl },
   bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
   barColumn: { ...column, gap: space.sm, paddingVertical: space.md },
 }));

@@ -29,6 +29,7 @@ export function ColorPicker({ label, variants, chosenId, onChoose, needed = 1 }:
         return (
           <Press
             key={variant.id}
+            quiet
             role="radio"
             aria-checked={chosen}
             onPress={() => onChoose(variant)}

@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { LibraryItem } from '@yarn-shop/core/api/library';
 import { memo, useCallback, useMemo } from 'react';
+import { View } from 'react-native';
+import { StateCard } from '../../components/States';
 import { useGrid } from '../../hooks/useGrid';
 import { useAppNavigation } from '../../navigation/routes';
 import { textFiles } from '../../shelf/names';
@@ -11,9 +13,12 @@ import { space } from '../../theme';
 import { LibraryCard } from './LibraryCard';
 
 const PADDING = { paddingHorizontal: space.lg - space.md / 2, paddingBottom: space.xl };
+const AROUND_CARD = { padding: space.md / 2 };
 const UNANCHORED = { disabled: true };
 
-export const LibraryList = memo(function LibraryList({ items }: { items: LibraryItem[] }) {
+type Props = { items: LibraryItem[]; onClear: () => void };
+
+export const LibraryList = memo(function LibraryList({ items, onClear }: Props) {
   const navigation = useAppNavigation();
   const covers = usePreferences((preferences) => preferences.libraryView === 'covers');
   const { columns, cardWidth } = useGrid();
@@ -48,6 +53,16 @@ export const LibraryList = memo(function LibraryList({ items }: { items: Library
       data={items}
       numColumns={covers ? columns : 1}
       renderItem={renderItem}
+      ListEmptyComponent={
+        <View style={AROUND_CARD}>
+          <StateCard
+            icon="search"
+            title="No patterns match"
+            message="Try part of a title or a designer's name."
+            action={{ label: 'Show all patterns', onPress: onClear }}
+          />
+        </View>
+      }
       drawDistance={120}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"

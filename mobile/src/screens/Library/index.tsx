@@ -2,7 +2,7 @@ import type { LibraryItem } from '@yarn-shop/core/api/library';
 import { librarySearch } from '@yarn-shop/core/catalog/librarySearch';
 import type { Craft } from '@yarn-shop/core/catalog/terms';
 import { counted } from '@yarn-shop/core/wording';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Announcer } from '../../components/Announcer';
 import { SearchField } from '../../components/Field';
 import { Column, Row } from '../../components/Layout';
@@ -21,10 +21,10 @@ function SearchableLibrary({ items }: { items: LibraryItem[] }) {
   const [craft, setCraft] = useState<Craft>();
   const search = useMemo(() => librarySearch(items, sort), [items, sort]);
   const found = useMemo(() => search(query, craft), [search, query, craft]);
-  const clear = () => {
+  const clear = useCallback(() => {
     setQuery('');
     setCraft(undefined);
-  };
+  }, []);
 
   return (
     <>
@@ -42,18 +42,7 @@ function SearchableLibrary({ items }: { items: LibraryItem[] }) {
         <LibraryChips craft={craft} onCraft={setCraft} />
       </Column>
       <Announcer message={counted(found.length, 'pattern')} />
-      {found.length > 0 ? (
-        <LibraryList items={found} />
-      ) : (
-        <ScrollBody>
-          <StateCard
-            icon="search"
-            title="No patterns match"
-            message="Try part of a title or a designer's name."
-            action={{ label: 'Show all patterns', onPress: clear }}
-          />
-        </ScrollBody>
-      )}
+      <LibraryList items={found} onClear={clear} />
     </>
   );
 }

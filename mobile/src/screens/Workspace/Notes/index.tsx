@@ -1,13 +1,13 @@
 import { findLine } from '@yarn-shop/core/project/follow';
 import type { Note } from '@yarn-shop/core/project/project';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button, IconButton } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Card, Row } from '../../../components/Layout';
 import { Press } from '../../../components/Press';
-import { ActionBar, ScrollBody } from '../../../components/Screen';
+import { ActionBar, BODY } from '../../../components/Screen';
 import { StateCard } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useSheets } from '../../../reader/sheets';
@@ -103,6 +103,16 @@ function DraftCards() {
   });
 }
 
+function NoNotes() {
+  return (
+    <StateCard
+      icon="edit-3"
+      title="No notes yet"
+      message="Write down what you changed. Pin a note to a line, and it shows whenever you work that line."
+    />
+  );
+}
+
 export function NotesTab() {
   const styles = useStyles();
   const { show } = useSheets();
@@ -110,19 +120,15 @@ export function NotesTab() {
   const drafting = Object.keys(useDrafts().drafts).length > 0;
   return (
     <View style={styles.fill}>
-      <ScrollBody>
-        <DraftCards />
-        {notes.map((note) => (
-          <NoteCard key={note.id} note={note} />
-        ))}
-        {notes.length === 0 && !drafting && (
-          <StateCard
-            icon="edit-3"
-            title="No notes yet"
-            message="Write down what you changed. Pin a note to a line, and it shows whenever you work that line."
-          />
-        )}
-      </ScrollBody>
+      <FlatList
+        data={notes}
+        renderItem={({ item }) => <NoteCard note={item} />}
+        initialNumToRender={5}
+        ListHeaderComponent={drafting ? DraftCards : null}
+        ListHeaderComponentStyle={styles.drafts}
+        ListEmptyComponent={drafting ? null : NoNotes}
+        contentContainerStyle={BODY}
+      />
       <ActionBar>
         <Button icon="plus" label="Add a note" testID="note-add" onPress={() => show(newNote())} />
       </ActionBar>
@@ -133,6 +139,7 @@ export function NotesTab() {
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   card: { paddingBottom: space.xs },
+  drafts: { gap: space.lg },
   draft: { borderStyle: 'dashed', borderColor: colors.outline },
   foot: { justifyContent: 'flex-end', marginRight: -space.sm },
   pin: {
