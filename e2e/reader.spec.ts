@@ -141,7 +141,7 @@ for (const [patternId, terms, meaning] of [
   test(`"dc" is explained in the pattern's ${terms} terms`, async ({ page, newMaker }) => {
     await beginReading(page, newMaker, { patternId, size: '' });
     await expect(byText(page, `Written in ${terms} terms`)).toBeVisible();
-    await highlighted(page).getByRole('button', { name: 'dc', exact: true }).first().click();
+    await highlighted(page).getByRole('link', { name: 'dc', exact: true }).first().click();
     await expect(byId(page, 'term-meaning')).toContainText(meaning);
   });
 }

@@ -17,6 +17,9 @@ type Props = ComponentProps<typeof Text> & {
   search?: RegExp | null;
 };
 
+/** A browser would break the line after a button, parting "K" from "1". A keyboard reaches terms through the line's details. */
+const TERM = { role: 'link', tabIndex: -1 } as const;
+
 const lineHeightFor = (size: number) => Math.round(size * 1.42);
 
 /** A line of a pattern, with the chosen size's numbers in bold. */
@@ -41,7 +44,7 @@ export const LineText = memo(function LineText({
         return (
           <Span
             key={start}
-            role={term && 'button'}
+            {...(term && TERM)}
             onPress={term && (() => sheets.show(<TermsSheet terms={terms} tapped={term} />))}
             style={[sized && styles.sized, term && styles.term, found && styles.found]}
           >
