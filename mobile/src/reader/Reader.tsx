@@ -8,6 +8,7 @@ import { space, themedStyles } from '../theme';
 import { Finder } from './Finder';
 import { LineList, type LineListHandle, type Lines } from './LineList';
 import { SectionsSheet } from './SectionsSheet';
+import { useSheets } from './sheets';
 import { TextSize } from './TextSize';
 import { Toolbar, type Tool } from './Toolbar';
 
@@ -31,6 +32,19 @@ export function Reader({ pattern, sizeControl, ...lines }: Props) {
     setTool(chosen);
     setFound(undefined);
   }, []);
+  const { show } = useSheets();
+  const { sections } = guide.reading;
+  const here = sections.filter(({ index }) => index <= (current?.index ?? -1)).length - 1;
+  const showSections = useCallback(() => {
+    choose();
+    show(
+      <SectionsSheet
+        sections={sections}
+        here={sections[here]}
+        onChoose={({ index }) => list.current?.show(index, false)}
+      />,
+    );
+  }, [choose, show, sections, here]);
   const find = (search: RegExp | null, line: ReadLine | undefined) => {
     setFound({ search, line });
     if (line) list.current?.show(line.index, true);
@@ -45,6 +59,7 @@ export function Reader({ pattern, sizeControl, ...lines }: Props) {
           sizeControl={sizeControl}
           tool={tool}
           onTool={choose}
+          onSections={showSections}
         />
         {pattern.crochetTerms && !tool && (
           <Text variant="small" tone="muted" center>
@@ -61,14 +76,6 @@ export function Reader({ pattern, sizeControl, ...lines }: Props) {
           />
         )}
       </View>
-      {tool === 'sections' && (
-        <SectionsSheet
-          sections={guide.reading.sections}
-          current={current}
-          onChoose={({ index }) => list.current?.show(index, false)}
-          onClose={() => choose()}
-        />
-      )}
       {view.showPdf ? (
         <View style={styles.fill}>
           <PdfPane

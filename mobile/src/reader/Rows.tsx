@@ -39,7 +39,7 @@ export const Rows = memo(function Rows({ lines, scroller, scrollEnabled, layoutK
   }, [from, opened]);
   return (
     <FlashList
-      ref={attach}
+      ref={from === null ? attach : undefined}
       testID="pattern-text"
       data={data}
       extraData={layoutKey}

@@ -1,27 +1,27 @@
-import type { ReadLine, Section } from '@yarn-shop/core/pattern/types';
+import type { Section } from '@yarn-shop/core/pattern/types';
 import { View } from 'react-native';
 import { Badge } from '../components/Badge';
 import { Press } from '../components/Press';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { space, TARGET, themedStyles } from '../theme';
+import { useSheets } from './sheets';
 
 type Props = {
   sections: Section[];
-  current: ReadLine | null;
+  here: Section | undefined;
   onChoose: (section: Section) => void;
-  onClose: () => void;
 };
 
-export function SectionsSheet({ sections, current, onChoose, onClose }: Props) {
+export function SectionsSheet({ sections, here, onChoose }: Props) {
   const styles = useStyles();
-  const here = sections.filter(({ index }) => index <= (current?.index ?? -1)).pop();
+  const { close } = useSheets();
   const choose = (section: Section) => {
-    onClose();
+    close();
     onChoose(section);
   };
   return (
-    <Sheet title="Sections" onClose={onClose}>
+    <Sheet title="Sections" onClose={close}>
       {sections.length === 0 && (
         <Text tone="muted">This pattern has no headings. Use Find to move around it.</Text>
       )}

@@ -11,16 +11,24 @@ const FORMATS = [
   { value: 'pdf', label: 'PDF', testID: 'read-pdf' },
 ] as const;
 
-export type Tool = 'sections' | 'find' | 'size';
+export type Tool = 'find' | 'size';
 
 type Props = Pick<Lines, 'onView'> & {
   showPdf: boolean;
   sizeControl: ReactNode;
   tool: Tool | undefined;
   onTool: (tool: Tool | undefined) => void;
+  onSections: () => void;
 };
 
-export const Toolbar = memo(function Toolbar({ showPdf, onView, sizeControl, tool, onTool }: Props) {
+export const Toolbar = memo(function Toolbar({
+  showPdf,
+  onView,
+  sizeControl,
+  tool,
+  onTool,
+  onSections,
+}: Props) {
   const styles = useStyles();
   const toolButton = (name: Tool, icon: IconName, label: string) => (
     <IconButton
@@ -46,7 +54,7 @@ export const Toolbar = memo(function Toolbar({ showPdf, onView, sizeControl, too
       {!showPdf && (
         <>
           <View style={styles.size}>{sizeControl}</View>
-          {toolButton('sections', 'list', 'Sections')}
+          <IconButton icon="list" label="Sections" onPress={onSections} />
           {toolButton('find', 'search', 'Find')}
           {toolButton('size', 'type', 'Text size')}
         </>

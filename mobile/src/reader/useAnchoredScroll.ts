@@ -32,8 +32,6 @@ type Inputs = {
  */
 function createScroller(startTop: number | undefined, first: Inputs) {
   const firstIndex = startTop ?? Math.max(0, (first.current ?? 0) - LEAD_IN);
-  let mounted: List | null = null;
-  let isOpen = false;
   /** Set once the list holds every line, since its indexes differ until then. */
   let list: List | null = null;
   let inputs = first;
@@ -99,10 +97,7 @@ function createScroller(startTop: number | undefined, first: Inputs) {
 
   return {
     firstIndex,
-    attach(attached: List | null) {
-      mounted = attached;
-      list = isOpen ? attached : null;
-    },
+    attach: (attached: List | null) => void (list = attached),
     update: (latest: Inputs) => void (inputs = latest),
     reveal,
     yieldToMaker: () => void (jumping = undefined),
@@ -134,8 +129,6 @@ function createScroller(startTop: number | undefined, first: Inputs) {
     },
 
     async opened() {
-      isOpen = true;
-      list = mounted;
       const { top, following } = rest;
       if ((await jump(top, false)) && following) reveal(false);
     },
