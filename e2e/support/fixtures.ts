@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { test as base, expect } from '@playwright/test';
 import { loadSampleShop } from '../../backend/sample/load';
 import { libraryEntries } from '../../backend/src/db/schema/catalog';
@@ -9,7 +10,7 @@ export { expect };
 
 /** Chromium itself logs every refused or unanswered API call, which tests cause on purpose. */
 const FAILED_CALL =
-  /^Failed to load resource: (net::ERR_(INTERNET_DISCONNECTED|FAILED|CONNECTION_\w+)|the server responded with a status of (40[1239]|429|503))/;
+  /^Failed to load resource: (net::ERR_(INTERNET_DISCONNECTED|FAILED|EMPTY_RESPONSE|CONNECTION_\w+)|the server responded with a status of (40[1239]|429|503))/;
 
 function watch(context, origin, faults, allowed) {
   const report = (text) => allowed.some((pattern) => pattern.test(text)) || faults.push(text);
@@ -51,6 +52,19 @@ export const test = base.extend({
     },
     { auto: true },
   ],
+
+  /**
+   * While `uploads.lost` is set, the server hangs up on each save of a project. A page that is closing
+   * sends its work on the way out, when the browser's own interception may no longer hold it.
+   */
+  uploads: async ({}, provide) => {
+    const uploads = { lost: false };
+    const hangUp = ({ request: { method, url }, socket }) =>
+      uploads.lost && method === 'PUT' && url.startsWith('/projects/') && socket.destroy();
+    subscribe('http.server.request.start', hangUp);
+    await provide(uploads);
+    unsubscribe('http.server.request.start', hangUp);
+  },
 
   /** Opens a page on a second device, with storage of its own. */
   newDevice: async ({ browser, shop, faults, allowedErrors }, provide) => {
