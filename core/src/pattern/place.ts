@@ -1,7 +1,9 @@
+import { MAX_PLACE_LENGTH } from '../project/limits';
 import type { Block } from './plan';
 import type { Place, Reading } from './types';
 
-const MAX_PLACE_LENGTH = 2000;
+/** Leaves room for owed rows. */
+const MAX_LENGTH = MAX_PLACE_LENGTH - 12;
 const NEIGHBOURS = 3;
 
 /** Rows worked in a held block before "Move on": line id, piece and count. */
@@ -37,8 +39,20 @@ export function savePlace(reading: Reading, { block, piece, offset, visits }: Po
   for (let dropped = 0; ; dropped += 1) {
     const saved: Saved = [ids, atEnd ? END : line, part, piece, offset, visits.slice(dropped)];
     const text = JSON.stringify(saved);
-    if (text.length <= MAX_PLACE_LENGTH || dropped >= visits.length) return text;
+    if (text.length <= MAX_LENGTH || dropped >= visits.length) return text;
   }
+}
+
+/** Rows counted while the text was not at hand are owed to a place, and written before it: "3:[…]". */
+export function splitOwedRows(saved: Place): { place: Place; owed: number } {
+  const [prefix = '', owed = 0] = /^(-?\d{1,9}):/.exec(saved ?? '') ?? [];
+  return { place: saved?.slice(prefix.length) || null, owed: Number(owed) };
+}
+
+export function oweRows(saved: Place, rows: number): Place {
+  const { place, owed } = splitOwedRows(saved);
+  const total = owed + rows;
+  return total === 0 ? place : `${total}:${place ?? ''}`;
 }
 
 const isCount = (value: unknown) => Number.isSafeInteger(value) && (value as number) >= 0;

@@ -26,7 +26,7 @@ const guideFor = (lines = HAT, goneLines = {}) => ({
 const guide = guideFor();
 const line = (number) => guide.reading.lines[number - 1];
 const START = { counterValue: 0, ...PATTERN_START };
-const after = (rows, from = START) => ({ ...from, ...counted(from, rows, guide) });
+const after = (rows, from = START) => ({ ...from, ...counted(from, rows, guide, true) });
 
 describe('counting', () => {
   test('a new project is at the first row, with no progress yet', () => {
@@ -37,8 +37,22 @@ describe('counting', () => {
     expect(after(1)).toMatchObject({ counterValue: 1, highlightLineId: 'l4', linePct: 31 });
   });
 
-  test('without a guide only the count moves', () => {
-    expect(counted(after(3), 1)).toEqual({ counterValue: 4 });
+  test('without the place only the count moves', () => {
+    expect(counted(after(3), 1, guide, false)).toEqual({ counterValue: 4 });
+  });
+
+  test('rows counted without the text lead to the same place as with it', () => {
+    const taps = fc.array(fc.tuple(fc.integer({ min: -9, max: 9 }), fc.constantFrom(guide, undefined)));
+    fc.assert(
+      fc.property(taps, (steps) => {
+        const end = steps.reduce(
+          (from, [rows, held]) => ({ ...from, ...counted(from, rows, held, true) }),
+          START,
+        );
+        expect(locate(guide, end)).toEqual(locate(guide, after(end.counterValue)));
+      }),
+      { seed: 1 },
+    );
   });
 
   test('−1 at 0 leaves the place where the highlighter put it', () => {

@@ -1,3 +1,4 @@
+import { oweRows, splitOwedRows } from '../pattern/place';
 import { stepAt } from '../pattern/step';
 import type { Place, Reading, ReadLine, Step } from '../pattern/types';
 import { advance, moveOn, placeAtLine, retreat } from '../pattern/walk';
@@ -27,20 +28,29 @@ export function findLine({ reading, goneLines }: Guide, lineId: string | null): 
   return reading.lines[index ?? 0] ?? null;
 }
 
-export function locate(guide: Guide, saved: Saved): Spot {
+function spotAt(guide: Guide, saved: Saved): Spot {
   const { reading } = guide;
   const line = findLine(guide, saved.highlightLineId);
-  const lost = stepAt(reading, saved.place).displaced;
+  const savedStep = stepAt(reading, saved.place);
+  const lost = savedStep.displaced;
   // A client that knows only the highlighted line sends no place.
   const place =
     line && (lost || saved.place === null) ? placeAtLine(reading, line.id, saved.place) : saved.place;
-  const step = stepAt(reading, place);
+  const step = place === saved.place ? savedStep : stepAt(reading, place);
   return {
     place,
     step,
     line: line ?? step.line,
     displaced: lost || (line !== null && line.id !== saved.highlightLineId),
   };
+}
+
+export function locate(guide: Guide, saved: Saved): Spot {
+  const { place, owed } = splitOwedRows(saved.place);
+  const left = { place, highlightLineId: saved.highlightLineId };
+  const spot = spotAt(guide, left);
+  if (owed === 0) return spot;
+  return { ...spotAt(guide, { ...left, ...walked(guide, left, owed) }), displaced: spot.displaced };
 }
 
 /** The next line down or up that this size works, or null at either end. */
@@ -61,18 +71,24 @@ const arrive = (reading: Reading, place: Place) =>
 
 export const PATTERN_START: Moved = { place: null, highlightLineId: null, linePct: 0 };
 
-/** The place `rows` rows on, or back if negative. */
-export function walked(guide: Guide, from: Saved, rows: number): Partial<Moved> {
-  const { reading } = guide;
+/** The place `rows` rows on, or back if negative. With no guide, they are owed until there is one. */
+export function walked(guide: Guide | undefined, from: Saved, rows: number): Partial<Moved> {
   if (rows === 0) return {};
+  if (!guide) return { place: oweRows(from.place, rows) };
+  const { reading } = guide;
   const { place } = locate(guide, from);
   return arrive(reading, rows > 0 ? advance(reading, place, rows) : retreat(reading, place, -rows));
 }
 
-/** Counts `rows` more, or fewer. With a guide, the place goes exactly as far as the count does. */
-export function counted(from: Position, rows: number, guide?: Guide): Partial<Position> {
+/** Counts `rows` more, or fewer. `withPlace`, the place goes exactly as far as the count does. */
+export function counted(
+  from: Position,
+  rows: number,
+  guide: Guide | undefined,
+  withPlace: boolean,
+): Partial<Position> {
   const counterValue = addRows(from.counterValue, rows);
-  return { counterValue, ...(guide && walked(guide, from, counterValue - from.counterValue)) };
+  return { counterValue, ...(withPlace && walked(guide, from, counterValue - from.counterValue)) };
 }
 
 export const movedOn = (guide: Guide, from: Saved): Moved =>

@@ -1,20 +1,16 @@
 import type { OwnedPattern } from '../api/library';
 import { readPattern } from '../pattern/reading';
-import { stepAt } from '../pattern/step';
 import { capital } from '../wording';
 import { readExtraCounter } from './counter';
+import { locate } from './follow';
 import { materialsFor, yarnName } from './materials';
 import type { Project } from './project';
 import { unitOf } from './unit';
 
 function placeLines(project: Project, pattern: OwnedPattern) {
-  const reading = readPattern(
-    pattern.mobileText.lines,
-    pattern.sizes,
-    pattern.sizes.includes(project.size) ? project.size : null,
-  );
-  const line = reading.lines.find(({ id }) => id === project.highlightLineId);
-  const label = project.followPattern && line ? stepAt(reading, project.place).label.join(' · ') : '';
+  const reading = readPattern(pattern.mobileText.lines, pattern.sizes, project.size);
+  const { line, step } = locate({ reading, goneLines: pattern.goneLines }, project);
+  const label = project.followPattern && line ? step.label.join(' · ') : '';
   return [label && `Working: ${label}`, line && `Line ${line.index + 1}: ${line.text}`];
 }
 

@@ -1,14 +1,7 @@
 import { stepAt } from '@yarn-shop/core/pattern/step';
 import type { ReadLine } from '@yarn-shop/core/pattern/types';
 import { remindersDue } from '@yarn-shop/core/project/counter';
-import {
-  counted,
-  highlighted,
-  movedOn,
-  PATTERN_START,
-  walked,
-  type Guide,
-} from '@yarn-shop/core/project/follow';
+import { counted, highlighted, movedOn, PATTERN_START, type Guide } from '@yarn-shop/core/project/follow';
 import type { Project } from '@yarn-shop/core/project/project';
 import { haptic, type Feel } from '../../platform/haptics';
 import { changeCount, getProject, undoCount, updateProject } from '../../stores/projects';
@@ -19,10 +12,6 @@ export type Moves = ReturnType<typeof createMoves>;
 /** Every way that a maker changes the count or the place. */
 export function createMoves(projectId: string) {
   let guide: Guide | undefined;
-  /** Rows tapped while the pattern was still loading. The place makes them up when it arrives. */
-  let rowsAhead = 0;
-
-  const followed = (project: Project) => (project.followPattern ? guide : undefined);
 
   function asksForALook(before: Project, after: Project): boolean {
     const target = after.counterTarget ?? 0;
@@ -32,13 +21,12 @@ export function createMoves(projectId: string) {
     return Boolean(step && (step.ended || step.before.length > 0));
   }
 
-  function move(feel: Feel, change: (project: Project) => boolean, walks = false) {
+  function move(feel: Feel, change: (project: Project) => boolean) {
     const before = getProject(projectId);
     if (before?.locked) return haptic('refused');
     const after = before && change(before) && getProject(projectId);
     if (!before || !after) return;
     haptic(feel === 'add' && asksForALook(before, after) ? 'done' : feel);
-    if (walks && !guide && after.followPattern) rowsAhead += after.counterValue - before.counterValue;
     // A reader that is out of sight opens next at the highlighter, not where it was last scrolled to.
     if (after.highlightLineId !== before.highlightLineId && (after.lastTab !== 'read' || after.showPdf)) {
       updateProject(projectId, { readAnchorLineId: null });
@@ -47,11 +35,15 @@ export function createMoves(projectId: string) {
 
   function count(kind: 'tap' | 'minus', direction: 1 | -1) {
     const change = (project: Project) =>
-      changeCount(projectId, kind, counted(project, direction * project.stepSize, followed(project)));
-    move(kind === 'tap' ? 'add' : 'subtract', change, true);
+      changeCount(
+        projectId,
+        kind,
+        counted(project, direction * project.stepSize, guide, project.followPattern),
+      );
+    move(kind === 'tap' ? 'add' : 'subtract', change);
   }
 
-  const undo = () => move('subtract', () => undoCount(projectId), true);
+  const undo = () => move('subtract', () => undoCount(projectId));
 
   function offeringUndo(message: string, change: (project: Project) => boolean) {
     move('press', (project) => {
@@ -76,22 +68,12 @@ export function createMoves(projectId: string) {
     },
     setCount: (value: number, withPlace: boolean) =>
       offeringUndo(`Count set to ${value}.`, (project) =>
-        changeCount(
-          projectId,
-          'set',
-          counted(project, value - project.counterValue, withPlace ? guide : undefined),
-        ),
+        changeCount(projectId, 'set', counted(project, value - project.counterValue, guide, withPlace)),
       ),
     reset: (withPlace: boolean) =>
       offeringUndo('Count reset to 0.', () =>
         changeCount(projectId, 'reset', { counterValue: 0, ...(withPlace && PATTERN_START) }),
       ),
-    follow(arrived: Guide | undefined) {
-      guide = arrived;
-      const project = getProject(projectId);
-      if (!guide || !project || rowsAhead === 0) return;
-      changeCount(projectId, 'move', walked(guide, project, rowsAhead));
-      rowsAhead = 0;
-    },
+    follow: (arrived: Guide | undefined) => void (guide = arrived),
   };
 }

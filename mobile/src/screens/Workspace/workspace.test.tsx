@@ -127,7 +127,7 @@ test('a size that has left the pattern asks for another, and shows all sizes unt
   );
 });
 
-test('rows tapped before the text arrives are made up when it does', async () => {
+test('rows tapped before the text arrives are made up when it does, also after a restart', async () => {
   let app = await startProject();
   await app.wait(3000);
   require('expo-file-system')
@@ -139,6 +139,8 @@ test('rows tapped before the text arrives are made up when it does', async () =>
   await app.screen.findByText(/is not on this device yet/);
   await tap(app, 3);
   app.shop.on('GET /patterns/:id', () => testPattern());
+
+  app = await app.restart();
   await app.press('tab-read');
   await shows(app, 'read-label', /Rnd 4/);
 });

@@ -1,5 +1,4 @@
-import { stepAt } from '@yarn-shop/core/pattern/step';
-import { walked } from '@yarn-shop/core/project/follow';
+import { locate, walked } from '@yarn-shop/core/project/follow';
 import { MAX_STEP } from '@yarn-shop/core/project/limits';
 import { capital } from '@yarn-shop/core/wording';
 import { useState } from 'react';
@@ -16,13 +15,12 @@ function useLanding(value: number | undefined): string | undefined {
   const from = { place: useField('place'), highlightLineId: useField('highlightLineId') };
   const count = useField('counterValue');
   if (!guide || value === undefined) return undefined;
-  const { place = from.place } = walked(guide, from, value - count);
-  const { label, line } = stepAt(guide.reading, place);
+  const { label, line } = locate(guide, { ...from, ...walked(guide, from, value - count) }).step;
   return `You would be at ${line ? stepLabel(label) || line.text : 'the end of the pattern'}`;
 }
 
 export function SetCountSheet() {
-  const { moves, guide } = useWorkspace();
+  const { moves } = useWorkspace();
   const count = useWhole(useField('counterValue'), 0);
   const [withPlace, setWithPlace] = useState(useField('followPattern'));
   const landing = useLanding(count.value);
@@ -32,14 +30,12 @@ export function SetCountSheet() {
       {(save) => (
         <>
           <Field {...NUMBER_PAD} {...count.props} autoFocus label={label} onSubmitEditing={save} />
-          {guide && (
-            <CheckRow
-              title="Move my place with it"
-              detail={landing}
-              checked={withPlace}
-              onChange={setWithPlace}
-            />
-          )}
+          <CheckRow
+            title="Move my place with it"
+            detail={landing}
+            checked={withPlace}
+            onChange={setWithPlace}
+          />
         </>
       )}
     </FormSheet>
