@@ -4,7 +4,7 @@ import { joinSegments, type Resolved } from './sizes/resolve';
 import { readBareScope, readScope, type Scope } from './sizes/scope';
 import { readHeading, readRunInHeading, type Heading } from './steps/heading';
 import { readLabel, type Label } from './steps/label';
-import type { Line, ReadLine } from './types';
+import type { Line, Pausable, ReadLine } from './types';
 
 /** A line, read for one size, with what the planner needs to know of it. */
 export interface Entry {
@@ -43,11 +43,18 @@ function passageAt(
 }
 
 /** Resolves each line's sizes and marks the passages that are for other sizes. */
-export function readEntries(source: readonly Line[], sizes: readonly string[], size: number): Entry[] {
+export function* readEntries(
+  source: readonly Line[],
+  sizes: readonly string[],
+  size: number,
+): Pausable<Entry[]> {
   const plain = source.map(({ id, text }) => ({ id, ...plainLine(text) }));
   const bare = plain.map(({ text }) => readBareScope(text, sizes));
   let passage: Passage | null = null;
-  return plain.map(({ id, text: written, markedLevel }, index) => {
+  const entries: Entry[] = [];
+  for (const { id, text: written, markedLevel } of plain) {
+    yield;
+    const index = entries.length;
     const listed = bare[index - 1] ?? bare[index + 1];
     const scope = readScope(written, sizes) ?? (listed && bare[index]) ?? null;
     let sized = sizeLine(written, sizes, size, scope, passage?.sizes);
@@ -72,6 +79,7 @@ export function readEntries(source: readonly Line[], sizes: readonly string[], s
     const { segments, misfits } = sized;
     const line: ReadLine = { id, index, written, text, segments, kind, skipped, misfits };
     const body = heading && !title ? text.slice(text.indexOf(': ') + 2) : bodyOf(text);
-    return { line, sized, scope, body, label: title ? null : label, heading };
-  });
+    entries.push({ line, sized, scope, body, label: title ? null : label, heading });
+  }
+  return entries;
 }

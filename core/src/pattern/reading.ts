@@ -5,7 +5,7 @@ import { isSizeList } from './sizes/scope';
 import { OPEN_WORK, readAction, UNCLEAR } from './steps/action';
 import { BEGINS_WORK, purposeOf, readMake, type Purpose } from './steps/heading';
 import { Planner } from './steps/planner';
-import type { Line, LineKind, Reading, Section } from './types';
+import type { Line, LineKind, Pausable, Reading, Section } from './types';
 import { DASH, ROW_WORD } from './words';
 
 const SAME_TIME = /\b(?:at (?:the )?same time|simultaneously|meanwhile)\b/i;
@@ -67,13 +67,14 @@ function stitchDefinitions(entries: Entry[]): Set<Entry> {
 }
 
 /** With `lineByLine`, each instruction holds until "Move on". That serves a pattern with no rows to count. */
-function planEntries(entries: Entry[], sizes: readonly string[], lineByLine: boolean): Plan {
+function* planEntries(entries: Entry[], sizes: readonly string[], lineByLine: boolean): Pausable<Plan> {
   const planner = new Planner((index) => entries[index]?.body ?? '');
   const definitions = stitchDefinitions(entries);
   let purpose: Purpose = 'work';
   let level = 1;
   let headed = !entries.some(({ heading }) => heading);
   for (const entry of entries) {
+    yield;
     const { line, heading, label, body } = entry;
     if (line.skipped || line.text === '' || isSizeList(line.written, sizes)) continue;
     if (heading) {
@@ -103,17 +104,30 @@ function planEntries(entries: Entry[], sizes: readonly string[], lineByLine: boo
 }
 
 /** Reads a pattern for one of its `sizes`. With no size, or an unknown one, every size stays on show. */
-export function readPattern(source: readonly Line[], sizes: readonly string[], size: string | null): Reading {
-  const entries = readEntries(source, sizes, sizeIndex(sizes, size));
+export function* beginReading(
+  source: readonly Line[],
+  sizes: readonly string[],
+  size: string | null,
+): Pausable<Reading> {
+  const entries = yield* readEntries(source, sizes, sizeIndex(sizes, size));
   const lines = entries.map(({ line }) => line);
   const sections = entries.flatMap(({ line, heading }): Section[] =>
     heading ? [{ title: heading.title, level: heading.level, lineId: line.id, index: line.index }] : [],
   );
-  const plan = planEntries(entries, sizes, false);
+  const plan = yield* planEntries(entries, sizes, false);
   return {
     lines,
     sections,
     indexById: new Map(lines.map(({ id, index }) => [id, index])),
-    plan: plan.blocks.length > 1 ? plan : planEntries(entries, sizes, true),
+    plan: plan.blocks.length > 1 ? plan : yield* planEntries(entries, sizes, true),
   };
+}
+
+/** Reads a pattern with no pause. */
+export function readPattern(source: readonly Line[], sizes: readonly string[], size: string | null): Reading {
+  const work = beginReading(source, sizes, size);
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+  }
 }

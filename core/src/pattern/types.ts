@@ -50,6 +50,9 @@ export interface Reading {
   plan: Plan;
 }
 
+/** Work that can be put down after each line. */
+export type Pausable<Result> = Generator<void, Result, void>;
+
 /** Where a maker is in a pattern. Opaque, at most 2,000 characters; null is the start. */
 export type Place = string | null;
 

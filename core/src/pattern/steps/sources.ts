@@ -26,8 +26,10 @@ export class Sources {
       .slice(0, 300)
       .toLowerCase()
       .replace(/[.,;:()]/g, ' ')} `;
-    const named = this.sources.filter(({ title }) =>
-      [' of ', ' of the ', ' in ', ' from ', ' for '].some((lead) => words.includes(`${lead}${title} `)),
+    const named = this.sources.filter(
+      ({ title }) =>
+        words.includes(title) &&
+        [' of ', ' of the ', ' in ', ' from ', ' for '].some((lead) => words.includes(`${lead}${title} `)),
     );
     return named.length === 1 ? (named[0] ?? null) : null;
   }
