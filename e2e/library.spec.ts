@@ -8,6 +8,7 @@ import {
   signIn,
   startProject,
   untilInstalled,
+  untilStill,
 } from './support/steps';
 
 const THREE = ['fernhill-sweater', 'market-day-tote', 'farmhouse-towels'];
@@ -30,6 +31,28 @@ test('Acceptance 6: library search', async ({ page, newMaker }) => {
   await expect(byText(page, 'No patterns match')).toBeVisible();
   await button(page, 'Show all patterns').click();
   await expect(byId(page, 'library-item')).toHaveCount(3);
+});
+
+test('the library draws no more cards under an open pattern, and Back keeps its place', async ({
+  page,
+  shop,
+  newMaker,
+}) => {
+  const { items } = (await shop.guest.get('/products?type=pattern')).body;
+  await signIn(page, await newMaker(items.map(({ id }) => id)));
+  await byId(page, 'library-item').first().hover();
+  await page.mouse.wheel(0, 700);
+  await untilStill(page);
+  const titleUnderThumb = () =>
+    page.evaluate(() => document.elementFromPoint(100, 400).closest('button')?.innerText.split('\n')[1]);
+  const title = await titleUnderThumb();
+  await page.mouse.click(100, 400);
+  await expect(byId(page, 'save-pdf')).toBeVisible();
+  await expect(byText(page, title).first()).toBeVisible();
+  expect(await page.getByTestId('library-item').count()).toBeLessThan(items.length);
+  await button(page, 'Back').click();
+  await expect(byId(page, 'library-item').filter({ hasText: title })).toContainText('On this device');
+  expect(await titleUnderThumb()).toBe(title);
 });
 
 test('Acceptance 12: empty library', async ({ page }) => {

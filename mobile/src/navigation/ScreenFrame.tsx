@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { FreezeHidden } from '../platform/FreezeHidden';
 import { useUserId } from '../stores/session';
 import { ROUTES, useScreenName } from './routes';
 import { SignInGate } from './screens';
@@ -16,7 +17,10 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
   if (focused && !reached) setReached(true);
 
   if (!reached) return null;
-  if (!needsUser) return children;
-  if (!userId) return focused && <SignInGate />;
-  return <Fragment key={userId}>{children}</Fragment>;
+  if (needsUser && !userId) return focused && <SignInGate />;
+  return (
+    <FreezeHidden key={needsUser ? userId : null} hidden={!focused}>
+      {children}
+    </FreezeHidden>
+  );
 }

@@ -96,11 +96,11 @@ test("unsent work waits for its own user, and never goes out under the next user
   expect(read(projects.useUnsentCount)).toBe(1);
   await signIn('next');
   await pass(600_000);
-  expect(read(projects.useProjects)).toEqual([]);
+  expect(projects.listProjects()).toEqual([]);
   expect(puts()).toEqual([]);
 
   await signIn(user);
-  expect(read(projects.useProjects)).toMatchObject([{ counterValue: 1 }]);
+  expect(projects.listProjects()).toMatchObject([{ counterValue: 1 }]);
   expect(read(() => projects.useSyncStatus(id))).toBe('saved');
   expect(puts().map(({ headers }) => headers.Authorization)).toEqual([`Bearer token-of-${user}`]);
 });

@@ -34,18 +34,15 @@ export async function syncProjects(): Promise<void> {
 export const useProjectsLoaded = () => useActive((state) => Boolean(state.ledger ?? state.problem));
 
 /** Last opened first. */
-export function useProjects(): Project[] {
-  const records = useActive((state) => state.records);
-  return useMemo(
-    () =>
-      Object.values(records)
-        .filter((record) => !record.deleted)
-        .map(({ project }) => ({ project, openedAt: Date.parse(project.lastOpenedAt) }))
-        .sort((a, b) => b.openedAt - a.openedAt)
-        .map(({ project }) => project),
-    [records],
-  );
-}
+export const listProjects = (): Project[] =>
+  Object.values(useActive.getState().records)
+    .filter((record) => !record.deleted)
+    .map(({ project }) => ({ project, openedAt: Date.parse(project.lastOpenedAt) }))
+    .sort((a, b) => b.openedAt - a.openedAt)
+    .map(({ project }) => project);
+
+export const onProjectsChange = (listener: () => void) =>
+  useActive.subscribe(({ records }, before) => records !== before.records && listener());
 
 /** Renders again only when the selected value changes, so `select` must not build a new object. */
 export function useProject<Value>(id: string, select: (project: Project) => Value): Value | undefined {

@@ -4,11 +4,11 @@ import { memo, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { StateCard } from '../../components/States';
 import { useGrid } from '../../hooks/useGrid';
+import { useProjects } from '../../hooks/useProjects';
 import { useAppNavigation } from '../../navigation/routes';
 import { textFiles } from '../../shelf/names';
 import { useShelfFiles } from '../../shelf/shelf';
 import { usePreferences } from '../../stores/preferences';
-import { useProjects } from '../../stores/projects';
 import { space } from '../../theme';
 import { LibraryCard } from './LibraryCard';
 

@@ -10,7 +10,7 @@ import { Notice } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/routes';
 import { guideFor } from '../../reader/guide';
-import { createProject, updateProject, useProjects } from '../../stores/projects';
+import { createProject, listProjects, updateProject } from '../../stores/projects';
 import { messageOf } from '../../stores/toast';
 import { NameField } from '../Projects/NameField';
 
@@ -19,13 +19,13 @@ export function StartProjectSheet({ pattern, onClose }: { pattern: OwnedPattern;
   const [name, setName] = useState(pattern.title.slice(0, MAX_NAME_LENGTH));
   const [size, setSize] = useState(pattern.sizes.length === 1 ? pattern.sizes[0] : undefined);
   const [problem, setProblem] = useState<string>();
-  // A maker who needs large text needs it in every project.
-  const textSize = useProjects()[0]?.textSize;
   const yarns = (size && materialsFor(pattern, size)?.yarns) || [];
   const missing = !size ? 'Choose a size' : nameProblem(name) && 'Check the name';
 
   function start() {
     if (!size) return;
+    // A maker who needs large text needs it in every project.
+    const textSize = listProjects()[0]?.textSize;
     try {
       const projectId = createProject({ patternId: pattern.patternId, name, size });
       const guide = guideFor(pattern, size);

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { Project } from '@yarn-shop/core/project/project';
 import { useEffect, useMemo, useState } from 'react';
@@ -7,21 +6,22 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { SkeletonRows, StateCard } from '../../components/States';
 import { useLibrary } from '../../hooks/useLibrary';
 import { usePattern } from '../../hooks/usePattern';
+import { useProjects } from '../../hooks/useProjects';
 import { useAppNavigation } from '../../navigation/routes';
-import { guideFor } from '../../reader/guide';
-import { useProjects, useProjectsLoaded, useStorageProblem } from '../../stores/projects';
-import { COLUMN, motion, space, themedStyles } from '../../theme';
+import { readAhead } from '../../reader/guide';
+import { useProjectsLoaded, useStorageProblem } from '../../stores/projects';
+import { COLUMN, space, themedStyles } from '../../theme';
 import { ProjectCard } from './ProjectCard';
 import { ProjectMenu } from './ProjectMenu';
 import { StorageNotice } from './StorageNotice';
 
-/** The latest project is nearly always the one opened next, so its pattern is read while the maker looks. */
+/** About a screenful. */
+const LIKELY_NEXT = 5;
+
+/** One of the latest projects is nearly always opened next, so their patterns are read while the maker looks. */
 function ReadAhead({ project: { patternId, size } }: { project: Project }) {
   const { pattern } = usePattern(patternId);
-  useEffect(() => {
-    const timer = setTimeout(() => guideFor(pattern, size), motion.steady);
-    return () => clearTimeout(timer);
-  }, [pattern, size]);
+  useEffect(() => pattern && readAhead(pattern, size), [pattern, size]);
   return null;
 }
 
@@ -63,7 +63,9 @@ function ProjectList() {
           </View>
         )}
       />
-      {projects[0] && <ReadAhead project={projects[0]} />}
+      {projects
+        .slice(0, LIKELY_NEXT)
+        .map((project) => project.status === 'active' && <ReadAhead key={project.id} project={project} />)}
       {menuFor && <ProjectMenu projectId={menuFor} onClose={() => setMenuFor(undefined)} />}
     </>
   );
@@ -72,8 +74,6 @@ function ProjectList() {
 export function ProjectsScreen() {
   const styles = useStyles();
   const problem = useStorageProblem();
-  // Under an open workspace the list would otherwise be sorted and drawn again on every tap.
-  const focused = useIsFocused();
   return (
     <Screen title="Projects">
       {problem && (
@@ -81,7 +81,7 @@ export function ProjectsScreen() {
           <StorageNotice problem={problem} />
         </View>
       )}
-      {focused && <ProjectList />}
+      <ProjectList />
     </Screen>
   );
 }
