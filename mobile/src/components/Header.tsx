@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 export type HeaderProps = {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Up to two icon buttons, in place of search and the bag. */
   actions?: ReactNode;
 };

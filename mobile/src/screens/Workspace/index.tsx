@@ -60,19 +60,24 @@ function useSizeQuestion() {
   }, [sizes, projectId, show, close]);
 }
 
+/** Nearly every tap changes it, so it is drawn apart from the header. */
+function Status() {
+  return `${sizeName(useField('size'))} · ${SYNC_LABELS[useSyncStatus(useWorkspace().projectId)]}`;
+}
+
 function Frame() {
   const { projectId } = useWorkspace();
   const { show, close } = useSheets();
   const tab = useField('lastTab');
-  const subtitle = `${sizeName(useField('size'))} · ${SYNC_LABELS[useSyncStatus(projectId)]}`;
-  const flat = useShape() === 'sideways';
+  const Tab = TABS[tab];
   useSizeQuestion();
-
-  // Held as they are, so that a change of sync status redraws the header alone.
-  const parts = useMemo(() => {
-    const Tab = TABS[tab];
-    return {
-      actions: (
+  return (
+    <Screen
+      title={useField('name')}
+      subtitle={<Status />}
+      // Working offline is ordinary here, and the subtitle already says where the work is saved.
+      offline={false}
+      actions={
         <>
           {tab === 'counter' && <ResetButton />}
           <IconButton
@@ -81,19 +86,13 @@ function Frame() {
             onPress={() => show(<ProjectMenu projectId={projectId} onClose={close} />)}
           />
         </>
-      ),
-      children: (
-        <>
-          <Notices />
-          <Tab />
-        </>
-      ),
-      footer: <TabBar flat={flat} />,
-    };
-  }, [tab, flat, projectId, show, close]);
-
-  // Working offline is ordinary here, and the subtitle already says where the work is saved.
-  return <Screen title={useField('name')} subtitle={subtitle} offline={false} {...parts} />;
+      }
+      footer={<TabBar flat={useShape() === 'sideways'} />}
+    >
+      <Notices />
+      <Tab />
+    </Screen>
+  );
 }
 
 function OpenProject({ projectId, patternId }: { projectId: string; patternId: string }) {
