@@ -8,6 +8,7 @@ import { launch, type Launched } from './launch';
 import { Navigation } from './navigation/Navigation';
 import { afterFirstScreen } from './platform/startup';
 import { queryClient } from './services/queryClient';
+import { startShelfUpkeep } from './shelf/upkeep';
 import { SchemeProvider } from './theme';
 
 export function App() {
@@ -15,7 +16,11 @@ export function App() {
   useEffect(() => {
     void launch().then(setLaunched);
   }, []);
-  useEffect(() => launched && afterFirstScreen(), [launched]);
+  useEffect(() => {
+    if (!launched) return undefined;
+    afterFirstScreen();
+    return startShelfUpkeep();
+  }, [launched]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -6,7 +6,6 @@ import { loadMakerScreens } from './navigation/screens';
 import { prepareFirstScreen } from './platform/startup';
 import { connectQueries, restoreQueries } from './services/queryClient';
 import { restorePattern } from './shelf/texts';
-import { startShelfUpkeep } from './shelf/upkeep';
 import { startCartSync } from './stores/cart';
 import { watchNetwork } from './stores/network';
 import { restorePreferences, usePreferences } from './stores/preferences';
@@ -23,7 +22,6 @@ async function startStores(): Promise<void> {
   await Promise.all([restoreSession(), restorePreferences(), restoreQueries()]);
   if (usePreferences.getState().openProject) void loadMakerScreens();
   startCartSync();
-  startShelfUpkeep();
   await Promise.all([prepared, startProjectSync()]);
 }
 

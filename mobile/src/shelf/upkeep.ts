@@ -55,12 +55,18 @@ function keep(userId: string): () => void {
 }
 
 /** Keeps the signed-in account's patterns on the device up to date, at launch, on focus and on reconnect. */
-export function startShelfUpkeep(): void {
+export function startShelfUpkeep(): () => void {
   let stop: (() => void) | undefined;
   const follow = (userId: string | undefined) => {
     stop?.();
     stop = userId ? keep(userId) : undefined;
   };
   follow(useSession.getState().user?.id);
-  useSession.subscribe(({ user }, before) => user?.id !== before.user?.id && follow(user?.id));
+  const unsubscribe = useSession.subscribe(
+    ({ user }, before) => user?.id !== before.user?.id && follow(user?.id),
+  );
+  return () => {
+    unsubscribe();
+    stop?.();
+  };
 }
