@@ -125,6 +125,17 @@ describe('textForSize', () => {
     [3, 'Move 11-13-15 onto a holder.', 'Move 15 onto a holder.'],
     [3, 'Divide the 60-66-72 sts over three needles.', 'Divide the 72 sts over three needles.'],
     [2, 'Row 3: K4 (6), p2, k4 (6).', 'Row 3: K6, p2, k6.'],
+    [3, 'Work 1 row (3 rows, 5 rows).', 'Work 5 rows.'],
+    [3, 'Buy 2 skeins (2 skeins, 3 skeins).', 'Buy 3 skeins.'],
+    [3, 'Rep 3 times (twice, once).', 'Rep once.'],
+    [4, 'Dec x (2, x, 4) times.', 'Dec 4 times.'],
+    [3, 'Dec x (2, 4) times.', 'Dec 4 times.'],
+    [3, 'Dec 2 (X, X) sts.', 'Dec – sts.'],
+    [3, '(K2, p2) x (4, 5, 6).', '(K2, p2) x (6).'],
+    [3, 'Cast on 60（66，72） sts.', 'Cast on 72 sts.'],
+    [3, 'Work 20-22-24 in/51-56-61 cm.', 'Work 24 in/61 cm.'],
+    [3, 'Row 7: K2tog, k1 (30, 34, 38 sts)', 'Row 7: K2tog, k1 (38 sts)'],
+    [3, 'Inc 12 (8, 4) times.', 'Inc 4 times.'],
   ])('with %i sizes, resolves %s', (count, line, expected) => {
     expect(forLast(line, count)).toBe(expected);
   });
@@ -216,6 +227,24 @@ describe('textForSize', () => {
     [3, 'Size M: buttonholes at 8-12-16 cm.'],
     [4, 'Cast on 30 (34, 38, 42) (46, 50,'],
     [4, '38, 42) (46, 50, 54, 58) sts.'],
+    [2, 'Work another 10 rows (14 rows).'],
+    [4, '(K2, p2) x (4, 5, 6).'],
+    [3, 'Ring 415-555-672 on weekdays.'],
+    [4, 'See photos 4, 5, 6, 7.'],
+    [3, 'Circular needle 4 mm, 40/60/80 cm.'],
+    [3, 'Reeds of 8, 10, 12 dents all work.'],
+    [3, 'Cast off at the neck edge 4-3-2 sts.'],
+    [3, 'Dec on every 2nd row 3, 2, 1 sts.'],
+    [3, 'Divide the heel 10/12/10 sts.'],
+    [3, 'Cast on 64 (32/32) sts.'],
+    [3, 'Work stripes of 4, 6, 8 rows.'],
+    [3, 'Cast on 80 (88,96, 104) sts.'],
+    [3, 'Ease: -2 (0, 2) cm.'],
+    [2, 'Copyright 2019 (2021).'],
+    [2, 'Rnds 5-8 (4): sc around.'],
+    [2, 'Rnd 5: inc, sc 10 (12). Stuff the head.'],
+    [2, 'Rnd 23: Repeat Rnd 22 (30).'],
+    [3, 'Repeat Rnd 22 (30, 34 sts).'],
   ])('with %i sizes, leaves %s', (count, line) => {
     expect(forLast(line, count)).toBe(line);
   });

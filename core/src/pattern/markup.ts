@@ -11,6 +11,15 @@ const MENTIONS_STAR =
   /\b(?:from|to|between|at) \*(?![A-Za-z0-9*])|\*[\s,;]*(?:rep|x ?\d|\d+ times|twice|to end|across|around)/i;
 const LEADING_BOLD = /^(\*{2,3}|__)([^*_]{1,60}?)(?::\1|\1:)/;
 
+const FULL_WIDTH = /[！-～、]/g;
+const FULL_WIDTH_OFFSET = 0xfee0;
+
+/** "60（66，72）" as "60(66,72)". Every character keeps its place. */
+export const withoutFullWidth = (text: string) =>
+  text.replace(FULL_WIDTH, (wide) =>
+    wide === '、' ? ',' : String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET),
+  );
+
 function withoutBullet(text: string): string {
   if (!text.startsWith('* ')) return text.replace(BULLET, '');
   const rest = text.slice(2);
@@ -20,7 +29,8 @@ function withoutBullet(text: string): string {
 
 /** A line without bullets, emphasis or odd spaces. A heading keeps its "#" marks. */
 export function withoutMarkup(line: string): string {
-  const text = withoutBullet(line.replace(/`/g, '').replace(SPACES, ' ').trim()).replace(CHECKBOX, '');
+  const spaced = withoutFullWidth(line).replace(/`/g, '').replace(SPACES, ' ').trim();
+  const text = withoutBullet(spaced).replace(CHECKBOX, '');
   if (!/^[*_]|\*\*|__/.test(text)) return text;
   const labelled = text.replace(LEADING_BOLD, '$2:').replace(ITALIC_LABEL, '$2:');
   return MENTIONS_DOUBLE_STAR.test(labelled) ? labelled : labelled.replace(BOLD, '$1$3');

@@ -68,6 +68,12 @@ function looksLikeSizes(text: string, group: Group, mark: Joint['mark']): boolea
 
 /** The groups among atoms that no bracket divides. */
 export function bareGroups(text: string, atoms: Atom[]): Group[] {
+  // The one slash of "20-22-24 in/51-56-61 cm" parts two lists.
+  const [slash, another] = atoms.filter(({ joint }, index) => index > 0 && joint?.mark === '/');
+  const second = slash && !another ? atoms.indexOf(slash) : 0;
+  if (atoms[second - 1]?.unit)
+    return [atoms.slice(0, second), atoms.slice(second)].flatMap((list) => bareGroups(text, list));
+
   let loosest: Joint | null = null;
   for (const { joint } of atoms.slice(1)) {
     if (joint && (!loosest || tightness(joint) < tightness(loosest))) loosest = joint;

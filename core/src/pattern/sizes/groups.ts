@@ -89,6 +89,14 @@ function groupsInRun(text: string, run: Run, firstOpener: number): Group[] {
   return isList ? [{ start, end, values: [] }] : [];
 }
 
+/** The bracket of "k1 (30, 34, 38 sts)", which has nothing to do with the number before it. */
+function closingCounts([head, counts, more]: Run[]): Run | null {
+  if (!head || !counts?.bracketed || more || counts.atoms.length < 3) return null;
+  const [a, b] = [lastOf(head.atoms), firstOf(counts.atoms)];
+  const inStitches = [a, lastOf(counts.atoms)].every(({ unit }) => unit === '' || unit === 'sts');
+  return inStitches && a.amount < b.amount && !isGraded([[a], [b]], 2.5, 6) ? counts : null;
+}
+
 function groupsInChain(text: string, chain: Run[], fits: (group: Group) => boolean, inRow: boolean): Group[] {
   const read = (runs: Run[] | null) => (runs ? bracketedReadings(text, runs, inRow) : []);
   const whole = [...read(chain), ...read(withTrailingDash(text, chain))];
@@ -102,6 +110,8 @@ function groupsInChain(text: string, chain: Run[], fits: (group: Group) => boole
     const times = count < chain.length - 1 ? read(chain.slice(count)).slice(0, 1) : [];
     if (rows) return [rows, ...times];
   }
+  const counts = whole.length === 0 && closingCounts(chain);
+  if (counts) return bareGroups(text, counts.atoms);
   return whole.slice(0, 1).filter(({ values }) => values.length > 2);
 }
 

@@ -64,33 +64,59 @@ const DRAFT =
   /\b(?:thread|treadl|tie-?up|lift|sley|dent|shaft|heddle|draw|weave\b)[^.;]*$|\bpicks? [\d-]+: $/i;
 const STITCH_NAME =
   /^\s?(?:[LR][A-Z]{0,2}[CT]\b|[Cc]able|[Cc]ross|[Rr]ib|[Tt]will|[Tt]wist|[Pp]ly\b|[Rr]atio|[Tt]hreading|[Tt]readling|[Ss]tripe pat|X+[LS]\b)/;
-const IN_TURN = /\b(?:(?:sequence|order)(?::| of)|in (?:turn|order\b(?! to))|successive|respectively)/i;
+const IN_TURN =
+  /\b(?:(?:sequence|order|stripes)(?::| of| \()|in (?:turn|order\b(?! to))|successive|respectively)/i;
 const [DAY, YEAR] = ['[0-3]?\\d', '(?:19|20)\\d\\d'];
 const DATE = new RegExp(
   `^(?:${DAY}[-/]${DAY}[-/](?:\\d\\d|${YEAR})|${YEAR}(?:[-/]${DAY}[-/]${DAY}|(?:, ${YEAR})+))$`,
 );
 const CUT_SHORT = new RegExp(`^,?\\s?(?:etc|and so on|…|\\.\\.\\.)|^\\s?(?:[,/|]|${DASH})\\s*$`, 'i');
 const MAX_SHAFTS = 16;
+const WHOLE_THINGS = new RegExp(`^\\s?(?:sts|stitches|times|${ROW_WORD})\\b`, 'i');
+const TOOL_BEFORE = /\b(?:circulars?|needles?|cables?|cords?)(?:[\d\s.,:(]|mm|of|in|lengths?)*$/i;
+/** Words and marks that a quantity follows. */
+const ASKS_HOW_MANY = new RegExp(
+  [
+    `\\b(?:work|make|move|leave|place|put|add|inc|dec|(?:in|de)crease|rep|repeat|x|up|have|are|last|next|first|every|to|for|over|with|${ROW_WORD}) $`,
+    '\\b(?:sts|stitches|count|total|yardage|yards|met(?:re|er)s|length|width|depth|chest|bust|circumference)\\b[^.;]*$',
+    `(?:[([{=]|${DASH}) ?$`,
+  ].join('|'),
+  'i',
+);
 
 const ANY_GROUP: Lookalikes = {
   phoneNumber: ({ written, after }) => /\(\d{3}\) ?\d{3}[ -]\d{4}\b/.test(written.slice(-20) + after),
   code: ({ written }) => /(?:^|[^\d.,])0\d/.test(written),
-  totalAndShares: ({ before, amounts }) => SHARES_OUT.test(before) && amounts[0] === sum(amounts.slice(1)),
+  totalAndShares: ({ before, after, amounts: [total = 0, ...shares], values }) =>
+    total === sum(shares) &&
+    (SHARES_OUT.test(before) ||
+      (shares.length > 1 && total >= 10 && (unitOf(firstOf(values)) !== '' || /^ st/i.test(after)))),
+  // Nobody casts on 88,96 stitches: a space is missing.
+  runTogether: ({ values, after }) =>
+    values.some((value) => value.length > 1 && !Number.isInteger(amountOf(value))) &&
+    WHOLE_THINGS.test(after),
+  negativeEase: ({ before, after }) => /\s[-−]$/.test(before) && /\bease\b/i.test(before + after),
 };
 
 /** What a list with no brackets may be, even with a unit. */
 const BARE_LIST: Lookalikes = {
   names: ({ before, after }) => NUMBERED_THINGS.test(before) && !/^ (?:more )?times/i.test(after),
-  tools: ({ written, before, after }) =>
+  tools: ({ written, before, after, values }) =>
     written.endsWith('mm') ||
-    /\b(?:circulars?|needles|cables?) (?:of|in) $/i.test(before) ||
-    /^ (?:circular|needles|dpns)/i.test(after),
+    (/^(?:cm|in|)$/.test(unitOf(lastOf(values))) && TOOL_BEFORE.test(before)) ||
+    /^ (?:circular|needles|dpns|dents?\b|[dew]pi\b)/i.test(after),
   percentages: ({ written }) => written.endsWith('%'),
   shares: ({ before, after }) =>
-    SHARES_OUT.test(before) && !before.endsWith('the ') && /needles|dpns/i.test(before + after),
+    /^ on needles 1\b/i.test(after) ||
+    (SHARES_OUT.test(before) && !before.endsWith('the ') && /needles|dpns/i.test(before + after)),
   sequence: ({ before, after }) => IN_TURN.test(before + after),
+  sidesAndMiddle: ({ written, amounts: [a, b, c, more] }) =>
+    more === undefined && a === c && a !== b && /\bst\w*$/i.test(written),
   steppedBindOff: ({ before, values }) =>
-    /\b(?:(?:bind|cast) off|BO) $/i.test(before) && isFalling(values) && !isRising(values),
+    isFalling(values) &&
+    !isRising(values) &&
+    (/\b(?:(?:bind|cast)(?:ing)? off|BO)\b[^.;\d]*$/i.test(before) ||
+      (values.length < 5 && unitOf(lastOf(values)) === 'sts' && ROW_BEFORE.test(before))),
   draft: ({ before, after, amounts }) =>
     DRAFT.test(before) && /^ (?:ends|threads)/i.test(after) && firstOf(amounts) <= MAX_SHAFTS,
   positions: ({ written, before }) =>
@@ -107,6 +133,11 @@ const BARE_LIST: Lookalikes = {
 /** What it may also be when nothing says that it is a quantity. */
 const UNCOUNTED_LIST: Lookalikes = {
   names: ({ before }) => NAMED_THINGS.test(before),
+  // Three numbers, or numbers that count up by one, could name anything: a phone, an item, some photos.
+  unexplained: ({ before, amounts, stitched }) =>
+    (amounts.length === 3 || amounts.every((amount, index) => amount === firstOf(amounts) + index)) &&
+    !stitched &&
+    !ASKS_HOW_MANY.test(before),
   draft: ({ before, amounts, stitched }) =>
     amounts.every((amount) => amount <= MAX_SHAFTS) &&
     (DRAFT.test(before) || (!stitched && amounts.every((amount, index) => amount === index + 1))),
@@ -123,15 +154,22 @@ const UNCOUNTED_LIST: Lookalikes = {
 };
 
 const ROW_LABEL = new RegExp(`^\\W{0,6}(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
+const RANGE_BEFORE = new RegExp(`\\b(?:${ROW_WORD}|r)\\.?\\s?\\d+\\s?${DASH}\\s?$`, 'i');
 const LENGTH_UNIT = /^\s?(?:["”″]|(?:cm|mm|m|in|inch|inches)\b)/i;
 const TWO_UNITS =
   /^\s?(?:in(?:ch(?:es)?)?\.?|["”]|cm|yds?|yards|m|g|oz)\s?[([/]\s?(?:cm|in|m\b|met|y|g\b|oz|["”])/i;
+
+const TALLIED = new RegExp(`^(?:sts|ridge|repeat|${ROW_WORD})$`);
+const SHAPED_ROUND = /(?:\binc|\bdec|tog)\b.*\b(?:sc|hdc|dc) ?$/i;
+const MORE_STITCHES = /^[^.]*\b(?:sc|hdc|dc|inc|dec)/i;
 
 /** What "54 (62)" may be. */
 const PAIR: Lookalikes = {
   name: ({ before }) => /(?:\b(?:US|UK|size|no\.|page|figure|fig\.|issue)|#)\s?$/i.test(before),
   tool: ({ after }) => /^\s?(?:needles?|hooks?)/i.test(after),
   rowAndCount: ({ before }) => ROW_LABEL.test(before),
+  rangeAndLength: ({ before, amounts: [a = 0, b = 0] }) => b <= a && RANGE_BEFORE.test(before),
+  years: ({ before, counted }) => !counted && NOT_A_QUANTITY.test(before),
   conversion: ({ after }) => TWO_UNITS.test(after),
   unrelated: ({ values, counted, after }) =>
     !counted && !(LINE_END.test(after) ? isGraded(values, 1.9, 3) : isGraded(values, 4, 6)),
@@ -142,11 +180,13 @@ const PAIR: Lookalikes = {
     const thousands = tie === ',' && amountOf(b) >= 1000;
     return tie !== undefined && a?.length === 1 && !thousands && (tie === '-' || !LENGTH_UNIT.test(after));
   },
+  // "Dec 2 sts (24 sts)" and "Work 10 rows (40 rows)".
+  runningTotal: ({ values }) => TALLIED.test(unitOf(firstOf(values))),
   stitchCount: ({ values, amounts, before, after, counted }) => {
-    if (unitOf(firstOf(values)) === 'sts') return true;
     if (counted) return false;
     if (/(?:\bx|[×*])\s?$/i.test(before)) return LINE_END.test(after) || !isGraded(values, 1.9, 0);
     if (/\b(?:sc|hdc|dc|inc|dec) ?$/i.test(before) && amounts[0] === amounts[1]) return true;
+    if (SHAPED_ROUND.test(before) && !MORE_STITCHES.test(after)) return true;
     return LINE_END.test(after) && isPlaceholder(firstOf(values));
   },
 };
@@ -158,8 +198,14 @@ export const isBareLookalike = (setting: Setting) =>
   isAny(BARE_LIST, setting) ||
   (!setting.counted && isAny(UNCOUNTED_LIST, setting));
 
+/** "Repeat Rnd 22 (30, 34 sts)". */
+const isRowAndCounts = ({ before, values }: Setting) =>
+  unitOf(firstOf(values)) === '' && unitOf(lastOf(values)) === 'sts' && ROW_BEFORE.test(before);
+
 export const isBracketedLookalike = (setting: Setting) =>
-  isAny(ANY_GROUP, setting) || (setting.values.length === 2 && isAny(PAIR, setting));
+  isAny(ANY_GROUP, setting) ||
+  isRowAndCounts(setting) ||
+  (setting.values.length === 2 && isAny(PAIR, setting));
 
 /** Whether the bracket that ends a row may be its stitch count, as in "k2tog, k20 (21)" or "k2 (24, 30)". */
 export function mayCloseRow({ values, before, after }: Setting): boolean {
@@ -167,6 +213,7 @@ export function mayCloseRow({ values, before, after }: Setting): boolean {
   if (!isGraded(values.slice(0, 2), 2.5, 6)) return true;
   if (values.length > 2 || unitOf(firstOf(values)) !== '') return false;
   if (/\b(?:last|rem|remaining) $/i.test(before)) return false;
+  if (ROW_BEFORE.test(before)) return true;
   // It cannot be one if nothing else is worked, and a row that has sizes elsewhere would give a count for each.
   const ruledOut = /:[^,;]*$|\d ?[([]\d+[)\]]/.test(before);
   return !(ruledOut && after.includes('.') && isGraded(values, 1.9, 0));

@@ -1,3 +1,4 @@
+import { withoutFullWidth } from '../markup';
 import type { Misfit, Segment } from '../types';
 import { findGroups } from './groups';
 import { lastOf } from './runs';
@@ -23,7 +24,8 @@ export interface SizeChoice {
 
 /** The value as written, with the unit that the group gives only once. */
 function valueText(text: string, { values }: Group, value: Value): string {
-  const written = text.slice(firstOf(value).start, lastOf(value).end);
+  // Left as it is, the placeholder in "Rep Rows 1-2 x more times" would read as "2 times".
+  const written = text.slice(firstOf(value).start, lastOf(value).end).replace(/^x$/i, '–');
   if (unitOf(value) !== '') return written;
   const carrier = [lastOf(lastOf(values)), lastOf(firstOf(values))].find(({ unit }) => unit !== '');
   return carrier ? written + text.slice(carrier.valueEnd, carrier.end) : written;
@@ -40,7 +42,7 @@ export function resolveSizes(text: string, choice: SizeChoice, inRow: boolean, f
   // What a line for one size lists, as in "Size M: 8, 12, 16 cm", is all for that size.
   const isOwnList = ({ start, end }: Group) =>
     choice.only?.length === 1 && !/[([{]/.test(text.slice(start, end));
-  const found = choice.count > 1 ? findGroups(text, counts, inRow) : [];
+  const found = choice.count > 1 ? findGroups(withoutFullWidth(text), counts, inRow) : [];
   const groups = found.filter((group) => group.start >= from && !isOwnList(group));
   const resolved: Resolved = { segments: [], misfits: [], undecided: false, zero: null };
   let done = 0;

@@ -1,4 +1,4 @@
-import { CARDINAL, DASH, matchAt, MULTIPLE, numberOf, ORDINAL } from '../words';
+import { CARDINAL, DASH, matchAt, MULTIPLE, numberOf, ORDINAL, ROW_WORD } from '../words';
 
 /** One number, number word or placeholder dash, with the unit written after it. */
 export interface Atom {
@@ -31,18 +31,26 @@ const GLYPH = '[¼½¾⅓⅔⅛⅜⅝⅞]';
 const FRACTION = `\\s?${GLYPH}|[\\s-](?:1[/⁄][2348]|2[/⁄]3|3[/⁄][48]|[57][/⁄]8|1?[13579][/⁄]16)(?![\\d/])`;
 const NUMBER = `\\d+(?:st|nd|rd|th)\\b|\\d+(?:\\.\\d+|${FRACTION})?|\\.\\d+|${GLYPH}`;
 const WORD = `${CARDINAL}|${ORDINAL}|${MULTIPLE}|(?:next|(?:foll |following )?alt(?:ernate)?|other)\\b`;
-const PLACEHOLDER = `--(?=\\s{0,3}[,;:|()[\\]{}])|${DASH}|n/a\\b|none\\b`;
-const UNIT = `["”″“]|''|’’|%|ins?\\.(?=\\s?[,;:()[\\]])|(?:inch(?:es)?|ins?|cms?|mm|m|g|oz|yds?|yards?|met(?:re|er)s?|sts?|stitches)\\b`;
+/** An "x" stands for a size in a list, or before one, unless it may multiply: "(k2, p2) x (4, 5, 6)". */
+const X_BEFORE_LIST =
+  'x(?=\\s?[([][\\d\\s,;:]{0,60}\\bx\\b)|x(?<=[a-z] x)(?=\\s?[([][\\d\\s,;:]{1,60}[)\\]] [a-z])';
+const X_IN_LIST = 'x(?<=[([,;:]\\s?x)(?=\\s?[,;:])|x(?<=[,;:]\\s?x)(?=\\s?[)\\]])';
+const PLACEHOLDER = `${X_BEFORE_LIST}|${X_IN_LIST}|--(?=\\s{0,3}[,;:|()[\\]{}])|${DASH}|n/a\\b|none\\b`;
+const UNIT = `["”″“]|''|’’|%|ins?\\.(?=\\s?[,;:()[\\]])|(?:inch(?:es)?|ins?|cms?|mm|m|g|grams?|oz|ft|yds?|yards?|met(?:re|er)s?|sts?|stitches)\\b`;
 
 const ATOM = new RegExp(`(?:(${NUMBER})|(${WORD})|(${PLACEHOLDER}))(\\s?(?:${UNIT}))?`, 'iy');
 const RUN_START = new RegExp(
-  `\\d|\\.\\d|${GLYPH}|\\b(?:${WORD}|n/a\\b|none\\b)|-?${DASH}(?=\\s{0,3}(?:[,:;|/()[\\]{}]|${DASH}))`,
+  `\\d|\\.\\d|${GLYPH}|\\b(?:${WORD}|n/a\\b|none\\b|${X_BEFORE_LIST}|${X_IN_LIST})|-?${DASH}(?=\\s{0,3}(?:[,:;|/()[\\]{}]|${DASH}))`,
   'gi',
 );
 const JOINT = new RegExp(`\\s{0,3}([,;:|/]|${DASH}|to\\b)\\s{0,3}`, 'iy');
 const JOINT_IN_BRACKETS = /,?\s(?:and|or|&)\s|\.?,\s{0,3}|\s{1,3}/iy;
 const CLOSER = /[.,]?\s{0,3}([)\]}])/y;
-const TIMES_AS_WORD = /\d{1,3} times\b/iy;
+/** Outside brackets these belong to a value only if a bracket echoes them: "4 rows (6 rows, 8 rows)". */
+const TIMES_AS_WORD = /\d{1,3} times?\b/iy;
+const ECHOED_TIMES = /\d{1,3} times?(?=\s?[([](?:\d{1,3} times?|once|twice)[,;:])/iy;
+const NOUN = new RegExp(` (${ROW_WORD}|ridge|repeat|skein|ball|hank|month|year)s?\\b`, 'iy');
+const ECHOED_NOUN = new RegExp(`${NOUN.source}(?=\\s?[([]\\d{1,4} \\1)`, 'iy');
 const PAIRS: Record<string, string> = { '(': ')', '[': ']', '{': '}' };
 
 function unitName(written: string): string {
@@ -54,18 +62,20 @@ function unitName(written: string): string {
 }
 
 function readAtom(text: string, start: number, joint: Joint | null, inBrackets = false): Atom | null {
-  const times = inBrackets && matchAt(TIMES_AS_WORD, text, start)?.[0];
+  const times = matchAt(inBrackets ? TIMES_AS_WORD : ECHOED_TIMES, text, start)?.[0];
   if (times) {
     const end = start + times.length;
     return { start, valueEnd: end, end, kind: 'times', amount: parseFloat(times), unit: '', joint };
   }
   const match = matchAt(ATOM, text, start);
   if (!match) return null;
-  const [all, number, word, , unit = ''] = match;
-  const end = start + all.length;
+  const [, number, word, placeholder = '', measure] = match;
+  const value = number ?? word ?? placeholder;
+  const valueEnd = start + value.length;
+  const unit = measure ?? matchAt(inBrackets ? NOUN : ECHOED_NOUN, text, valueEnd)?.[0] ?? '';
   const kind = number ? 'number' : word ? 'word' : 'placeholder';
-  const amount = kind === 'placeholder' ? 0 : numberOf(all.slice(0, all.length - unit.length));
-  return { start, valueEnd: end - unit.length, end, kind, amount, unit: unit && unitName(unit), joint };
+  const amount = kind === 'placeholder' ? 0 : numberOf(value);
+  return { start, valueEnd, end: valueEnd + unit.length, kind, amount, unit: unit && unitName(unit), joint };
 }
 
 function readNext(text: string, from: number, inBrackets: boolean): Atom | null {
