@@ -15,10 +15,12 @@ const FULL_WIDTH = /[！-～、]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 
 /** "60（66，72）" as "60(66,72)". Every character keeps its place. */
-export const withoutFullWidth = (text: string) =>
-  text.replace(FULL_WIDTH, (wide) =>
+export function withoutFullWidth(text: string): string {
+  if (text.search(FULL_WIDTH) < 0) return text;
+  return text.replace(FULL_WIDTH, (wide) =>
     wide === '、' ? ',' : String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET),
   );
+}
 
 function withoutBullet(text: string): string {
   if (!text.startsWith('* ')) return text.replace(BULLET, '');

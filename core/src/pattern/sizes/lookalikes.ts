@@ -55,6 +55,8 @@ export function settingOf(text: string, { start, end, values }: Group): Setting 
 const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
 
 const SHARES_OUT = /\b(?:divid|arrang|distribut|split|shar)[^.;]*$/i;
+/** The stitches to add or take away need not grow with the size. */
+const SHAPING_BEFORE = /\b(?:in|de)c\w* $/i;
 const NUMBERED_THINGS = /\b(?:rows|rounds|rnds|rds|picks|sizes?|numbers?|nos?\.|US|UK)\s?[(#]?$/i;
 const NAMED_THINGS =
   /\b(?:shafts?|treadles?|harness(?:es)?|pedals?|needles?|hooks?|pages?|pp?\.|steps?|charts?|figures?|colou?rs?|shades?|lots?|markers?|squares|motifs|ages?)\s?[(#]?$|\b(?:sts|stitches) $/i;
@@ -90,7 +92,10 @@ const ANY_GROUP: Lookalikes = {
   totalAndShares: ({ before, after, amounts: [total = 0, ...shares], values }) =>
     total === sum(shares) &&
     (SHARES_OUT.test(before) ||
-      (shares.length > 1 && total >= 10 && (unitOf(firstOf(values)) !== '' || /^ st/i.test(after)))),
+      (shares.length > 1 &&
+        total >= 10 &&
+        !SHAPING_BEFORE.test(before) &&
+        (unitOf(firstOf(values)) !== '' || /^ st/i.test(after)))),
   // Nobody casts on 88,96 stitches: a space is missing.
   runTogether: ({ values, after }) =>
     values.some((value) => value.length > 1 && !Number.isInteger(amountOf(value))) &&
@@ -101,21 +106,27 @@ const ANY_GROUP: Lookalikes = {
 /** What a list with no brackets may be, even with a unit. */
 const BARE_LIST: Lookalikes = {
   names: ({ before, after }) => NUMBERED_THINGS.test(before) && !/^ (?:more )?times/i.test(after),
-  tools: ({ written, before, after, values }) =>
+  tools: ({ written, before, after, values, counted }) =>
     written.endsWith('mm') ||
-    (/^(?:cm|in|)$/.test(unitOf(lastOf(values))) && TOOL_BEFORE.test(before)) ||
+    ((!counted || /^(?:cm|in)$/.test(unitOf(lastOf(values)))) && TOOL_BEFORE.test(before)) ||
     /^ (?:circular|needles|dpns|dents?\b|[dew]pi\b)/i.test(after),
   percentages: ({ written }) => written.endsWith('%'),
   shares: ({ before, after }) =>
     /^ on needles 1\b/i.test(after) ||
     (SHARES_OUT.test(before) && !before.endsWith('the ') && /needles|dpns/i.test(before + after)),
   sequence: ({ before, after }) => IN_TURN.test(before + after),
-  sidesAndMiddle: ({ written, amounts: [a, b, c, more] }) =>
-    more === undefined && a === c && a !== b && /\bst\w*$/i.test(written),
+  sidesAndMiddle: ({ values, before, amounts: [a, b, c] }) =>
+    values.length === 3 &&
+    a === c &&
+    a !== b &&
+    unitOf(lastOf(values)) === 'sts' &&
+    !SHAPING_BEFORE.test(before),
+  oneForEachRow: ({ after, values }) =>
+    Number(/^ (?:on|over)\b[^.,;]* next (\d+) (?:\w+ )?rows/i.exec(after)?.[1]) === values.length,
   steppedBindOff: ({ before, values }) =>
     isFalling(values) &&
     !isRising(values) &&
-    (/\b(?:(?:bind|cast)(?:ing)? off|BO)\b[^.;\d]*$/i.test(before) ||
+    (/\b(?:(?:bind|cast)(?:ing)? off|BO)\b[^.,;\d]*$/i.test(before) ||
       (values.length < 5 && unitOf(lastOf(values)) === 'sts' && ROW_BEFORE.test(before))),
   draft: ({ before, after, amounts }) =>
     DRAFT.test(before) && /^ (?:ends|threads)/i.test(after) && firstOf(amounts) <= MAX_SHAFTS,
@@ -134,10 +145,11 @@ const BARE_LIST: Lookalikes = {
 const UNCOUNTED_LIST: Lookalikes = {
   names: ({ before }) => NAMED_THINGS.test(before),
   // Three numbers, or numbers that count up by one, could name anything: a phone, an item, some photos.
-  unexplained: ({ before, amounts, stitched }) =>
+  unexplained: ({ before, after, amounts, stitched }) =>
     (amounts.length === 3 || amounts.every((amount, index) => amount === firstOf(amounts) + index)) &&
     !stitched &&
-    !ASKS_HOW_MANY.test(before),
+    !ASKS_HOW_MANY.test(before) &&
+    !/^ (?:along|around|across|evenly|loosely|more)\b/i.test(after),
   draft: ({ before, amounts, stitched }) =>
     amounts.every((amount) => amount <= MAX_SHAFTS) &&
     (DRAFT.test(before) || (!stitched && amounts.every((amount, index) => amount === index + 1))),
@@ -169,7 +181,7 @@ const PAIR: Lookalikes = {
   tool: ({ after }) => /^\s?(?:needles?|hooks?)/i.test(after),
   rowAndCount: ({ before }) => ROW_LABEL.test(before),
   rangeAndLength: ({ before, amounts: [a = 0, b = 0] }) => b <= a && RANGE_BEFORE.test(before),
-  years: ({ before, counted }) => !counted && NOT_A_QUANTITY.test(before),
+  years: ({ amounts, counted }) => !counted && amounts.every((year) => year > 1900 && year < 2100),
   conversion: ({ after }) => TWO_UNITS.test(after),
   unrelated: ({ values, counted, after }) =>
     !counted && !(LINE_END.test(after) ? isGraded(values, 1.9, 3) : isGraded(values, 4, 6)),

@@ -39,11 +39,11 @@ function valueFor({ values }: Group, { count, index, only }: SizeChoice): Value 
 /** Replaces each size group from `from` on with the chosen size's value. Whatever is in doubt stays. */
 export function resolveSizes(text: string, choice: SizeChoice, inRow: boolean, from = 0): Resolved {
   const counts = choice.only ? [choice.count, choice.only.length] : [choice.count];
-  // What a line for one size lists, as in "Size M: 8, 12, 16 cm", is all for that size.
-  const isOwnList = ({ start, end }: Group) =>
-    choice.only?.length === 1 && !/[([{]/.test(text.slice(start, end));
   const found = choice.count > 1 ? findGroups(withoutFullWidth(text), counts, inRow) : [];
-  const groups = found.filter((group) => group.start >= from && !isOwnList(group));
+  // What a line for one size lists, as in "Size M: 8, 12, 16 cm", is all for that size.
+  const groups = found.filter(
+    ({ start, end }) => start >= from && (choice.only?.length !== 1 || /[([{]/.test(text.slice(start, end))),
+  );
   const resolved: Resolved = { segments: [], misfits: [], undecided: false, zero: null };
   let done = 0;
   let zeros = 0;

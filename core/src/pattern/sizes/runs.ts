@@ -46,11 +46,12 @@ const RUN_START = new RegExp(
 const JOINT = new RegExp(`\\s{0,3}([,;:|/]|${DASH}|to\\b)\\s{0,3}`, 'iy');
 const JOINT_IN_BRACKETS = /,?\s(?:and|or|&)\s|\.?,\s{0,3}|\s{1,3}/iy;
 const CLOSER = /[.,]?\s{0,3}([)\]}])/y;
-/** Outside brackets these belong to a value only if a bracket echoes them: "4 rows (6 rows, 8 rows)". */
+/** Words that belong to a value only where the next value or the last echoes them: "4 rows (6 rows, 8 rows)". */
 const TIMES_AS_WORD = /\d{1,3} times?\b/iy;
 const ECHOED_TIMES = /\d{1,3} times?(?=\s?[([](?:\d{1,3} times?|once|twice)[,;:])/iy;
 const NOUN = new RegExp(` (${ROW_WORD}|ridge|repeat|skein|ball|hank|month|year)s?\\b`, 'iy');
 const ECHOED_NOUN = new RegExp(`${NOUN.source}(?=\\s?[([]\\d{1,4} \\1)`, 'iy');
+const AFTER_NOUN = new RegExp(`${NOUN.source}\\s?[([,;:]\\s?$`, 'i');
 const PAIRS: Record<string, string> = { '(': ')', '[': ']', '{': '}' };
 
 function unitName(written: string): string {
@@ -59,6 +60,11 @@ function unitName(written: string): string {
   if (unit.startsWith('st')) return 'sts';
   if (unit.startsWith('y')) return 'yd';
   return unit.startsWith('met') ? 'm' : unit.replace(/s$/, '');
+}
+
+function nounAfter(text: string, start: number, end: number, inBrackets: boolean): string {
+  const noun = matchAt(inBrackets ? NOUN : ECHOED_NOUN, text, end)?.[0];
+  return noun && (!inBrackets || AFTER_NOUN.test(text.slice(Math.max(0, start - 12), start))) ? noun : '';
 }
 
 function readAtom(text: string, start: number, joint: Joint | null, inBrackets = false): Atom | null {
@@ -72,7 +78,7 @@ function readAtom(text: string, start: number, joint: Joint | null, inBrackets =
   const [, number, word, placeholder = '', measure] = match;
   const value = number ?? word ?? placeholder;
   const valueEnd = start + value.length;
-  const unit = measure ?? matchAt(inBrackets ? NOUN : ECHOED_NOUN, text, valueEnd)?.[0] ?? '';
+  const unit = measure ?? nounAfter(text, start, valueEnd, inBrackets);
   const kind = number ? 'number' : word ? 'word' : 'placeholder';
   const amount = kind === 'placeholder' ? 0 : numberOf(value);
   return { start, valueEnd, end: valueEnd + unit.length, kind, amount, unit: unit && unitName(unit), joint };

@@ -18,7 +18,7 @@ export const MAX_RANGES = 100;
 const RANGE_PART = new RegExp(`(${THROUGH})?(?:${UNIT}\\.? ?)?(${ROW_NUMBER})`, 'gi');
 
 export function unitOf(word: string): Unit {
-  if (/^pick/i.test(word)) return 'Pick';
+  if (/^(?:pick|shot)/i.test(word)) return 'Pick';
   return /^(?:round|rnd|rd)/i.test(word) ? 'Rnd' : 'Row';
 }
 
