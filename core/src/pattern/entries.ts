@@ -1,7 +1,7 @@
 import { sizeLine } from './line';
 import { plainLine } from './markup';
 import { joinSegments, type Resolved } from './sizes/resolve';
-import { readBareScope, readScope, type Scope } from './sizes/scope';
+import { readBareScopes, readScope, type Scope } from './sizes/scope';
 import { readHeading, readRunInHeading, type Heading } from './steps/heading';
 import { readLabel, type Label } from './steps/label';
 import type { Line, Pausable, ReadLine } from './types';
@@ -42,6 +42,8 @@ function passageAt(
   return heading && heading.level <= passage.level ? null : passage;
 }
 
+const bodyOf = (text: string, scope: Scope | null) => text.slice(scope?.end ?? 0).trim();
+
 /** Resolves each line's sizes and marks the passages that are for other sizes. */
 export function* readEntries(
   source: readonly Line[],
@@ -49,18 +51,19 @@ export function* readEntries(
   size: number,
 ): Pausable<Entry[]> {
   const plain = source.map(({ id, text }) => ({ id, ...plainLine(text) }));
-  const bare = plain.map(({ text }) => readBareScope(text, sizes));
+  const bare = readBareScopes(
+    plain.map(({ text }) => text),
+    sizes,
+  );
   let passage: Passage | null = null;
   const entries: Entry[] = [];
   for (const { id, text: written, markedLevel } of plain) {
     yield;
     const index = entries.length;
-    const listed = bare[index - 1] ?? bare[index + 1];
-    const scope = readScope(written, sizes) ?? (listed && bare[index]) ?? null;
+    const scope = readScope(written, sizes) ?? bare[index] ?? null;
     let sized = sizeLine(written, sizes, size, scope, passage?.sizes);
     let text = joinSegments(sized.segments);
-    const bodyOf = (line: string) => line.slice(scope?.end ?? 0).trim();
-    const label = readLabel(bodyOf(text));
+    const label = readLabel(bodyOf(text, scope));
     const mayHead = !label?.body && !scope?.end && !(label && markedLevel === null);
     const title = mayHead ? readHeading(text, markedLevel) : null;
     const heading = title ?? (mayHead ? readRunInHeading(text) : null);
@@ -78,7 +81,7 @@ export function* readEntries(
     const kind = title ? 'heading' : label ? 'row' : 'note';
     const { segments, misfits } = sized;
     const line: ReadLine = { id, index, written, text, segments, kind, skipped, misfits };
-    const body = heading && !title ? text.slice(text.indexOf(': ') + 2) : bodyOf(text);
+    const body = heading && !title ? text.slice(text.indexOf(': ') + 2) : bodyOf(text, scope);
     entries.push({ line, sized, scope, body, label: title ? null : label, heading });
   }
   return entries;

@@ -47,6 +47,7 @@ describe('passages for some sizes', () => {
     ['SIZE L ONLY', 'L'],
     ['**Sizes S to L only**', 'S M L'],
     ['XL only:', 'XL'],
+    ['Sizes Small and Extra Large:', 'S XL'],
     ['Sizes L and up:', 'L XL'],
     ['Sizes S (M, L) only:', 'S M L'],
     ['Sizes - (-, M, L, -) only:', 'M L'],
@@ -93,6 +94,11 @@ describe('passages for some sizes', () => {
     ['Bind off 2 (0, 3, 4) sts.', true],
     ['Bind off 2 (0, 3, 4) sts, then change to CC.', false],
     ['Row 5: K1 (0, 2, 3), p2.', false],
+    ['Repeat Rows 1 and 2 2 (x, 1, 1) more times.', true],
+    ['Knit 1 round increasing 2 (0, 2, 4) sts evenly.', false],
+    ['Repeat Rows 1-4 twice more, dec 2 (0, 2, 2) sts evenly.', false],
+    ['Repeat Rows 1-4 until 2 (0, 2, 4) sts remain.', false],
+    ['Dec every 4th row 2 (0, 1, 1) times & every 6th row 3 times.', false],
   ])('a 0 or a dash in "%s" skips it: %s', (line, skipped) => {
     expect(read(`${FOUR}\n${line}`).lines[4].skipped).toBe(skipped);
   });

@@ -1,8 +1,10 @@
+import { isMislabelled } from './doubts';
 import { readEntries, type Entry } from './entries';
 import { sizeIndex } from './line';
 import type { Plan } from './plan';
 import { isSizeList } from './sizes/scope';
-import { OPEN_WORK, readAction, UNCLEAR } from './steps/action';
+import { OPEN_WORK, readAction, UNCLEAR, type Action } from './steps/action';
+import { statesTimes } from './steps/amount';
 import { BEGINS_WORK, purposeOf, readMake, type Purpose } from './steps/heading';
 import { Planner } from './steps/planner';
 import type { Line, LineKind, Pausable, Reading, Section } from './types';
@@ -13,10 +15,19 @@ const OPENS_WITH_SAME_TIME =
   /^\W{0,3}(?:(?:and|but|note|also)\W{1,2})?(?:at (?:the )?same time|simultaneously|meanwhile)\b/i;
 const DEFINES_STITCH =
   /^rep(?:eat)?\b[^.]{1,40} for (?!\d|an? )[^.\d]{1,40}\.?$|\b(?:form|set)s? (?:the )?(?:\S+ ){0,2}patt/i;
-const SEVERAL_STEPS = /[,;] (?!\d)|\. [A-Z]|\b(?:and|then)\b/;
+const SEVERAL_STEPS = new RegExp(
+  `[,;&] (?!\\d)|\\. [A-Z]|\\b(?:and|then|until|(?:${ROW_WORD}|more|times) \\(?(?:while )?(?:in|de)c\\w*)\\b`,
+);
 const NO_ROW_FOR_SIZE = new RegExp(`^${ROW_WORD} ${DASH}(?: ?\\([^()]{1,20}\\))?:`, 'i');
-const SECOND_LABEL = new RegExp(`[.;] ${ROW_WORD} \\d{1,4}(?: ?\\([^()]{1,20}\\))?:`, 'i');
-const DAMAGED_LABEL = new RegExp(`^${ROW_WORD} ?\\d[^a-z:]{0,80}:`, 'i');
+
+const hasSeveralSteps = (text: string) => SEVERAL_STEPS.test(text.replace(/\d and \d/g, ''));
+
+/** Whether a 0 or a dash in the line takes the whole of it away, and not just one of its steps. */
+function isVoidedByZero(body: string, action: Action | null): boolean {
+  if (action?.kind !== 'repeat' || action.times === 'open' || /\. [A-Z]/.test(body))
+    return !hasSeveralSteps(body);
+  return action.times.count === 0 || !statesTimes(action.rest) || !hasSeveralSteps(action.rest);
+}
 
 /** The line's kind, or null if a 0 or a dash leaves this size nothing to do. */
 function planInstruction(
@@ -28,20 +39,12 @@ function planInstruction(
   const hold = () => planner.action(index, UNCLEAR, false);
   if (scope?.alone) return scope.sizes ? 'note' : hold();
   if (NO_ROW_FOR_SIZE.test(body)) return null;
-  if (label) {
-    const labelUndecided =
-      sized.undecided && /\d ?[([{] ?[\d-]/.test(body.slice(0, body.length - label.body.length));
-    return labelUndecided || SECOND_LABEL.test(label.body)
-      ? hold()
-      : planner.row(index, label, sized.undecided);
-  }
-  if (DAMAGED_LABEL.test(body)) return hold();
+  if (label) return planner.row(index, label, sized.undecided);
 
   const make = readMake(body);
   if (make?.rest === '') return planner.make(index, make.count, level) ? 'note' : hold();
   const action = OPENS_WITH_SAME_TIME.test(body) ? null : readAction(body);
-  const counted = action?.kind === 'repeat' && !/\. [A-Z]/.test(body);
-  if (sized.zero && (counted || !SEVERAL_STEPS.test(body))) return null;
+  if (sized.zero && isVoidedByZero(body, action)) return null;
   if (SAME_TIME.test(body) && !action) {
     planner.atTheSameTime(index);
     return 'note';
@@ -49,7 +52,7 @@ function planInstruction(
   const kind = action && planner.action(index, action, sized.undecided);
   if (kind && SAME_TIME.test(body)) planner.keepOnShow(index);
   if (kind) return kind;
-  if (action && !SEVERAL_STEPS.test(body.replace(/\d and \d/g, ''))) return null;
+  if (action && !hasSeveralSteps(body)) return null;
   planner.note(index);
   return 'note';
 }
@@ -83,7 +86,8 @@ function* planEntries(entries: Entry[], sizes: readonly string[], lineByLine: bo
         : purposeOf(heading.title, body, purpose, planner.started);
       level = heading.level;
       headed = true;
-      // A heading that runs into an instruction stands just above its own line.
+      if (heading.unclear && purpose === 'work') line.kind = 'unclear';
+      // A heading that holds, or runs into an instruction, stands just above its own line.
       planner.heading(line.kind === 'heading' ? line.index : line.index - 0.5, heading, purpose !== 'work');
       if (line.kind === 'heading') continue;
     }
@@ -96,7 +100,10 @@ function* planEntries(entries: Entry[], sizes: readonly string[], lineByLine: bo
       planner.action(line.index, OPEN_WORK, false);
       continue;
     }
-    const kind = planInstruction(planner, entry, level);
+    const kind =
+      line.kind === 'unclear' || isMislabelled(entries, entry)
+        ? planner.action(line.index, UNCLEAR, false)
+        : planInstruction(planner, entry, level);
     if (kind) line.kind = kind;
     else line.skipped = true;
   }

@@ -1,4 +1,4 @@
-import { CARDINAL, DASH, matchAt, numberOf, ORDINAL } from '../words';
+import { CARDINAL, DASH, matchAt, numberOf, ORDINAL, ROW_WORD } from '../words';
 
 /** Words that restrict a line or a passage to some sizes. */
 export interface Scope {
@@ -25,7 +25,18 @@ const ASIDE =
 /** A line that goes on to other sizes ("Size S: 10 sts; size M: 12 sts") is for all of them. */
 const OTHER_SIZES = /\bsizes\b|\bsize \S{1,12}(?: only|[:,])|\bonly:|[.;] for /i;
 const UNKNOWN =
-  /^[^:.]{0,60}\bsizes?\b[^:.]{0,60}\bonly\W{0,3}$|^(?:for )?(?:all )?(?:the )?(?:other|remaining|larger|smaller) sizes\W{0,3}$/i;
+  /^[^:.]{0,60}\bsizes?\b[^:.]{0,60}\bonly\W{0,3}$|^(?:for )?(?:all )?(?:the )?(?:other|remaining|larger|smaller) sizes\W{0,3}$|^(?:for )?sizes? (?:\d|x*[sml]\b)[^:.]{0,30}:$/i;
+/** Names that a designer may use for one size, in the list and in the text. */
+const SAME_SIZE = [
+  ['xs', 'x-small', 'extra small'],
+  ['s', 'small'],
+  ['m', 'medium'],
+  ['l', 'large'],
+  ['xl', 'x-large', 'extra large'],
+  ['2xl', 'xxl'],
+  ['3xl', 'xxxl'],
+];
+const SPELLINGS = new Map(SAME_SIZE.flatMap((names) => names.map((name) => [name, names] as const)));
 
 const comparable = (text: string) => text.toLowerCase().replace(/[–—]/g, '-');
 const span = (from: number, to: number) =>
@@ -34,11 +45,14 @@ const span = (from: number, to: number) =>
 /** The longest size name at `index`, so that "S/M" and "0-3m" are not taken apart. */
 function sizeAt(text: string, index: number, sizes: readonly string[]): { size: number; end: number } | null {
   let best: { size: number; end: number } | null = null;
-  for (const [size, name] of sizes.entries()) {
-    const end = index + name.length;
-    const matches =
-      comparable(text.slice(index, end)) === comparable(name) && !/[a-z\d]/i.test(text.charAt(end));
-    if (matches && end > (best?.end ?? index)) best = { size, end };
+  const initial = text.charAt(index).toLowerCase();
+  for (const [size, listed] of sizes.map(comparable).entries()) {
+    for (const name of SPELLINGS.get(listed) ?? [listed]) {
+      if (!name.startsWith(initial)) continue;
+      const end = index + name.length;
+      const matches = !/[a-z\d]/i.test(text.charAt(end)) && comparable(text.slice(index, end)) === name;
+      if (matches && end > (best?.end ?? index)) best = { size, end };
+    }
   }
   if (best) return best;
   const nth = matchAt(NTH, text, index)?.[0];
@@ -145,12 +159,31 @@ export function readScope(text: string, sizes: readonly string[]): Scope | null 
   return !aside && UNKNOWN.test(text) ? { sizes: null, end: text.length, alone: true } : null;
 }
 
-/** "M and L: Work 2 rows." One such line proves nothing, since "L" may be the left and "M" a marker. */
-export function readBareScope(text: string, sizes: readonly string[]): Scope | null {
-  if (/^\d+:/.test(text) || !sizes.some((size) => text.startsWith(size))) return null;
-  const { found, end } = readList(text, 0, sizes);
-  if (found.size === 0 || !text.startsWith(': ', end)) return null;
-  return { sizes: [...found].sort((a, b) => a - b), end: end + 2, alone: false };
+const ROW_WITH_ASIDE = new RegExp(`^(?:next )?${ROW_WORD}[\\d\\s–-]{1,12}\\((?!\\d+\\b)`, 'i');
+
+function readBareScope(text: string, sizes: readonly string[]): Scope | null {
+  const from = ROW_WITH_ASIDE.exec(text)?.[0].length ?? 0;
+  if (/^\d+:/.test(text) || !sizes.some((size) => text.startsWith(size, from))) return null;
+  const { found, end } = readList(text, from, sizes);
+  const colon = matchAt(from > 0 ? /\): /y : /:(?: |$)/y, text, end)?.[0];
+  if (found.size === 0 || !colon) return null;
+  const chosen = [...found].sort((a, b) => a - b);
+  return { sizes: chosen, end: from > 0 ? 0 : end + colon.length, alone: colon === ':' };
+}
+
+/**
+ * Sizes that are named without the word "size": "M: Work 2 rows.", "Row 2 (M):" or "M:" above a passage.
+ * One letter proves nothing, since "L" may be the left and "M" a marker, so it needs a line like it.
+ */
+export function readBareScopes(texts: readonly string[], sizes: readonly string[]): (Scope | null)[] {
+  const scopes = texts.map((text) => readBareScope(text, sizes));
+  const passages = new Set(scopes.flatMap((scope) => (scope?.alone ? String(scope.sizes) : [])));
+  return scopes.map((scope, index) => {
+    if (!scope?.sizes) return null;
+    if (scope.alone) return passages.size > 1 ? scope : null;
+    const names = scope.sizes.map((size) => sizes[size]).join();
+    return /^\d?X|^[a-z]+,/i.test(names) || scopes[index - 1] || scopes[index + 1] ? scope : null;
+  });
 }
 
 /** "Sizes: S (M, L)." tells a maker who has chosen a size nothing. */

@@ -1,5 +1,5 @@
 import type { Unit } from '../plan';
-import { COUNT, expression, numberOf, ROW_WORD, withDigits } from '../words';
+import { COUNT, expression, numberOf, PIECE, ROW_WORD, withDigits } from '../words';
 import { hasNoFixedCount, readTimes, rowCounts, statesTimes, type Times } from './amount';
 import { rowsIn } from './ranges';
 import { readReference, type Reference } from './reference';
@@ -13,8 +13,8 @@ export type Action =
 export const UNCLEAR: Action = { kind: 'unclear' };
 export const OPEN_WORK: Action = { kind: 'work', unit: null, length: Infinity };
 
-const VERB =
-  '(?:rep|repeat|keep (?:repeat|work|knitt)ing|work|knit|purl|crochet|weave(?! in (?:the |all |any )?(?:loose |yarn )?(?:ends|tails))|continue|cont|do(?! not)|complete|rib|patt|(?:st|g|moss|garter|seed)[ -]st|[kp]\\d*|sc|hdc|dc|tr|spin|treadle|follow)';
+export const VERB =
+  '(?:rep|repeat|keep (?:repeat|work|knitt)ing|work|knit|purl|crochet|weave(?! in (?:the |all |any )?(?:loose |yarn )?(?:ends|tails))|continue|cont|do(?! not)|complete|rib|patt|(?:st|g|moss|garter|seed)[ -]st|[kp]\\d*|sc|hdc|dc|tr|spin|treadle|throw|follow)';
 /** A verb that gives an order: at the start of a clause, unlike the one in "you will work". */
 const ORDER = expression(
   `(?:^\\W{0,3}|[,:;] |\\b(?:then|now|and|next) |^(?:with|using) [^,]{1,30} )${VERB}\\b`,
@@ -34,6 +34,7 @@ const QUALIFIED = expression(
   [
     '\\b(?:if|unless|optional(?:ly)?|alternatively|for an? (?:\\w+ )?(?:long|short|deep|tall|wid|narrow|bigg|larg|small|loos|slouchi)er)\\b',
     '(?<!all )\\bsizes?\\b(?! (?:[\\d.]+ ?)?(?:mm|needle|hook|circular|dpn))',
+    '\\bfor [^\\s,]+(?:(?:,| and| &) [^\\s,]+){0,9} only\\b',
     '\\b(?:(?:times|twice) (?:across|around)|apart)\\b',
     '\\b(?:less|fewer|than|alternating|revers(?:ed|ing)|in reverse(?! st)|reverse order|omitting|skipping)\\b',
     `\\b(?:(?:of|for|in|with) each (?!st|dc|sc|ch|hdc|tr)|${ROW_WORD} each\\b)`,
@@ -55,10 +56,22 @@ const UNCOUNTED_ROWS = expression(
   `\\b(?:next|following|for) ${COUNT} (?:[RW]S )?${ROW_WORD}\\b|\\b(?:for|work|knit|weave|crochet) ${COUNT} (?:\\w+ )?(?:ridges?|repeats|reps)\\b|[\\d-] ?[)\\]}] (?:more )?(?:rows|rounds|rnds|picks)\\b`,
 );
 const DEPARTS = expression(
-  `^make (?:a |the )?(?:second|another|other)\\b|\\(make \\d|\\b(?:skip|jump|go|proceed|return)(?: ahead| back| on| straight)? to ${ROW_WORD} \\d|\\b(?:skip|omit) ${ROW_WORD} \\d|\\bstop here\\b`,
+  `\\b(?:skip|jump|go|proceed|return)(?: ahead| back| on| straight)? to ${ROW_WORD} \\d|\\b(?:skip|omit) ${ROW_WORD} \\d|\\bstop here\\b`,
 );
-const INTRODUCES = /\bas follows\b|\bbelow\b|:$/i;
-const SENTENCE_END = /(?<!\b(?:[Rr]ep|[Cc]ont|[Bb]eg))[.!] (?=[A-Z])/;
+const MORE_PIECES = expression(
+  [
+    `^\\d+ ${PIECE}s:?$`,
+    '^make (?:a |the )?(?:second|another|other)\\b|\\(make \\d',
+    `\\bmake (?:(?!1\\b)\\d+|\\d+ more)(?: ${PIECE}s?\\b|\\.?$| (?:alike|the same|in the same way))`,
+    `\\b(?:make|knit|crochet|work) (?:a second|the (?:second|other)|another) ${PIECE}\\b`,
+  ].join('|'),
+);
+/** Rows with no verb that we know, unlike a tally ("40 rows in total") or a gauge. */
+const BARE_ROWS = expression(
+  `^(?:then |now )?(?:\\w+ stitch |add |make |finish with )?${COUNT} (?:more )?${ROW_WORD}\\b(?!.{0,40}(?:[=:"”]|\\b(?:total|in all|worked|completed?|done|makes?|forms?|is|are|remain|rem|sts|cm|inch(?:es)?)\\b))`,
+);
+export const INTRODUCES = /\bas follows\b|\bbelow\b|:$/i;
+export const SENTENCE_END = /(?<!\b(?:[Rr]ep|[Cc]ont|[Bb]eg))[.!] (?=[A-Z])/;
 
 function repeatIn(sentence: string, namesAnEnd: boolean): Action | null {
   const reference = readReference(sentence);
@@ -104,8 +117,15 @@ function shapingIn(sentence: string): Action | null {
   return alone ? { kind: 'work', unit: 'Row', length: numberOf(edge[1] ?? '1') } : UNCLEAR;
 }
 
+/** "Rows 1 and 2 are worked 3 more times", "Alternate these 2 rows until…". */
+function repeatsWithNoOrder(sentence: string): boolean {
+  const reference = readReference(sentence);
+  if (!reference || /\b(?:have|has|will|when|after|once|if|on|in|of)\b/i.test(reference.lead)) return false;
+  return statesTimes(reference.rest) || /^,? until\b/i.test(reference.rest);
+}
+
 function actionIn(written: string): Action | null {
-  if (DEPARTS.test(written)) return UNCLEAR;
+  if (DEPARTS.test(written) || MORE_PIECES.test(written)) return UNCLEAR;
   const sentence = written.replace(ENDING, '').replace(/^[, ]+/, '');
   const shaping = shapingIn(sentence);
   if (shaping) return shaping;
@@ -116,7 +136,11 @@ function actionIn(written: string): Action | null {
     if (REPEAT_ORDER.test(sentence) && !REPEATS_STITCHES.test(sentence)) return UNCLEAR;
     if (ELSEWHERE.test(sentence) && !INTRODUCES.test(sentence)) return UNCLEAR;
   }
-  return UNCOUNTED_ROWS.test(sentence) && !INTRODUCES.test(sentence) ? UNCLEAR : null;
+  const impliesRows =
+    UNCOUNTED_ROWS.test(sentence) ||
+    BARE_ROWS.test(sentence) ||
+    (/\b(?:times|twice|until)\b/i.test(sentence) && repeatsWithNoOrder(sentence));
+  return impliesRows && !INTRODUCES.test(sentence) ? UNCLEAR : null;
 }
 
 /** The rows that a line asks for, or null if it asks for none. Several requests in one line are unclear. */
@@ -130,31 +154,4 @@ export function readAction(text: string): Action | null {
   const others = sentences.filter((sentence, index) => index === marked || !STARRED_REPEAT.test(sentence));
   const [action = null, another] = others.flatMap((sentence) => actionIn(sentence) ?? []);
   return another || (action && others.length < sentences.length) ? UNCLEAR : action;
-}
-
-const OTHER_ROWS = expression(
-  `\\b(?:rows|rounds|rnds|picks)\\b|\\b(?:\\d\\w*|one|this|last|every|another) (?:\\w+ )?${ROW_WORD}\\b|\\b${ROW_WORD} \\d`,
-);
-
-/** "Row 3: Knit. Repeat this row twice more." asks for more rows after its own. */
-export function readActionAfterRow(body: string): Action | null {
-  const later = body
-    .split(SENTENCE_END)
-    .slice(1)
-    .filter((sentence) => OTHER_ROWS.test(sentence));
-  return later.length > 0 ? readAction(later.join('. ')) : null;
-}
-
-const OPENS_WITH_ROWS = expression(`^${VERB}\\.? (?:(?!(?:to|across|in|of) )[\\w-]+ ){0,3}${ROW_WORD}\\b`);
-
-/** What a line asks for if that is more than the `rows` its label names: "Next row: Repeat Rows 1-4 twice". */
-export function readActionBeyondLabel(body: string, rows: number): Action | null {
-  const action = OPENS_WITH_ROWS.test(body.split(SENTENCE_END, 1).join()) ? readAction(body) : null;
-  if (action?.kind === 'work') return action.unit && action.length > rows ? action : null;
-  if (action?.kind !== 'repeat') return null;
-  if (action.times === 'open') return action;
-  const { rows: repeated, times } = action;
-  const length =
-    repeated.by === 'number' ? rowsIn(repeated.ranges) : repeated.by === 'position' ? repeated.count : 1;
-  return length > rows || (rows === 1 && times.count > 1 && times.sense === 'more') ? action : null;
 }

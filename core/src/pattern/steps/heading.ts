@@ -1,19 +1,26 @@
-import { CARDINAL, numberOf } from '../words';
+import { CARDINAL, numberOf, PIECE } from '../words';
 
 export interface Heading {
   title: string;
   level: number;
   /** How many of this piece to make. */
   count: number;
+  /** It hints at a count that cannot be read, as "Lace (repeat 3 times)" does. */
+  unclear: boolean;
 }
 
-const HOW_MANY = `(\\d{1,3}\\b|${CARDINAL})`;
+const HOW_MANY = `(\\d{1,3}\\b|${CARDINAL}(?![- ]${CARDINAL}))`;
 const MAKE = new RegExp(
-  `[ ,:–—-]{0,3}(?:\\((?:make ${HOW_MANY}[a-z ,-]{0,40}|(\\d{1,3}) pieces)\\)|` +
-    `[([]?\\b(?:(?:make|work|knit|crochet|weave) ${HOW_MANY}(?: (?:alike|the same|identical|pieces|in [a-z]+|with [a-z]+)){0,2}|x ?(\\d{1,2})|(?:make |work )?both (?:alike|the same))(?:[)\\]]|(?=[.:]?$)))`,
+  `[ ,:–—-]{0,3}(?:\\((?:make ${HOW_MANY}[a-z ,-]{0,40}|(\\d{1,3}) ?(?:alike|[x×]))\\)|` +
+    `\\((?<=\\b(?:${PIECE}s|feet|leaves) ?\\()${HOW_MANY}\\)|` +
+    `[([]?(?<!\\w)(?:(?:make|work|knit|crochet|weave) ${HOW_MANY}(?: (?:alike|the same|identical|pieces|in [a-z]+|with [a-z]+)){0,2}|[x×] ?(\\d{1,2})|(\\d{1,3}) (?:pieces|pcs\\.?)|make a pair|(?:make |work |knit )?both (?:alike|the same))(?:[)\\]]|(?=[.:]?$)))`,
   'i',
 );
-const MAY_GIVE_COUNT = /make|both|pieces|x ?\d|(?:work|knit|crochet|weave) (?!to )/i;
+const MAY_GIVE_COUNT = /make|both|pieces|pcs|[x×] ?\d|\)[.:]?$|(?:work|knit|crochet|weave) (?!to )/i;
+const HINTS_AT_COUNT = new RegExp(
+  `[([](?:(?!1\\b|one)${HOW_MANY}[)\\]]|make\\b|(?:(?:work|knit|rep)\\w* )?(?:\\w+ times|twice)|[^()[\\]]{0,60}\\balike\\b)`,
+  'i',
+);
 const INSTRUCTION =
   /^(?:(?:cast|bind|fasten) o(?:n|ff)\b(?!$)|fasten off|(?:change|switch|break|cut|place|put|slip|pick|sew|weave in|block the|work|knit|purl|repeat|rep|continue|cont|do|use|using|with|join (?:in|to|the|yarn|mc|cc)|rejoin|remove|leave|try|stuff|make an?|then|now|and|or|to|at|if|when|after|once|you|the|this|these|see|ch|sc|dc|k|p|co|bo|pm|turn(?! (?:the )?heel))\b)/i;
 const PIECE_NAME = /\b(?:back|front|body|sleeve|yoke|collar|hood|cuff|brim|pocket|strap|panel|piece)s?\b/i;
@@ -51,8 +58,6 @@ function looksLikeHeading(title: string): boolean {
 export function readHeading(text: string, markedLevel: number | null): Heading | null {
   if (markedLevel === null && (text.length > 100 || (text.endsWith('.') && !/make/i.test(text)))) return null;
   const make = readMake(text);
-  // A count that cannot be read, as in "(make 2 in A and 1 in B)", makes the line an instruction.
-  if (!make && /\(make \d/i.test(text)) return null;
   const title = (make?.rest ?? text).replace(/:$/, '').replace(/ ?[([][^()[\]]{0,80}[)\]]$/, '');
   if (markedLevel === null && !looksLikeHeading(title)) return null;
   const capitals = inCapitals(title);
@@ -66,6 +71,7 @@ export function readHeading(text: string, markedLevel: number | null): Heading |
       : title,
     level: markedLevel ?? (capitals ? 1 : 2),
     count: make?.count ?? 1,
+    unclear: !make && HINTS_AT_COUNT.test(text),
   };
 }
 

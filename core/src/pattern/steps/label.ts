@@ -1,7 +1,7 @@
 import type { Unit } from '../plan';
 import type { Side } from '../types';
 import { DASH, numberOf, ROW_WORD, withDigits } from '../words';
-import { ANOTHER_ROW, MAX_RANGES, rangesOf, ROW_NUMBER, UNIT, unitOf, type Range } from './ranges';
+import { ANOTHER_ROW, MAX_RANGES, rangesOf, ROW_NUMBER, rowsIn, UNIT, unitOf, type Range } from './ranges';
 
 /** What opens a line that is a row: "Rows 3-7 (RS):", "1st round", "Set-up row:". */
 export interface Label {
@@ -17,13 +17,15 @@ export interface Label {
   body: string;
 }
 
+export const rowsOf = ({ ranges, length }: Label) => Math.max(length, rowsIn(ranges));
+
 const ASIDE = '(?: ?[([][^()[\\]]{1,60}[)\\]])';
 const NUMBERS = `${ROW_NUMBER}(?:(?: ?\\((?:RS|WS)\\))?${ANOTHER_ROW})*`;
 const ALTERNATE = '(?:odd|even|alt|alternate|other|[RW]S|(?:right|wrong)[ -]side)\\.?(?:[ -](?:numbered|#))?';
 const EVERY_OTHER = `(?:(?:all|every|each) )?(?:(?:foll|following|subsequent|remaining|other) )?${ALTERNATE}`;
 const FILL = `,? \\(?(?:and|&) ${EVERY_OTHER}`;
 const FILL_END = `(?: (?:through|thru|to) (?:${UNIT} ?)?\\d{1,4})?\\)?`;
-const ONWARD = ` ?\\+| (?:onwards?|and on)(?=:)|(?: ?${DASH} ?| to (?:the )?)end\\b`;
+const ONWARD = ` ?\\+|,? ?(?:etc\\.?|…|\\.{3})(?=:| \\()| (?:onwards?|and on)(?=:)|(?: ?${DASH} ?| to (?:the )?)end\\b`;
 const YARN_OR_CHART =
   ' (?:odd|even|(?:in|with|using|of (?:\\w+ )?(?=chart|patt)) ?[a-z ]{1,20}\\d?)(?=(?: \\([RW]S\\))?:)';
 const END = `(${ASIDE}{0,3})(\\):| ?[:.)=]| ${DASH}|${DASH}(?!\\d)|[,;]| |$)`;
@@ -115,7 +117,9 @@ function unitFirst(text: string): Label | null {
     ranges = rangesOf(String(parseInt(numbers, 10)));
   }
   const saysAlternate =
-    /\b(?:odd|even)\b(?![ -]?(?:up|out))/i.test(prefix + asides + extent) || /\b[RW]S $/.test(prefix);
+    /\b(?:odd|even)\b(?![ -]?(?:up|out))/i.test(prefix + asides + extent) ||
+    /\b[RW]S $/.test(prefix) ||
+    /^ ?\((?:all )?[RW]S rows/.test(asides);
   const fills = MENTIONS_ROW.test(extent);
   if (saysAlternate && !fills && !/work even/i.test(asides)) ranges = ranges.flatMap(alternate);
   const length = onward ? Infinity : 1;

@@ -29,6 +29,13 @@ describe('after two rows', () => {
     ['Rnd 3: Work Rnd 1 of Lace 8 times around.', '2'],
     ['Using size 8 circular, work 2 rows for all sizes.', '2 2'],
     ['K2 rows.', '2 2'],
+    ['Throw 2 shots of blue.', '2 2'],
+    ['Row 3: Ch 1, turn. Repeat Row 2.', '2'],
+    ['Rows 3-4: Change to CC. Knit 2 rows.', '2 2'],
+    ['Rows 3-5: Dec once, then knit 2 rows.', '2 2 2'],
+    ['Row 3: Dec, then knit 2 rows.', '2 2 2'],
+    ['Row 3: K2, p2; repeat this row once more.', '2 2'],
+    ['Rows 3-5: Rep Rows 1-2, ending with Row 1.', '0 1 0'],
     ['Beg with a k row st-st 2 rows.', '2 2'],
   ])('"%s" works lines %s', (text, lines) => expect(afterTwoRows(text)).toBe(lines));
 
@@ -49,12 +56,32 @@ describe('after two rows', () => {
     'Size M: skip to Row 9.',
     'Squares (make 2 in A and 1 in B)',
     'Rows 3-end: Knit.',
+    'Rows 3, 5, 7, etc.: Knit.',
+    'Row 3 (x3): Knit.',
+    'Row 3 (larger sizes only): Knit.',
+    'R3: 6 sc (6) R4: inc (12)',
+    'Rnd 3: *K2, p2; rep from * until cuff measures 2 in.',
+    'Rnd 3: *K2, p2; rep from * for 10 rounds.',
+    'Rows 1 and 2 are worked 3 more times.',
+    '4 rows stocking stitch.',
+    'Work Rows 3-4 three times as follows:',
+    'Work 2 more rows for XL only.',
+    'Size 3:',
+    'Lace (repeat 3 times)',
+    'Chart (2)',
+    '2 Ears',
+    'Finish with 3 rounds of rib.',
+    'Squares (make twenty-four)',
+    'Make 3 more squares.',
+    'Knit a second sock.',
   ])('"%s" holds', (text) => expect(afterTwoRows(text)).toBe('2?'));
 
   test.each([
     'Pick up and knit 3 sts for every 4 rows.',
     'Do not repeat Rows 1-2.',
     'Knit 2.',
+    '12 rows make one repeat.',
+    'On Row 3, wrap the yarn twice.',
     'Knit the st 2 rows below.',
   ])('"%s" asks for no rows', (text) => expect(afterTwoRows(`${text}|Row 3: Knit.`)).toBe('3'));
 });
@@ -70,6 +97,16 @@ test.each([
   ['L: Work 1 row.|R: Work 1 row.', '0 1'],
   ['Row 1: Size S only: A.|Row 1: Sizes M-XL only: B.', '1'],
   ['Sides (make 2, in pink)|Row 1: A.|Handle|Row 1: B.', '1 1 3'],
+  ['Ears (2)|Rnd 1: A.|Legs ×2|Rnd 1: B.|Mitts (make a pair)|Rnd 1: C.', '1 1 3 3 5 5'],
+  ['Arms - 2 pieces|Rnd 1: A.', '1 1'],
+  ['XL: Work 1 row.|Row 1: A.', '1'],
+  ['Row 1 (L, XL): A.|Row 1 (S, M): B.', '1'],
+  ['Row 1 (L): A.|Row 1 (R): B.', '0 1'],
+  ['S:|Row 1: A.|M:|Row 1: B.|All sizes:|Row 2: C.', '3 5'],
+  ['Rows 1-3: A.|Row 2: B.', '0 0 0 1?'],
+  ['Rows 1-3 (RS rows): A.|Rows 2-4 (WS rows): B.', '0 1 0 1'],
+  ['Work 6 rows as follows:|Row 1: A.|Row 2: B.', '0? 1 2'],
+  ['Work 2 rows as follows:|Row 1: A.|Row 2: B.', '1 2'],
   ['Sleeves (make 2): Cast on 20 sts.|Row 1: A.', '1 1'],
 ])('%s is worked as %s', (text, lines) => expect(order(text)).toBe(lines));
 

@@ -1,10 +1,9 @@
 import { newBlock, type Block, type Piece, type Plan } from '../plan';
 import type { LineKind } from '../types';
-import { readActionAfterRow, readActionBeyondLabel, type Action } from './action';
+import { UNCLEAR, type Action } from './action';
 import { isPartOf, singular, type Heading } from './heading';
-import { tellsOfOtherRows, type Label } from './label';
+import { rowsOf, tellsOfOtherRows, type Label } from './label';
 import { inWorkedOrder, skipsAlternateRows, type RowLine } from './order';
-import { rowsIn } from './ranges';
 import {
   cycleInLabelledRow,
   HELD,
@@ -13,6 +12,7 @@ import {
   shareOfCycle,
   type Surroundings,
 } from './repeats';
+import { readRowBody } from './rowBody';
 import { Sides } from './sides';
 import { Sources } from './sources';
 import { readStitchCount } from './stitchCount';
@@ -100,9 +100,17 @@ export class Planner {
 
   row(line: number, label: Label, undecided: boolean): LineKind {
     const first = label.ranges[0]?.from;
-    const action = label.ranges.length < 2 ? readActionAfterRow(label.body) : null;
-    const whole = readActionBeyondLabel(label.body, Math.max(label.length, rowsIn(label.ranges)));
-    if (whole) return this.action(line, whole, undecided) ?? 'repeat';
+    // "Row 4:" straight after "Rows 1-6:" is one of those rows, not a seventh.
+    const above = this.rows[this.rows.length - 1]?.label;
+    if (
+      first &&
+      above?.unit === label.unit &&
+      above.ranges.some(({ from, to }) => from < first && first <= to)
+    )
+      return this.action(line, UNCLEAR, false) ?? 'unclear';
+
+    const request = readRowBody(label.body, rowsOf(label));
+    if (request?.replaces) return this.action(line, request.action, undecided) ?? 'repeat';
 
     const fills = label.fillsTo !== null;
     if (label.length === 1 && (first !== undefined || fills)) {
@@ -119,7 +127,7 @@ export class Planner {
       const stitchCount = readStitchCount(body);
       if (length > 0) this.add(line, { unit, name, length, side, cycle, stitchCount, number: first ?? null });
     }
-    if (action) this.action(line, action, undecided);
+    if (request && label.ranges.length < 2) this.action(line, request.action, undecided);
     return 'row';
   }
 
@@ -174,9 +182,9 @@ export class Planner {
 
   /** Where every other row is left out, a sentence beside them such as "Purl all WS rows." fills the gaps. */
   private fillFromNote({ label, before }: RowLine): void {
-    if (this.fillers > 0 || !skipsAlternateRows(this.rows)) return;
+    if (this.fillers > 0) return;
     const index = [...before, ...this.pending].find((line) => tellsOfOtherRows(this.textOf(line)));
-    if (index === undefined) return;
+    if (index === undefined || !skipsAlternateRows(this.rows)) return;
     this.rows.push({
       index,
       before: [],

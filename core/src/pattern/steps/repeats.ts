@@ -1,6 +1,6 @@
 import { newBlock, rowInCycle, type Block, type Cycle, type Span } from '../plan';
 import { withDigits } from '../words';
-import type { Action } from './action';
+import { INTRODUCES, type Action } from './action';
 import { readReference, type Reference } from './reference';
 import type { Sources } from './sources';
 import type { Track } from './track';
@@ -56,7 +56,8 @@ export function repeatBlock(
   const { track } = surroundings;
   const { spans: written, elsewhere } = lookUp(rows, rest, text, surroundings);
   const spans = written ?? unwritten(line, rows);
-  if (!spans) return HELD;
+  // Rows that are written out below would be counted here and again there.
+  if (!spans || (!written && !elsewhere && INTRODUCES.test(rest))) return HELD;
 
   const cycle = cycleOf(spans, track.passesOf(spans));
   if (times === 'open') return { unit: rows.unit, cycle, length: Infinity };
@@ -97,7 +98,7 @@ export function namedCycle(text: string, sources: Sources, definitions: Track): 
 
 const ONLY_REFERS = /^(?:work |knit )?(?:as|like|same as|as for|rep\.?|repeat|work) (?:the )?(?:[a-z-]+ )?$/i;
 const ONLY_COUNTS =
-  /^(?: of(?: [a-z]+){1,3}?)?[ ,]*(?:\S+ (?:more )?times(?: more)?|(?:once|twice)(?: more)?)?[ .]*(?:[([][^()[\]]*[)\]]\.?)?$/i;
+  /^(?: of(?: [a-z]+){1,3}?)?[ ,]*(?:\S+ (?:more )?times(?: more)?|(?:once|twice)(?: more)?)?(?:,? ?ending (?:with|on|after) \w+ \d+)?[ .]*(?:[([][^()[\]]*[)\]]\.?)?$/i;
 
 /** What "Rows 9-40: Repeat Rows 1-8" or "Rnd 6: As Rnd 4" works again, if it says nothing more. */
 export function cycleInLabelledRow(body: string, surroundings: Surroundings): Cycle | null {
