@@ -249,6 +249,9 @@ describe('textForSize', () => {
     [2, 'Rnd 5: inc, sc 10 (12). Stuff the head.'],
     [2, 'Rnd 23: Repeat Rnd 22 (30).'],
     [3, 'Repeat Rnd 22 (30, 34 sts).'],
+    [3, 'Cast on 2, 3, 4 sts on every other row.'],
+    [3, 'Sold in 25, 50, 100 g balls.'],
+    [3, 'Needle 4 mm (6, 8).'],
   ])('with %i sizes, leaves %s', (count, line) => {
     expect(forLast(line, count)).toBe(line);
   });

@@ -79,7 +79,7 @@ const TOOL_BEFORE = /\b(?:circulars?|needles?|cables?|cords?)(?:[\d\s.,:(]|mm|of
 /** Words and marks that a quantity follows. */
 const ASKS_HOW_MANY = new RegExp(
   [
-    `\\b(?:work|make|move|leave|place|put|add|inc|dec|(?:in|de)crease|rep|repeat|x|up|have|are|last|next|first|every|to|for|over|with|${ROW_WORD}) $`,
+    `\\b(?:work|rib|patt|make|hold|move|leave|place|put|add|inc|dec|(?:in|de)crease|rep|repeat|x|up|have|are|last|next|first|every|to|for|over|with|${ROW_WORD}) $`,
     '\\b(?:sts|stitches|count|total|yardage|yards|met(?:re|er)s|length|width|depth|chest|bust|circumference)\\b[^.;]*$',
     `(?:[([{=]|${DASH}) ?$`,
   ].join('|'),
@@ -100,6 +100,8 @@ const ANY_GROUP: Lookalikes = {
   runTogether: ({ values, after }) =>
     values.some((value) => value.length > 1 && !Number.isInteger(amountOf(value))) &&
     WHOLE_THINGS.test(after),
+  // "4 mm (6, 8)" gives a needle's US and UK numbers.
+  needleNumbers: ({ values }) => unitOf(firstOf(values)) === 'mm' && unitOf(lastOf(values)) === '',
   negativeEase: ({ before, after }) => /\s[-−]$/.test(before) && /\bease\b/i.test(before + after),
 };
 
@@ -123,6 +125,10 @@ const BARE_LIST: Lookalikes = {
     !SHAPING_BEFORE.test(before),
   oneForEachRow: ({ after, values }) =>
     Number(/^ (?:on|over)\b[^.,;]* next (\d+) (?:\w+ )?rows/i.exec(after)?.[1]) === values.length,
+  oneForEachInterval: ({ written, after }) =>
+    written.includes(', ') && /^ (?:on|in|at)\b[^.,;]* (?:every|alt)/i.test(after) && !/times/i.test(after),
+  putUps: ({ written, after }) =>
+    /(?:g|oz)$/i.test(written) && /^ (?:ball|skein|hank|cake|cone)s/i.test(after),
   steppedBindOff: ({ before, values }) =>
     isFalling(values) &&
     !isRising(values) &&

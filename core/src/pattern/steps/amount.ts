@@ -21,7 +21,7 @@ const ROW_COUNT = expression(
 const SPREAD_OUT = /\b(?:[RW]S|right|wrong|odd|inc|dec|alt|buttonhole|cable)/i;
 /** The rows of "3 sts for every 4 rows" are a place in the fabric, not rows to work. */
 const PLACE_BEFORE =
-  /\b(?:every|per|each|each of|out of|(?:sts|stitches) over|along|across|into|in|on|from) (?:the )?(?:(?:next|first|last) )?$/i;
+  /\b(?:every|per|each|each of|out of|(?:sts|stitches) over|along|(?<!^(?:knit|purl|work) )across|into|in|on|from) (?:the )?(?:(?:next|first|last) )?$/i;
 const VAGUE_BEFORE = expression(
   `(?:\\d ?(?:${DASH}|[/|.,])|\\b(?:\\w+ or|\\d+ to|about|approx\\.?|approximately|around|least|most|up to|hundred(?: and)?)) ?$`,
 );

@@ -134,12 +134,14 @@ export class Planner {
   /** Null if this size has no rows to work here. */
   action(line: number, action: Action, undecided: boolean): LineKind | null {
     const range = action.kind === 'repeat' && action.rows.by === 'number' ? action.rows.ranges : [];
+    // "Work 6 rows" under "Odd rows:" and "Even rows:" may or may not include those two.
+    const mayInclude = action.kind === 'work' && this.fillers > 0 && this.rowStarts.size === 0;
     this.flushRows(range[range.length - 1]?.to);
     if (this.track === this.definitions) return 'note';
     const text = this.textOf(line);
     const fields = this.blockFor(line, text, action);
     // With several sizes still on show, no number in the line can be trusted.
-    const inDoubt = undecided && fields.length !== Infinity;
+    const inDoubt = (undecided || mayInclude) && fields.length !== Infinity;
     if (fields.length === 0 && !inDoubt) return null;
     const block = this.add(line, inDoubt ? HELD : { ...fields, stitchCount: readStitchCount(text) });
     if (block.unclear) return 'unclear';
