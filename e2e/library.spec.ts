@@ -33,16 +33,37 @@ test('Acceptance 6: library search', async ({ page, newMaker }) => {
   await expect(byId(page, 'library-item')).toHaveCount(3);
 });
 
-test('the library draws no more cards under an open pattern, and Back keeps its place', async ({
-  page,
-  shop,
-  newMaker,
-}) => {
+async function scrollWholeLibrary(page, shop, newMaker) {
   const { items } = (await shop.guest.get('/products?type=pattern')).body;
   await signIn(page, await newMaker(items.map(({ id }) => id)));
   await byId(page, 'library-item').first().hover();
   await page.mouse.wheel(0, 700);
   await untilStill(page);
+  return items;
+}
+
+test('a search or a new order shows its first results, from far down the library', async ({
+  page,
+  shop,
+  newMaker,
+}) => {
+  await scrollWholeLibrary(page, shop, newMaker);
+  await button(page, /^Sort/).click();
+  await page.getByRole('radio', { name: 'Title' }).click();
+  const first = byId(page, 'library-item').filter({ hasText: 'Ember Chain-Ply' });
+  await expect(first).toBeInViewport({ ratio: 1 });
+  await page.mouse.wheel(0, 700);
+  await expect(first).not.toBeInViewport();
+  await byId(page, 'library-search').fill('e');
+  await expect(first).toBeInViewport({ ratio: 1 });
+});
+
+test('the library draws no more cards under an open pattern, and Back keeps its place', async ({
+  page,
+  shop,
+  newMaker,
+}) => {
+  const items = await scrollWholeLibrary(page, shop, newMaker);
   const titleUnderThumb = () =>
     page.evaluate(() => document.elementFromPoint(100, 400).closest('button')?.innerText.split('\n')[1]);
   const title = await titleUnderThumb();

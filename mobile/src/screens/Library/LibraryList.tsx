@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { LibraryItem } from '@yarn-shop/core/api/library';
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { StateCard } from '../../components/States';
 import { useGrid } from '../../hooks/useGrid';
@@ -16,9 +16,14 @@ const PADDING = { paddingHorizontal: space.lg - space.md / 2, paddingBottom: spa
 const AROUND_CARD = { padding: space.md / 2 };
 const UNANCHORED = { disabled: true };
 
-type Props = { items: LibraryItem[]; onClear: () => void };
+type Props = {
+  items: LibraryItem[];
+  /** Stands for the search, craft and order. When it changes, the list goes back to its start. */
+  asked: string;
+  onClear: () => void;
+};
 
-export const LibraryList = memo(function LibraryList({ items, onClear }: Props) {
+export const LibraryList = memo(function LibraryList({ items, asked, onClear }: Props) {
   const navigation = useAppNavigation();
   const covers = usePreferences((preferences) => preferences.libraryView === 'covers');
   const { columns, cardWidth } = useGrid();
@@ -33,6 +38,11 @@ export const LibraryList = memo(function LibraryList({ items, onClear }: Props) 
     (patternId: string) => navigation.navigate('PatternDetail', { patternId }),
     [navigation],
   );
+  const list = useRef<FlashListRef<LibraryItem>>(null);
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [asked]);
 
   const renderItem = useCallback(
     ({ item }: { item: LibraryItem }) => (
@@ -50,6 +60,7 @@ export const LibraryList = memo(function LibraryList({ items, onClear }: Props) 
   return (
     <FlashList
       key={covers ? columns : 1}
+      ref={list}
       data={items}
       numColumns={covers ? columns : 1}
       renderItem={renderItem}

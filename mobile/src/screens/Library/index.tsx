@@ -42,7 +42,7 @@ function SearchableLibrary({ items }: { items: LibraryItem[] }) {
         <LibraryChips craft={craft} onCraft={setCraft} />
       </Column>
       <Announcer message={counted(found.length, 'pattern')} />
-      <LibraryList items={found} onClear={clear} />
+      <LibraryList items={found} asked={`${sort} ${craft} ${query}`} onClear={clear} />
     </>
   );
 }
