@@ -8,6 +8,7 @@ import {
   signIn,
   startProject,
   untilInstalled,
+  untilStill,
 } from './support/steps';
 
 const cards = (page) => byId(page, 'product-card');
@@ -112,6 +113,17 @@ test('going back keeps the place in a long list', async ({ page, shop }) => {
   await button(page, 'Back').click();
   await expect(card).toBeInViewport();
   await expect.poll(async () => Math.abs((await card.boundingBox()).y - before.y)).toBeLessThan(10);
+});
+
+test('turning the phone keeps the place in a long list', async ({ page, shop }) => {
+  const { title } = (await listed(shop, 'page=2')).items[8];
+  await page.goto('/app/products');
+  const card = await scrollTo(page, title);
+  await card.getByText(title).evaluate((name) => name.scrollIntoView({ block: 'start' }));
+  await untilStill(page);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await untilStill(page);
+  await expect(card).toBeInViewport();
 });
 
 test('offline, each list shows its own saved page under the banner', async ({ page, context }) => {

@@ -4,6 +4,7 @@ import { useGrid } from '../../hooks/useGrid';
 import { space, themedStyles } from '../../theme';
 import { Column, Row } from '../Layout';
 import { Skeleton } from '../States';
+import { useGridPlace } from './useGridPlace';
 
 export function CardSkeletons({ count, width }: { count: number; width: number }) {
   return (
@@ -33,9 +34,11 @@ type Props<Item> = Pick<
 export function CardGrid<Item extends { id: string }>({ items, renderCard, instead, ...list }: Props<Item>) {
   const styles = useStyles();
   const { columns, cardWidth } = useGrid();
+  const place = useGridPlace<Item>(columns);
   return (
     <FlatList
       {...list}
+      {...place}
       // A list cannot change its number of columns.
       key={columns}
       numColumns={columns}
