@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, byId, byText, expectAccessible } from './support/steps';
+import { button, byId, byText, expectAccessible, signIn } from './support/steps';
 import {
   beginProject,
   expectCount,
@@ -47,6 +47,21 @@ test('Acceptance 10: notes', async ({ page, newMaker }) => {
   await expect(byText(page, 'No notes yet')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(byId(page, 'note')).toContainText('Used 4.5 mm needles');
+});
+
+test('a new note comes into view, from far down the notes', async ({ page, newMaker }) => {
+  const maker = await newMaker();
+  const notes = Array.from({ length: 20 }, (_, number) => ({ id: `n${number}`, body: `Note ${number}` }));
+  const project = { patternId: 'fernhill-sweater', size: 'M', lastTab: 'notes', notes };
+  const path = `/projects/${maker.user.id}`;
+  await maker.api.put(path, { ...project, updatedAt: new Date().toISOString() });
+  await signIn(page, maker);
+  await page.goto(`/app${path}`);
+  await byId(page, 'note').nth(15).scrollIntoViewIfNeeded();
+  await byId(page, 'note-add').click();
+  await byId(page, 'note-body').fill('Heel turned');
+  await byId(page, 'note-save').click();
+  await expect(byId(page, 'note').filter({ hasText: 'Heel turned' })).toBeInViewport();
 });
 
 test('the pad takes half the screen, Reset is far from it and can be undone', async ({ page, newMaker }) => {

@@ -1,6 +1,6 @@
 import { findLine } from '@yarn-shop/core/project/follow';
 import type { Note } from '@yarn-shop/core/project/project';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button, IconButton } from '../../../components/Button';
@@ -113,14 +113,29 @@ function NoNotes() {
   );
 }
 
+/** A note just written goes to the head of the list, which may be far out of view. */
+function useListFollowing(newest: Note | undefined) {
+  const list = useRef<FlatList<Note>>(null);
+  const writtenAt = newest ? Date.parse(newest.createdAt) : 0;
+  const seen = useRef(writtenAt);
+  useEffect(() => {
+    if (writtenAt <= seen.current) return;
+    seen.current = writtenAt;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [writtenAt]);
+  return list;
+}
+
 export function NotesTab() {
   const styles = useStyles();
   const { show } = useSheets();
   const notes = useField('notes');
+  const list = useListFollowing(notes[0]);
   const drafting = Object.keys(useDrafts().drafts).length > 0;
   return (
     <View style={styles.fill}>
       <FlatList
+        ref={list}
         data={notes}
         renderItem={({ item }) => <NoteCard note={item} />}
         initialNumToRender={5}
