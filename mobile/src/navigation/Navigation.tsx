@@ -1,10 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import {
-  createNavigationContainerRef,
-  DefaultTheme,
-  getFocusedRouteNameFromRoute,
-  NavigationContainer,
-} from '@react-navigation/native';
+import { DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -13,6 +8,7 @@ import type { Launched } from '../launch';
 import { setPreferences, usePreferences } from '../stores/preferences';
 import { useSession } from '../stores/session';
 import { useColors, useScheme } from '../theme';
+import { container } from './container';
 import { DrawerMenu } from './DrawerMenu';
 import { linking, type Root } from './linking';
 import { ROUTES, SECTIONS, type ScreenName, type Screens } from './routes';
@@ -21,7 +17,6 @@ import { SCREENS } from './screens';
 
 const Drawer = createDrawerNavigator<Root>();
 const Stack = createNativeStackNavigator<Screens>();
-const container = createNavigationContainerRef<Root>();
 
 function MainStack() {
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { isGone } from '../../hooks/useCatalog';
+import { VIEW_CART } from '../../navigation/container';
 import { useAppNavigation } from '../../navigation/routes';
 import { showToast } from '../../stores/toast';
 import { Column, Row } from '../Layout';
@@ -59,8 +60,4 @@ export function DetailFallback({ query }: { query: { error: unknown; refetch: ()
   );
 }
 
-export function useCartToast() {
-  const navigation = useAppNavigation();
-  const action = { label: 'View cart', onPress: () => navigation.navigate('Cart', undefined, { pop: true }) };
-  return (message: string) => showToast(message, { action });
-}
+export const showCartToast = (message: string) => showToast(message, { action: VIEW_CART });

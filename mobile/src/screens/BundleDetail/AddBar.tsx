@@ -2,13 +2,12 @@ import { costOf } from '@yarn-shop/core/commerce/cart';
 import { formatCents } from '@yarn-shop/core/commerce/money';
 import { Button } from '../../components/Button';
 import { ActionBar } from '../../components/Screen';
-import { useCartToast } from '../../components/shop/DetailParts';
+import { showCartToast } from '../../components/shop/DetailParts';
 import { Text } from '../../components/Text';
 import { addToCart } from '../../stores/cart';
 import type { Plan } from './plan';
 
 export function AddBar({ plan: { size, entry, extras, shortage } }: { plan: Plan }) {
-  const toast = useCartToast();
   if (!entry) {
     return (
       <ActionBar>
@@ -19,9 +18,9 @@ export function AddBar({ plan: { size, entry, extras, shortage } }: { plan: Plan
 
   const total = costOf([entry, ...extras].flatMap(({ parts }) => parts));
   const add = () => {
-    if (addToCart(entry) === 0) return toast('Your cart can hold no more.');
+    if (addToCart(entry) === 0) return showCartToast('Your cart can hold no more.');
     extras.forEach((extra) => addToCart(extra));
-    toast(`Added ${entry.title} (${size}) to your cart.`);
+    showCartToast(`Added ${entry.title} (${size}) to your cart.`);
   };
   return (
     <ActionBar>

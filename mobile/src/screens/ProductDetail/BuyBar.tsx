@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { ActionBar } from '../../components/Screen';
-import { useCartToast } from '../../components/shop/DetailParts';
+import { showCartToast } from '../../components/shop/DetailParts';
 import { Stepper } from '../../components/Stepper';
 import { useAppNavigation } from '../../navigation/routes';
 import { addVariant, useCart } from '../../stores/cart';
@@ -20,7 +20,6 @@ function shortfall(product: Product, variant: Variant): string {
 }
 
 export function BuyBar({ product, variant }: { product: Product; variant: Variant | undefined }) {
-  const toast = useCartToast();
   const [asked, setAsked] = useState(1);
   const most = variant ? Math.min(MAX_QTY, variant.stock ?? 1) : 0;
   const qty = Math.min(asked, most);
@@ -29,8 +28,8 @@ export function BuyBar({ product, variant }: { product: Product; variant: Varian
     if (!variant) return;
     const added = addVariant(product, variant, qty);
     const name = [product.title, variant.colorName].filter(Boolean).join(' in ');
-    if (added === qty) toast(`Added ${qty > 1 ? `${qty} × ` : ''}${name} to your cart.`);
-    else toast(`${added > 0 ? `Added only ${added}. ` : ''}${shortfall(product, variant)}`);
+    if (added === qty) showCartToast(`Added ${qty > 1 ? `${qty} × ` : ''}${name} to your cart.`);
+    else showCartToast(`${added > 0 ? `Added only ${added}. ` : ''}${shortfall(product, variant)}`);
   }
 
   return (

@@ -128,3 +128,12 @@ test('a bundle refuses a colour that is short for the size, and offers one more 
     { variantId: 'wool-Moss', qty: 1 },
   ]);
 });
+
+test('View cart works after the menu has led away from the product', async () => {
+  const { screen, press } = await open('/products/wool');
+  await press('add-to-cart');
+  await press(screen.findByLabelText('Back'));
+  await press(screen.findByText('Help', { includeHiddenElements: true }));
+  await press(screen.findByText('View cart'));
+  await screen.findByTestId('cart-row');
+});

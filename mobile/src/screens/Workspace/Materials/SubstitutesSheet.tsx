@@ -15,7 +15,7 @@ import { Sheet } from '../../../components/Sheet';
 import { ErrorCard, SkeletonRows } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useProducts } from '../../../hooks/useCatalog';
-import { useBuyYarn } from './useBuyYarn';
+import { buyYarn } from './buyYarn';
 
 type Props = { need: YarnNeed; yarn: Yarn; weight: Weight; onClose: () => void };
 
@@ -29,11 +29,10 @@ export function SubstitutesSheet({ need, yarn, weight, onClose }: Props) {
     houseBrand: false,
     sort: 'relevance',
   });
-  const buy = useBuyYarn();
   const substitutes = products && substitutesFor(need, yarn, products);
   const choose = (substitute: Substitute) => {
     onClose();
-    buy([substitute]);
+    buyYarn([substitute]);
   };
 
   return (

@@ -11,7 +11,7 @@ import { Text } from '../../../components/Text';
 import { useAppNavigation } from '../../../navigation/routes';
 import { SavedPicture } from '../../../shelf/SavedPicture';
 import { SubstitutesSheet } from './SubstitutesSheet';
-import { useBuyYarn } from './useBuyYarn';
+import { buyYarn } from './buyYarn';
 import { useTick } from './useTick';
 
 export function YarnCard({
@@ -22,7 +22,6 @@ export function YarnCard({
   needed: NeededYarn;
 }) {
   const navigation = useAppNavigation();
-  const buy = useBuyYarn();
   const [tick, changeTick] = useTick(projectId, tickId);
   const [substituting, setSubstituting] = useState(false);
   // The stored lot is trimmed, which would swallow each space as it is typed.
@@ -55,7 +54,7 @@ export function YarnCard({
           actions={[
             {
               label: tick.have ? 'Add one more' : `Add ${unitCount(need.units + 1, yarn.product)}`,
-              onPress: () => buy([{ ...yarn, units: tick.have ? 1 : need.units + 1 }]),
+              onPress: () => buyYarn([{ ...yarn, units: tick.have ? 1 : need.units + 1 }]),
             },
           ]}
         />

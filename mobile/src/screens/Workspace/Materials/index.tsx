@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { SavePdfButton } from '../../../pdf/SavePdfButton';
 import { useProject } from '../../../stores/projects';
 import { ChangeSizeSheet } from '../../Projects/ChangeSizeSheet';
-import { useBuyYarn } from './useBuyYarn';
+import { buyYarn } from './buyYarn';
 import { useTick } from './useTick';
 import { YarnCard } from './YarnCard';
 
@@ -36,7 +36,6 @@ function Checklist({ projectId, title, names }: { projectId: string; title: stri
 export function MaterialsTab({ projectId, pattern }: { projectId: string; pattern: OwnedPattern }) {
   const size = useProject(projectId, (project) => project.size) ?? '';
   const ticks = useProject(projectId, (project) => project.ticks) ?? [];
-  const buy = useBuyYarn();
   const [choosing, setChoosing] = useState(false);
   const materials = materialsFor(pattern, size);
 
@@ -65,7 +64,11 @@ export function MaterialsTab({ projectId, pattern }: { projectId: string; patter
         <YarnCard key={index} projectId={projectId} needed={needed} />
       ))}
       {lacking.length > 0 && (
-        <Button label="Add what I still need to the cart" testID="add-needed" onPress={() => buy(lacking)} />
+        <Button
+          label="Add what I still need to the cart"
+          testID="add-needed"
+          onPress={() => buyYarn(lacking)}
+        />
       )}
       <Card>
         <Fact name="Size" value={size} />
