@@ -12,6 +12,11 @@ export const showToast = (message: string, options: Omit<Toast, 'message'> = {})
   useToast.setState({ message, ...options }, true);
 export const hideToast = () => useToast.setState(null, true);
 
+/** Takes a toast away if it offers this action, which no longer does what the toast says. */
+export function withdrawOffer(onPress: () => void): void {
+  if (useToast.getState()?.action?.onPress === onPress) hideToast();
+}
+
 export const messageOf = (error: unknown) =>
   error instanceof Error ? error.message : 'Something went wrong. Try again.';
 export const showError = (error: unknown) => showToast(messageOf(error), { tone: 'error' });

@@ -5,7 +5,7 @@ import { counted, highlighted, movedOn, PATTERN_START, type Guide } from '@yarn-
 import type { Project } from '@yarn-shop/core/project/project';
 import { haptic, type Feel } from '../../platform/haptics';
 import { changeCount, getProject, undoCount, updateProject } from '../../stores/projects';
-import { showToast } from '../../stores/toast';
+import { showToast, withdrawOffer } from '../../stores/toast';
 
 export type Moves = ReturnType<typeof createMoves>;
 
@@ -21,16 +21,22 @@ export function createMoves(projectId: string) {
     return Boolean(step && (step.ended || step.before.length > 0));
   }
 
-  function move(feel: Feel, change: (project: Project) => boolean) {
+  /** False when nothing moved. */
+  function move(feel: Feel, change: (project: Project) => boolean): boolean {
     const before = getProject(projectId);
-    if (before?.locked) return haptic('refused');
+    if (before?.locked) {
+      haptic('refused');
+      return false;
+    }
     const after = before && change(before) && getProject(projectId);
-    if (!before || !after) return;
+    if (!before || !after) return false;
+    withdrawOffer(undo);
     haptic(feel === 'add' && asksForALook(before, after) ? 'done' : feel);
     // A reader that is out of sight opens next at the highlighter, not where it was last scrolled to.
     if (after.highlightLineId !== before.highlightLineId && (after.lastTab !== 'read' || after.showPdf)) {
       updateProject(projectId, { readAnchorLineId: null });
     }
+    return true;
   }
 
   function count(kind: 'tap' | 'minus', direction: 1 | -1) {
@@ -46,11 +52,7 @@ export function createMoves(projectId: string) {
   const undo = () => move('subtract', () => undoCount(projectId));
 
   function offeringUndo(message: string, change: (project: Project) => boolean) {
-    move('press', (project) => {
-      const changed = change(project);
-      if (changed) showToast(message, { action: { label: 'Undo', onPress: undo } });
-      return changed;
-    });
+    if (move('press', change)) showToast(message, { action: { label: 'Undo', onPress: undo } });
   }
 
   return {

@@ -144,3 +144,13 @@ test('rows tapped before the text arrives are made up when it does, also after a
   await app.press('tab-read');
   await shows(app, 'read-label', /Rnd 4/);
 });
+
+test('the offer to undo a reset goes with the next tap, which it would undo instead', async () => {
+  const app = await startProject();
+  await tap(app, 3);
+  await app.press('counter-reset');
+  await pressButton(app, 'Reset to 0');
+  await shows(app, 'toast', /Count reset to 0/);
+  await tap(app, 1);
+  expect(app.screen.queryByText('Count reset to 0.')).not.toBeOnTheScreen();
+});
