@@ -1,5 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { COLUMN, motion, radius, space, themedStyles } from '../theme';
@@ -17,22 +27,29 @@ type Props = {
   keepsTyping?: boolean;
 };
 
-/** A sheet that is open for as long as it is rendered. Show one at a time: iOS presents no sibling modals. */
+/**
+ * A sheet that is open for as long as it is rendered and its screen is in front. Show one at a time:
+ * iOS presents no sibling modals.
+ */
 export function Sheet({ title, onClose, children, footer, keepsTyping }: Props) {
   const styles = useStyles();
   const [typing, setTyping] = useState<'none' | 'unsaved' | 'questioned'>('none');
   const typed = useCallback(() => setTyping('unsaved'), []);
   const askToClose = () => (typing === 'none' || keepsTyping ? onClose() : setTyping('questioned'));
+  const tapOutside = askToClose;
+  const inFront = useIsFocused();
   const insets = useSafeAreaInsets();
   const [rise] = useState(() => new Animated.Value(useReducedMotion.getState() ? 0 : 48));
   useEffect(() => {
+    if (!inFront) return;
     Animated.timing(rise, {
       toValue: 0,
       duration: motion.quick,
       useNativeDriver: Platform.OS !== 'web',
     }).start();
-  }, [rise]);
+  }, [rise, inFront]);
 
+  if (!inFront) return null;
   return (
     <Modal
       transparent
@@ -43,11 +60,6 @@ export function Sheet({ title, onClose, children, footer, keepsTyping }: Props) 
       onRequestClose={askToClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={askToClose}
-        />
         <Animated.View
           style={[
             styles.sheet,
@@ -76,6 +88,8 @@ export function Sheet({ title, onClose, children, footer, keepsTyping }: Props) 
             footer && <View style={styles.footer}>{footer}</View>
           )}
         </Animated.View>
+        {/* After the sheet, since a browser puts the focus on a dialog's first control. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={tapOutside} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -111,6 +125,7 @@ export function ConfirmSheet({ title, message, confirmLabel, onConfirm, onClose 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
+    zIndex: 1,
     flexShrink: 1,
     width: '100%',
     maxWidth: COLUMN,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ type Props = { paths: string[]; first: number; name: string; onClose: () => void
 
 export function ZoomViewer({ paths, first, name, onClose }: Props) {
   const styles = useStyles();
+  const inFront = useIsFocused();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [index, setIndex] = useState(first);
@@ -23,6 +25,7 @@ export function ZoomViewer({ paths, first, name, onClose }: Props) {
   const width = Math.min(frame.width, frame.height * 0.75) * zoom;
   const turn = (step: number) => setIndex((index + step + paths.length) % paths.length);
 
+  if (!inFront) return null;
   return (
     <Modal
       statusBarTranslucent
