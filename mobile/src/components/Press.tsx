@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useTap } from '../hooks/useTap';
 import { haptic } from '../platform/haptics';
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
@@ -18,6 +19,8 @@ export type PressProps = Omit<PressableProps, 'style' | 'children' | 'onPressIn'
   children?: ReactNode;
   /** No shrink and no haptic, for wide rows and for controls that give their own feedback. */
   quiet?: boolean;
+  /** A double tap presses it once. */
+  once?: boolean;
 };
 
 function createSpring() {
@@ -37,7 +40,7 @@ function createSpring() {
   };
 }
 
-function SpringPress({ style, onPress, ...rest }: PressProps) {
+function SpringPress({ style, ...rest }: PressProps) {
   const [{ handlers, fade, shrink }] = useState(createSpring);
   const still = useReducedMotion();
   return (
@@ -45,22 +48,23 @@ function SpringPress({ style, onPress, ...rest }: PressProps) {
       role="button"
       {...rest}
       {...handlers}
-      onPress={(event) => {
-        haptic('press');
-        onPress?.(event);
-      }}
       style={[style, rest.disabled ? styles.disabled : fade, !still && shrink]}
     />
   );
 }
 
 /** The base of everything tappable. It is a button unless given another role. */
-export function Press({ quiet, ...props }: PressProps) {
-  if (!quiet) return <SpringPress {...props} />;
+export function Press({ quiet, once, onPress, ...props }: PressProps) {
+  const press = useTap((event) => {
+    if (!quiet) haptic('press');
+    onPress?.(event);
+  }, once);
+  if (!quiet) return <SpringPress {...props} onPress={press} />;
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={press}
       style={({ pressed }) => [props.style, props.disabled ? styles.disabled : pressed && styles.pressed]}
     />
   );

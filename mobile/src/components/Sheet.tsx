@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useTap } from '../hooks/useTap';
 import { COLUMN, motion, radius, space, themedStyles } from '../theme';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
@@ -36,7 +37,7 @@ export function Sheet({ title, onClose, children, footer, keepsTyping }: Props) 
   const [typing, setTyping] = useState<'none' | 'unsaved' | 'questioned'>('none');
   const typed = useCallback(() => setTyping('unsaved'), []);
   const askToClose = () => (typing === 'none' || keepsTyping ? onClose() : setTyping('questioned'));
-  const tapOutside = askToClose;
+  const tapOutside = useTap(askToClose);
   const inFront = useIsFocused();
   const insets = useSafeAreaInsets();
   const [rise] = useState(() => new Animated.Value(useReducedMotion.getState() ? 0 : 48));

@@ -6,6 +6,7 @@ import { Platform, Pressable, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Press } from '../components/Press';
 import { Text } from '../components/Text';
+import { useTap } from '../hooks/useTap';
 import { COLUMN, fonts, radius, space, TARGET, themedStyles } from '../theme';
 import { LineText } from './LineText';
 import { shownText } from './runs';
@@ -63,6 +64,7 @@ function Grip({ line, actions, lit }: Pick<RowProps, 'line' | 'actions' | 'lit'>
 export const LineRow = memo(function LineRow(props: RowProps) {
   const { line, size, allSizes, glossary, search, current, lit, marked, notes, actions } = props;
   const styles = useStyles();
+  const highlight = useTap(() => actions.highlight(line));
   const heading = line.kind === 'heading';
   const dimmed = line.skipped && !allSizes;
   const text = shownText(line, allSizes);
@@ -96,7 +98,7 @@ export const LineRow = memo(function LineRow(props: RowProps) {
             testID="pattern-line"
             aria-label={dimmed ? `${text} (for other sizes)` : undefined}
             accessibilityHint="Moves the highlighter here"
-            onPress={() => actions.highlight(line)}
+            onPress={highlight}
             onLongPress={() => actions.inspect(line)}
             style={({ pressed }) => [box, pressed && styles.marked]}
           >

@@ -80,8 +80,10 @@ export async function renderApp(path, { signedIn = true, shop = standIn(), seed 
     within,
     wait,
     /** Waits for an element (a `findBy…` promise or a test id), presses it and lets what follows settle. */
-    async press(target) {
-      fireEvent.press(await (typeof target === 'string' ? screen.findByTestId(target) : target));
+    async press(target, touch = {}) {
+      fireEvent.press(await (typeof target === 'string' ? screen.findByTestId(target) : target), {
+        nativeEvent: touch,
+      });
       await wait();
     },
     async type(testId, text) {

@@ -20,6 +20,7 @@ function YarnRow({ need: { role, units, yards, grams }, yarn }: NeededYarn) {
   return (
     <Press
       quiet
+      once
       onPress={() => navigation.push('ProductDetail', { productId: product.id, variantId: variant.id })}
     >
       <PartRow

@@ -25,7 +25,7 @@ export function PictureCard({ width, imageUrl, eyebrow, title, detail, badge, ch
   // Enlarged text would be cut to a word or two, so it gets more lines.
   const lines = Math.round(useTextScale() ** 2);
   return (
-    <Press {...press} style={[styles.card, { width }]}>
+    <Press once {...press} style={[styles.card, { width }]}>
       <Picture path={imageUrl} width={width - 2} style={styles.picture} />
       <View style={styles.text}>
         <Text variant="label" tone="bronze" numberOfLines={lines} style={styles.eyebrow}>

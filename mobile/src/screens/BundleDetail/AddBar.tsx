@@ -30,6 +30,7 @@ export function AddBar({ plan: { size, entry, extras, shortage } }: { plan: Plan
         </Text>
       )}
       <Button
+        once
         testID="add-bundle"
         disabled={!!shortage}
         label={shortage ? 'Not enough in stock' : `Add bundle · ${formatCents(total)}`}

@@ -145,6 +145,17 @@ test('rows tapped before the text arrives are made up when it does, also after a
   await shows(app, 'read-label', /Rnd 4/);
 });
 
+test('a double tap on a project counts no row, and quick taps on the pad all count', async () => {
+  const app = await startProject();
+  const touchAt = (timestamp) => ({ pageX: 200, pageY: 500, timestamp });
+  await pressButton(app, 'Back');
+  await app.press('project-card', touchAt(0));
+  await app.press('counter-add', touchAt(200));
+  await shows(app, 'counter-value', '0');
+  for (const timestamp of [1000, 1200, 1400]) await app.press('counter-add', touchAt(timestamp));
+  await shows(app, 'counter-value', '3');
+});
+
 test('the offer to undo a reset goes with the next tap, which it would undo instead', async () => {
   const app = await startProject();
   await tap(app, 3);

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { useTap } from '../../../hooks/useTap';
 import { shownText } from '../../../reader/runs';
 import { useSheets } from '../../../reader/sheets';
 import { updateProject } from '../../../stores/projects';
@@ -127,7 +128,7 @@ const Count = memo(function Count({ width, height }: { width: number; height: nu
 /** The whole rectangle counts, though it is drawn as an arch. */
 export function Pad() {
   const styles = useStyles();
-  const { moves } = useWorkspace();
+  const add = useTap(useWorkspace().moves.add);
   const [size, setSize] = useState({ width: 390, height: 434 });
   const target = useField('counterTarget');
   const label = `Add ${counted(useField('stepSize'), useUnit())}`;
@@ -140,7 +141,7 @@ export function Pad() {
         role="button"
         testID="counter-add"
         aria-label={locked ? `${label}, locked` : label}
-        onPress={moves.add}
+        onPress={add}
         onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
         style={styles.area}
       >
