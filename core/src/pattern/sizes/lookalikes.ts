@@ -102,6 +102,7 @@ const ANY_GROUP: Lookalikes = {
     WHOLE_THINGS.test(after),
   // "4 mm (6, 8)" gives a needle's US and UK numbers.
   needleNumbers: ({ values }) => unitOf(firstOf(values)) === 'mm' && unitOf(lastOf(values)) === '',
+  temperature: ({ after }) => /^\s?(?:[°º]|degrees\b)/i.test(after),
   negativeEase: ({ before, after }) => /\s[-−]$/.test(before) && /\bease\b/i.test(before + after),
 };
 
@@ -172,7 +173,7 @@ const UNCOUNTED_LIST: Lookalikes = {
 };
 
 const ROW_LABEL = new RegExp(`^\\W{0,6}(?:${ROW_WORD}|r)\\.?\\s?$`, 'i');
-const RANGE_BEFORE = new RegExp(`\\b(?:${ROW_WORD}|r)\\.?\\s?\\d+\\s?${DASH}\\s?$`, 'i');
+const RANGE_BEFORE = new RegExp(`\\b(?:${ROW_WORD}|r)\\.?\\s?\\d+\\s?(?:${DASH}|to|and|&)\\s?$`, 'i');
 const LENGTH_UNIT = /^\s?(?:["”″]|(?:cm|mm|m|in|inch|inches)\b)/i;
 const TWO_UNITS =
   /^\s?(?:in(?:ch(?:es)?)?\.?|["”]|cm|yds?|yards|m|g|oz)\s?[([/]\s?(?:cm|in|m\b|met|y|g\b|oz|["”])/i;
@@ -187,6 +188,9 @@ const PAIR: Lookalikes = {
   tool: ({ after }) => /^\s?(?:needles?|hooks?)/i.test(after),
   rowAndCount: ({ before }) => ROW_LABEL.test(before),
   rangeAndLength: ({ before, amounts: [a = 0, b = 0] }) => b <= a && RANGE_BEFORE.test(before),
+  // Crochet labels often carry the stitch count: "Rnds 6-12 (18): sc around".
+  rangeAndCount: ({ before, after }) =>
+    RANGE_BEFORE.test(before) && after.startsWith(':') && MORE_STITCHES.test(after),
   years: ({ amounts, counted }) => !counted && amounts.every((year) => year > 1900 && year < 2100),
   conversion: ({ after }) => TWO_UNITS.test(after),
   unrelated: ({ values, counted, after }) =>
@@ -218,7 +222,9 @@ export const isBareLookalike = (setting: Setting) =>
 
 /** "Repeat Rnd 22 (30, 34 sts)". */
 const isRowAndCounts = ({ before, values }: Setting) =>
-  unitOf(firstOf(values)) === '' && unitOf(lastOf(values)) === 'sts' && ROW_BEFORE.test(before);
+  unitOf(firstOf(values)) === '' &&
+  unitOf(lastOf(values)) === 'sts' &&
+  (ROW_BEFORE.test(before) || RANGE_BEFORE.test(before));
 
 export const isBracketedLookalike = (setting: Setting) =>
   isAny(ANY_GROUP, setting) ||
