@@ -7,6 +7,7 @@ import {
   isGraded,
   isPlaceholder,
   isRising,
+  isTightComma,
   textAfter,
   textBefore,
   unitOf,
@@ -100,6 +101,11 @@ const ANY_GROUP: Lookalikes = {
   runTogether: ({ values, after }) =>
     values.some((value) => value.length > 1 && !Number.isInteger(amountOf(value))) &&
     WHOLE_THINGS.test(after),
+  // "10 (11, 11,5) cm" ends in a decimal, and not in a fourth size.
+  splitDecimal: ({ values, written, after }) =>
+    written.includes(', ') &&
+    LENGTH_UNIT.test(unitOf(lastOf(values)) || after) &&
+    values.slice(1).some((value) => isTightComma(firstOf(value).joint) && amountOf(value) < 10),
   // "4 mm (6, 8)" gives a needle's US and UK numbers.
   needleNumbers: ({ values }) => unitOf(firstOf(values)) === 'mm' && unitOf(lastOf(values)) === '',
   temperature: ({ after }) => /^\s?(?:[°º]|degrees\b)/i.test(after),
@@ -186,6 +192,7 @@ const MORE_STITCHES = /^[^.]*\b(?:sc|hdc|dc|inc|dec)/i;
 const PAIR: Lookalikes = {
   name: ({ before }) => /(?:\b(?:US|UK|size|no\.|page|figure|fig\.|issue)|#)\s?$/i.test(before),
   tool: ({ after }) => /^\s?(?:needles?|hooks?)/i.test(after),
+  hookLetter: ({ before }) => /\b[B-S][/-]$/.test(before),
   rowAndCount: ({ before }) => ROW_LABEL.test(before),
   rangeAndLength: ({ before, amounts: [a = 0, b = 0] }) => b <= a && RANGE_BEFORE.test(before),
   // Crochet labels often carry the stitch count: "Rnds 6-12 (18): sc around".
